@@ -1,0 +1,46 @@
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+
+/** Packages that ship untranspiled code. */
+const TRANSFORMED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "@shopify/flash-list",
+  "@?expo",
+  "sonner-native",
+  "standard-navigation",
+];
+
+function createProject(displayName, directory, options = {}) {
+  return {
+    displayName,
+    roots: [`<rootDir>/test/${directory}`],
+    moduleNameMapper,
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`, "/generated/"],
+    ...options,
+  };
+}
+
+function createDeviceProject(platform) {
+  return createProject(platform, "device", {
+    preset: `jest-expo/${platform}`,
+    resolver: "react-native-worklets/jest/resolver",
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/setup/hermesIntl.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup/nativeModules.ts"],
+  });
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject("unit", "unit", {
+      setupFiles: ["<rootDir>/test/setup/hermesIntl.ts", "<rootDir>/test/setup/propertySeed.ts"],
+    }),
+    createProject("functions", "functions", {
+      setupFiles: ["<rootDir>/test/setup/propertySeed.ts"],
+    }),
+    createProject("emulator", "emulator"),
+    createDeviceProject("ios"),
+    createDeviceProject("android"),
+  ],
+};

@@ -1,0 +1,77 @@
+import type { BuiltInCategory } from "../../../../contract/extraction";
+import { splitTerms } from "./splitTerms";
+
+/** Brands that name-suggestion-index lacks, or misclassifies, because they have no shops. */
+export const WELL_KNOWN_BRANDS: Record<BuiltInCategory, string[]> = {
+  Meals: splitTerms(`
+    Deliveroo, DoorDash, Glovo, Grubhub, HelloFresh, iFood, Instacart, Just Eat, Lieferando,
+    PedidosYa, Postmates, Rappi, SkipTheDishes, Too Good To Go, Uber Eats, Wolt`),
+  Travel: splitTerms(`
+    Aegean Airlines, Aer Lingus, Aerolíneas Argentinas, Aeroméxico, Air Canada, Air Europa,
+    Air France, Air New Zealand, Air Transat, airBaltic, Alaska Airlines, Allegiant,
+    American Airlines, Austrian Airlines, Avianca, Azul Linhas Aéreas, Binter, British Airways,
+    Brussels Airlines, Cathay Pacific, Condor, Copa Airlines, Delta Air Lines, easyJet, Emirates,
+    Etihad Airways, Eurowings, Finnair, Frontier Airlines, GOL Linhas Aéreas, Hawaiian Airlines,
+    Iberia, Icelandair, ITA Airways, Jet2, JetBlue, JetSMART, KLM, LATAM Airlines, Lufthansa,
+    Luxair, Norwegian Air, Porter Airlines, Qantas, Qatar Airways, Ryanair, Scandinavian Airlines,
+    Singapore Airlines, Sky Airline, Southwest Airlines, Spirit Airlines, SunExpress,
+    Swiss International Air Lines, TAP Air Portugal, Transavia, Turkish Airlines, United Airlines,
+    Virgin Atlantic, Viva Aerobus, Volaris, Volotea, Vueling, WestJet, Wizz Air,
+    Accor, Agoda, Airbnb, Booking.com, Decolar, Despegar, eDreams, Egencia, Expedia, Hostelworld,
+    Hotels.com, HRS, Kiwi.com, lastminute.com, Navan, Omio, Opodo, Orbitz, Pestana, Priceline,
+    TravelPerk, Trip.com, Vila Galé, Vrbo,
+    Amtrak, Brittany Ferries, DFDS, Eurostar, Eurotunnel, Stena Line, VIA Rail`),
+  Transport: splitTerms(`
+    BlaBlaCar, Bolt, Cabify, Citi Bike, DiDi, FreeNow, Getaround, Heetch, Lyft, Share Now, Turo,
+    Uber, Vélib', Voi, Zipcar,
+    ALSA, Avanti West Coast, BVG, Carris, Comboios de Portugal, Deutsche Bahn, FlixBus, FlixTrain,
+    Greyhound, HVV, Iryo, Italo, LNER, Megabus, MVG, National Express, National Rail, ÖBB, Ouigo,
+    RATP, Rede Expressos, Renfe, SBB, SNCB, SNCF, STIB, TfL, Trainline, Transport for London,
+    Trenitalia, Wiener Linien,
+    APCOA, APRR, ASFINAG, Brisa, CAPUFE, ConectCar, Contipark, E-ZPass, EasyPark, Effia, EMEL,
+    Empark, Estapar, FasTrak, Impark, Interparking, LAZ Parking, NCP, ParkMobile, PayByPhone,
+    Q-Park, RingGo, Sanef, Sem Parar, SpotHero, SunPass, Telpark, Via Verde, Vinci Autoroutes`),
+  Office: splitTerms(`
+    Bruneau, Canada Post, Chronopost, Colissimo, Correios, Correos, CTT, Deutsche Post, DHL, DPD,
+    Estafeta, Evri, FedEx, Flyeralarm, GLS, La Poste, Lyreco, Mondial Relay, MRW, Otto Office,
+    Purolator, Quill, Regus, Royal Mail, SEUR, Stamps.com, Uline, UPS, USPS, Viking Direct,
+    Vistaprint, WeWork`),
+  Software: splitTerms(`
+    1Password, Adobe, Ahrefs, Airtable, Akamai, Algolia, Amazon Web Services, Anthropic, Asana,
+    Atlassian, Auth0, Autodesk, Automattic, Avast, AWS, Backblaze, Basecamp, Bitdefender,
+    Bitwarden, Bluehost, Brevo, Calendly, Canva, CircleCI, ClickUp, Cloudflare, Contabo, Datadog,
+    DATEV, DeepL, DigitalOcean, Docker, DocuSign, DreamHost, Dropbox, ElevenLabs, Envato, Evernote,
+    Fastly, Fastmail, Figma, Fly.io, Framer, FreshBooks, Gandi, GitHub, GitLab, GoDaddy, Google,
+    Google Cloud, Google Workspace, Grammarly, Heroku, Hetzner, Holded, Hootsuite, HostGator,
+    Hostinger, Hotjar, HubSpot, Infomaniak, Intercom, Intuit, IONOS, JetBrains, Jimdo, Kaspersky,
+    LastPass, Lexware, LinkedIn, Linode, Locaweb, Mailchimp, Mailgun, McAfee, Microsoft,
+    Midjourney, Miro, monday.com, MongoDB, Namecheap, netcup, Netlify, New Relic, NordVPN, Notion,
+    Okta, OpenAI, Oracle, OVH, OVHcloud, Pipedrive, Postman, Proton, QuickBooks, Rackspace,
+    Salesforce, Scaleway, Semrush, SendGrid, Sentry, sevDesk, Shopify, Shutterstock, Slack,
+    Squarespace, STRATO, Supabase, SurveyMonkey, Tailscale, TeamViewer, Todoist, Toggl, TOTVS,
+    Trello, Twilio, Typeform, Vercel, Vimeo, Vultr, Webflow, WeTransfer, Wix, WordPress.com, Xero,
+    Zapier, Zendesk, Zoho, Zoom`),
+  Utilities: splitTerms(`
+    1&1, A1, Altice, AT&T, Bell Canada, Bouygues Telecom, BT, CenturyLink, Claro, Comcast,
+    congstar, Cox Communications, Deutsche Telekom, Digi, EE, Eir, Entel, Free Mobile, giffgaff,
+    Izzi, Jazztel, KPN, Magenta, MásMóvil, Megacable, MEO, Mint Mobile, Movistar, NOS, O2, Orange,
+    Plusnet, Proximus, Rogers, SFR, Sosh, Spectrum, Starlink, Sunrise, Swisscom, T-Mobile,
+    TalkTalk, Telcel, Telefónica, Telekom, Telenet, Telmex, Telus, Tigo, TIM, Totalplay, Verizon,
+    Vidéotron, Virgin Media, Vivo, Vodafone, Xfinity, Yoigo,
+    Aguas Andinas, Anglian Water, BC Hydro, British Gas, Canal de Isabel II, Cemig, CFE, Comgás,
+    ComEd, Con Edison, Copel, CPFL, Dominion Energy, Duke Energy, E.ON, Eau de Paris, Edenor,
+    Edesur, EDF, EDP, Enbridge, EnBW, Endesa, Eneco, Enel, Engie, EPAL, Eversource, EWE,
+    Florida Power & Light, Georgia Power, Goldenergy, Hydro One, Hydro-Québec, Iberdrola,
+    LichtBlick, Luminus, Mainova, Metrogas, National Grid, Naturgy, Neoenergia, Octopus Energy,
+    OVO Energy, Pacific Gas and Electric, PG&E, PSE&G, RheinEnergie, Sabesp, ScottishPower,
+    Severn Trent, SoCalGas, Southern California Edison, Suez, Thames Water, United Utilities,
+    Vattenfall, Veolia, Wien Energie, Xcel Energy, Yello`),
+  Equipment: splitTerms(`
+    Adorama, Anker, Apple, ASUS, B&H Photo, Back Market, Brother, Canon, CDW, Coolblue, Cyberport,
+    Dell, DigiKey, Digitec, Farnell, Galaxus, Grainger, KaBuM!, LDLC, Lenovo, Logitech, ManoMano,
+    Materiel.net, Mindfactory, Mouser, Newegg, notebooksbilliger.de, PcComponentes, PCDIGA,
+    Reichelt, RS Components, Sweetwater, Thomann`),
+  Other: splitTerms(`
+    AliExpress, Amazon, Cdiscount, Coursera, eBay, Etsy, Eventbrite, Fiverr, Mercado Libre,
+    Mercado Livre, Netflix, Spotify, Temu, Ticketmaster, Udemy, Upwork, Zalando`),
+};

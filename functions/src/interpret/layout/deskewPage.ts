@@ -1,0 +1,87 @@
+import type { Box, Page } from "../../evidence";
+import type { PositionedLine } from "./row";
+
+/** Bounds on the work for one page. A dense A4 table has about 1,000 lines. */
+const MAX_LINE_COUNT = 2000;
+const MAX_LINE_LENGTH = 300;
+
+/** Lines on each side, in vertical order, that vote on the local slope. */
+const SLOPE_NEIGHBOR_COUNT = 12;
+/** Vertical distance, in text heights, at which a vote on the local slope counts half. */
+const SLOPE_HALF_DISTANCE = 2.5;
+
+/**
+ * Returns the page's lines from top to bottom. The page is rotated by its mean angle, then each
+ * line is sheared by the slope of its neighbors, since curled paper has no single angle.
+ */
+export function deskewPage(page: Page, pageIndex: number): PositionedLine[] {
+  const lines = page.lines
+    .slice(0, MAX_LINE_COUNT)
+    .map((line, lineIndex) => ({ ...line, lineIndex, text: normalizeText(line.text) }))
+    .filter(({ text }) => text !== "");
+  const boxes = lines.map(({ box }) => box);
+  const textHeight = getMedian(boxes.map(({ height }) => height)) || 1;
+  const pageAngle = getMeanAngle(boxes, () => 1);
+  const rotatedLines = lines
+    .map((line) => ({ ...line, box: transformBox(line.box, pageAngle, textHeight) }))
+    .sort((first, second) => first.box.centerY - second.box.centerY);
+  const rotatedBoxes = rotatedLines.map(({ box }) => box);
+  const pivotX = getMedian(rotatedBoxes.map(({ centerX }) => centerX));
+
+  return rotatedLines
+    .map(({ text, confidence, minConfidence, alternatives = [], box, lineIndex }, index) => ({
+      text,
+      confidence,
+      minConfidence,
+      alternatives: alternatives.map((other) => ({ ...other, text: normalizeText(other.text) })),
+      reference: { pageIndex, lineIndex },
+      left: box.centerX - box.width / 2,
+      right: box.centerX + box.width / 2,
+      centerY: box.centerY - getLocalSlope(rotatedBoxes, box, index) * (box.centerX - pivotX),
+      height: box.height,
+    }))
+    .sort((first, second) => first.centerY - second.centerY);
+}
+
+/** NFKC replaces ligatures and the full-width punctuation that the recognizer sometimes emits. */
+function normalizeText(text: string): string {
+  return text.slice(0, MAX_LINE_LENGTH).normalize("NFKC").replace(/\s+/g, " ").trim();
+}
+
+function transformBox(box: Box, pageAngle: number, textHeight: number): Box {
+  const cosine = Math.cos(pageAngle);
+  const sine = Math.sin(pageAngle);
+  return {
+    centerX: (box.centerX * cosine + box.centerY * sine) / textHeight,
+    centerY: (box.centerY * cosine - box.centerX * sine) / textHeight,
+    width: box.width / textHeight,
+    height: box.height / textHeight,
+    angle: box.angle - pageAngle,
+  };
+}
+
+function getLocalSlope(boxes: Box[], box: Box, index: number): number {
+  const neighbors = boxes.slice(
+    Math.max(0, index - SLOPE_NEIGHBOR_COUNT),
+    index + SLOPE_NEIGHBOR_COUNT + 1,
+  );
+  const getProximity = ({ centerY }: Box) =>
+    1 / (1 + ((centerY - box.centerY) / SLOPE_HALF_DISTANCE) ** 2);
+  return Math.tan(getMeanAngle(neighbors, getProximity));
+}
+
+/** The angle of a short box is mostly noise, so each box counts by its squared aspect ratio. */
+function getMeanAngle(boxes: Box[], getWeight: (box: Box) => number): number {
+  let angleSum = 0;
+  let weightSum = 0;
+  for (const box of boxes) {
+    const weight = box.height > 0 ? getWeight(box) * (box.width / box.height) ** 2 : 0;
+    angleSum += weight * box.angle;
+    weightSum += weight;
+  }
+  return weightSum > 0 ? angleSum / weightSum : 0;
+}
+
+function getMedian(values: number[]): number {
+  return values.toSorted((first, second) => first - second)[values.length >> 1] ?? 0;
+}

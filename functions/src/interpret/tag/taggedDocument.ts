@@ -1,0 +1,65 @@
+import type { AmountRole } from "../../data/amountRoles";
+import type { Keyword, LanguageCode } from "../../data/languages/language";
+import type { Cell, Row, Span } from "../layout/row";
+import type { PriceFormat } from "./findNumbers";
+import type { RankedRegion } from "./rankRegions";
+
+export interface TaggedDocument {
+  rows: TaggedRow[];
+  language: LanguageCode;
+  /** ISO 3166-1 alpha-2 code of the most probable country; null when nothing indicates one. */
+  country: string | null;
+  /** Every region, the most probable first. */
+  regions: RankedRegion[];
+  priceFormat: PriceFormat;
+}
+
+export interface TaggedRow extends Row {
+  /** `text` in lower case without accents. Spans apply to both. */
+  foldedText: string;
+  keywords: TaggedKeyword[];
+  /** Every number outside dates, times and rates, from left to right. */
+  amounts: TaggedAmount[];
+  dates: TaggedDate[];
+  times: Span[];
+  rates: TaggedRate[];
+  currencySigns: TaggedCurrencySign[];
+  /** What the row's keywords name, such as the total or the change; null on most item rows. */
+  role: AmountRole | null;
+}
+
+export interface TaggedKeyword extends Span {
+  keyword: Keyword;
+}
+
+export interface TaggedAmount extends Span {
+  /** Signed, in major units. */
+  value: number;
+  fractionDigitCount: number;
+  /** True when it is formatted as this document's prices are; false for counts and codes. */
+  isMonetary: boolean;
+  cell: Cell;
+  /** Horizontal extent, interpolated within the cell. */
+  left: number;
+  right: number;
+}
+
+export interface TaggedRate extends Span {
+  percent: number;
+}
+
+export interface TaggedCurrencySign extends Span {
+  /** The ISO 4217 codes that the sign can stand for, the most common first. */
+  currencies: string[];
+}
+
+export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst";
+
+export interface TaggedDate extends Span {
+  /** Every valid interpretation as YYYY-MM-DD: `04/11/2026` has two. */
+  readings: { date: string; order: DateOrder }[];
+  /** True where a month name or a leading full year settles the order in any country. */
+  hasFixedOrder: boolean;
+  /** True for formats that codes and other numbers often match too. */
+  isLoose: boolean;
+}

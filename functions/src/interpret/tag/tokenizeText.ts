@@ -1,0 +1,45 @@
+import type { Span } from "../layout/row";
+import { foldText } from "../text/foldText";
+import { getMatchSpan, maskSpans } from "../text/spans";
+import { findCurrencySigns } from "./findCurrencySigns";
+import { findDates } from "./findDates";
+import type { TaggedCurrencySign, TaggedDate, TaggedRate } from "./taggedDocument";
+
+/** The tags that do not depend on the rest of the document. */
+export interface Tokens {
+  /** The text in lower case without accents. Spans apply to both. */
+  foldedText: string;
+  /** `foldedText` with its dates, times and rates masked. */
+  maskedText: string;
+  dates: TaggedDate[];
+  times: Span[];
+  rates: TaggedRate[];
+  currencySigns: TaggedCurrencySign[];
+}
+
+const TIME_PATTERN =
+  /(?<!\d)(?:[01]?\d|2[0-3])(?:: ?|h)[0-5]\d(?:: ?[0-5]\d)?(?![.,]?\d)(?: ?[ap]m)?/g;
+const RATE_PATTERN = /(?<![\d.,])(\d\d?(?:[.,] ?\d{1,5})?) ?%/g;
+const MISREAD_ZERO_PATTERN = /(?<=\d[.,/]?o?)o(?=o?(?:[^a-z]|$))|(?<![a-z])o(?=[.,/]?\d)/g;
+const MISREAD_ONE_PATTERN = /(?<=\d[.,/]?)[il](?=[.,/]?\d)/g;
+
+export function tokenizeText(text: string): Tokens {
+  const foldedText = foldText(text);
+  const digitText = foldedText.replace(MISREAD_ZERO_PATTERN, "0").replace(MISREAD_ONE_PATTERN, "1");
+  const dates = findDates(digitText);
+  const textWithoutDates = maskSpans(digitText, dates);
+  const times = [...textWithoutDates.matchAll(TIME_PATTERN)].map(getMatchSpan);
+  const rates = [...textWithoutDates.matchAll(RATE_PATTERN)].map((match) => ({
+    ...getMatchSpan(match),
+    percent: Number(match[1]?.replace(/[.,] ?/, ".")),
+  }));
+  const maskedText = maskSpans(textWithoutDates, [...times, ...rates]);
+  return {
+    foldedText,
+    maskedText,
+    dates,
+    times,
+    rates,
+    currencySigns: findCurrencySigns(maskedText),
+  };
+}

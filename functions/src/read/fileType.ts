@@ -1,0 +1,14 @@
+import { ExtractionError } from "../extractionError";
+
+/** JPEG, PNG and WebP. libvips also decodes formats such as SVG and TIFF, which must not reach it. */
+const IMAGE_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+/** PDF readers accept the signature anywhere in the first kilobyte. */
+const HEADER_BYTES = 1024;
+
+export function detectFileType(file: Uint8Array): "image" | "pdf" {
+  if (file.length === 0) throw new ExtractionError("emptyFile", "The file has 0 bytes.");
+  const header = Buffer.from(file.subarray(0, HEADER_BYTES)).toString("latin1");
+  if (IMAGE_SIGNATURE.test(header)) return "image";
+  if (header.includes("%PDF-")) return "pdf";
+  throw new ExtractionError("unsupportedType", "The file is not a JPEG, PNG, WebP or PDF.");
+}

@@ -1,0 +1,85 @@
+import { readXmlAttachments } from "./attachments";
+import { type Glyph, readGlyphs, UNMAPPED_TEXT } from "./glyphs";
+import { listPageObjects, type PageObject } from "./pageObjects";
+import { instantiatePdfium, type Pdfium } from "./pdfium";
+import { loadPage, type PdfPage, renderPage } from "./pdfPage";
+import { joinGlyphs } from "./textLines";
+import { MAX_PDF_PAGES } from "../../../../contract/extraction";
+import { ExtractionError } from "../../extractionError";
+import type { DecodedDocument, DecodedPage } from "../decodedDocument";
+
+const FPDF_ERR_PASSWORD = 4;
+const MAX_IMAGE_PIXELS = 150_000_000;
+
+export async function readPdf(
+  module: WebAssembly.Module,
+  file: Uint8Array,
+): Promise<DecodedDocument> {
+  const pdfium = await instantiatePdfium(module);
+  try {
+    const document = openDocument(pdfium, file);
+    const pages = Array.from({ length: countPages(pdfium, document) }, (_, pageIndex) => {
+      const page = loadPage(pdfium, document, pageIndex);
+      const decodedPage = decodePage(page);
+      pdfium.FPDF_ClosePage(page.handle);
+      return decodedPage;
+    });
+    return { pages, embeddedXml: readXmlAttachments(pdfium, document) };
+  } catch (error) {
+    if (!(error instanceof WebAssembly.RuntimeError)) throw error;
+    throw new ExtractionError("corruptFile", "The PDF is invalid or exceeds the memory limit.");
+  }
+}
+
+function openDocument(pdfium: Pdfium, file: Uint8Array): number {
+  const pointer = pdfium.pdfium.wasmExports.malloc(file.length);
+  pdfium.pdfium.HEAPU8.set(file, pointer);
+  const document = pdfium.FPDF_LoadMemDocument(pointer, file.length, "");
+  if (document !== 0) return document;
+  throw pdfium.FPDF_GetLastError() === FPDF_ERR_PASSWORD
+    ? new ExtractionError("passwordProtected", "The PDF requires a password.")
+    : new ExtractionError("corruptFile", "The PDF is truncated or invalid.");
+}
+
+function countPages(pdfium: Pdfium, document: number): number {
+  const pageCount = pdfium.FPDF_GetPageCount(document);
+  if (pageCount <= MAX_PDF_PAGES) return pageCount;
+  throw new ExtractionError(
+    "tooManyPages",
+    `The PDF has ${pageCount} pages; the limit is ${MAX_PDF_PAGES}.`,
+  );
+}
+
+function decodePage(page: PdfPage): DecodedPage {
+  const objects = listPageObjects(page);
+  const pixelCount = objects.reduce((sum, object) => sum + object.pixelCount, 0);
+  if (pixelCount > MAX_IMAGE_PIXELS) {
+    throw new ExtractionError(
+      "tooManyPixels",
+      `A page's images have ${pixelCount} pixels; the limit is ${MAX_IMAGE_PIXELS}.`,
+    );
+  }
+  const glyphs = readGlyphs(page);
+  if (!isTextLayerReliable(page, objects, glyphs))
+    return { textLayer: null, image: renderPage(page) };
+  const { width, height } = page;
+  return {
+    textLayer: { width, height, source: "textLayer", lines: joinGlyphs(glyphs) },
+    image: renderPage(page),
+  };
+}
+
+function isTextLayerReliable(page: PdfPage, objects: PageObject[], glyphs: Glyph[]): boolean {
+  const visible = glyphs.filter((g) => g.text !== " ");
+  const unmapped = visible.filter((g) => g.text === UNMAPPED_TEXT).length;
+  const imageIndex = objects.findLastIndex(
+    (o) => o.kind === "image" && o.width * o.height > 0.3 * page.width * page.height,
+  );
+  const textCount = objects.filter((o) => o.kind === "text" || o.kind === "invisibleText").length;
+  const shown = objects.slice(imageIndex + 1).filter((o) => o.kind === "text").length;
+  return (
+    shown > textCount / 2 &&
+    unmapped < 0.1 * visible.length &&
+    visible.length >= (imageIndex >= 0 ? 200 : 1)
+  );
+}

@@ -1,0 +1,23 @@
+import type { HttpsOptions } from "firebase-functions/https";
+
+import type { QueueLimits } from "./pool/jobQueue";
+
+export const WORKER_COUNT = 2;
+export const THREADS_PER_WORKER = 1;
+
+export const QUEUE_LIMITS: QueueLimits = { perInstall: 4, perAddress: 10, total: 16 };
+export const RETRY_AFTER_SECONDS = 10;
+
+// Together these stay below the app's 60 s timeout, so the app always receives an error code.
+export const QUEUE_TIMEOUT_MS = 20_000;
+export const JOB_TIMEOUT_MS = 30_000;
+
+export const INSTANCE_OPTIONS: HttpsOptions = {
+  cpu: WORKER_COUNT * THREADS_PER_WORKER,
+  memory: "2GiB",
+  // More than the running and queued jobs, so that a Pro request still reaches a full queue.
+  concurrency: 24,
+  // The endpoint is public, so this is what limits its cost.
+  maxInstances: 5,
+  timeoutSeconds: 60,
+};

@@ -1,0 +1,13 @@
+import path from "node:path";
+
+import { WorkerPool } from "@/functions/src/pool/workerPool";
+
+/** Returns a real pool with one thread that runs `fakeWorker.js`. */
+export function createFakeWorkerPool() {
+  return new WorkerPool({
+    workerPath: path.join(__dirname, "fakeWorker.js"),
+    workerCount: 1,
+    workerData: { threadCount: 1 },
+    jobTimeoutMs: 30_000,
+  });
+}

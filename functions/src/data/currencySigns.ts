@@ -55,3 +55,7 @@ export const CURRENCIES_BY_SIGN: Record<string, string[]> = {
 export const PRINTED_CURRENCY_CODES = `USD, EUR, GBP, CHF, CAD, MXN, BRL, ARS, CLP, COP, UYU, CRC,
   AUD, NZD, SGD, HKD, MYR, INR, IDR, THB, PHP, JPY, CNY, KRW, TWD, VND, AED, QAR, KWD, BHD, OMR,
   JOD, TND, EGP, ZAR, SEK, NOK, DKK, ISK, PLN, CZK, HUF, BGN, UAH`;
+
+/** Probability that a seller bills in this currency although its country has another. */
+export const FOREIGN_CURRENCY_PRIORS: Record<string, number> = { USD: 0.02, EUR: 0.01, GBP: 0.005 };
+export const RARE_CURRENCY_PRIOR = 0.001;

@@ -1,3 +1,6 @@
+import type { AmountRole } from "./amountRoles";
+import type { Keyword } from "./languages/language";
+
 // Weights are log-odds: a lead of 2.2 over the next candidate means 90 %.
 
 export const COUNTRY_WEIGHTS = {
@@ -15,4 +18,120 @@ export const COUNTRY_WEIGHTS = {
   hasDomain: 4,
   hasTaxRate: 1,
   currencySignMatch: 4,
+};
+
+export const CURRENCY_WEIGHTS = {
+  logPrior: 1,
+  isStructured: 12,
+  logSignCount: 2.2,
+  hasCode: 1.5,
+  hasCodeOnTotalRow: 2,
+};
+
+export const DATE_LABEL_WEIGHTS: Partial<Record<Keyword, number>> = {
+  issueDate: 5,
+  date: 2,
+  endDate: 0.5,
+  startDate: -2.5,
+  dueDate: -4,
+};
+
+export const DATE_WEIGHTS = {
+  label: 1,
+  logOrderShare: 1,
+  logFormatProbability: 0.5,
+  isLoose: -1.5,
+  hasTime: 2,
+  isFirst: 1,
+  readConfidence: 1,
+  isStructured: 12,
+  isInStructuredMonth: 5,
+  isRepeated: 1.5,
+  isFuture: -5,
+  excessAgeYears: -0.3,
+};
+
+/** The score of the answer that the document prints no date. */
+export const NO_DATE_SCORE = -2.5;
+
+export const TOTAL_LABEL_WEIGHTS: Record<AmountRole, number> = {
+  grandTotal: 5.5,
+  due: 5,
+  total: 4.5,
+  gross: 4,
+  taxOrGross: 4,
+  card: 3,
+  paid: 2.5,
+  amount: 2,
+  subtotal: 1.5,
+  net: 1,
+  cash: 1,
+  count: 0,
+  rounding: 0,
+  unitPrice: -1,
+  tax: -1,
+  fee: -2,
+  tip: -2,
+  discount: -3,
+  change: -3,
+  taxEstimate: -3,
+  withholding: -3,
+  suggestion: -3,
+  otherFigure: -3,
+};
+
+export const TOTAL_WEIGHTS = {
+  label: 1,
+  isStructured: 12,
+  repetition: 0.8,
+  isAlsoPayment: 1,
+  isLargest: 1.5,
+  isTall: 0.7,
+  equalsPaymentMinusChange: 3.5,
+  equalsItemSum: 1,
+  isAdjustedTotal: 2,
+  isSuperseded: -3,
+  includesSuggestedTip: -6,
+  isForeignCurrency: -4,
+  isZero: -8,
+  isBareInteger: -3,
+  isAlternativeReading: -1,
+  isUnprinted: -1,
+};
+
+/** The score of the answer that no candidate is the total. */
+export const NO_TOTAL_SCORE = 0;
+
+/** An amount is a tax line when its score is positive. */
+export const TAX_LINE_WEIGHTS = {
+  bias: -1,
+  hasInlineLabel: 3.5,
+  hasDistantLabel: 2.5,
+  hasAmbiguousLabel: 2,
+  isOnTaxRow: 1.5,
+  matchesRowRate: 3,
+  matchesRegionalRate: 1,
+  completesRowSum: 2,
+  isLargestOnRow: -2.5,
+};
+
+export const TAX_WEIGHTS = {
+  lineScore: 0.6,
+  isStructured: 10,
+  isComputedFromCode: 1,
+  isRepeated: 0.5,
+  addsDuplicate: -2,
+  isAlternativeReading: -0.5,
+  isZero: -0.5,
+  isDifference: -2,
+  isUnprintedDifferenceWithLabel: 2.5,
+};
+
+export const SUM_WEIGHTS = {
+  netIsLabeled: 3.5,
+  netIsPrinted: 2.5,
+  matchesPrintedRate: 2,
+  matchesRegionalRate: 1,
+  omitsTaxLine: -1,
+  isTaxTooHigh: -8,
 };

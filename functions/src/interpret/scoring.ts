@@ -26,3 +26,13 @@ export function addProbabilities<Candidate extends { score: number }>(
   const oddsSum = sorted.reduce((sum, candidate) => sum + getOdds(candidate), 0);
   return sorted.map((candidate) => ({ ...candidate, probability: getOdds(candidate) / oddsSum }));
 }
+
+export function sumProbabilities<Candidate extends { probability: number }>(
+  candidates: readonly Candidate[],
+  predicate: (candidate: Candidate) => boolean,
+): number {
+  return Math.min(
+    1,
+    candidates.filter(predicate).reduce((sum, { probability }) => sum + probability, 0),
+  );
+}

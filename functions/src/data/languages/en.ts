@@ -3,10 +3,10 @@ import type { Language } from "./language";
 export const en: Language = {
   code: "en",
   keywords: {
-    total: `total, totals, ttl, tot, totl, total amount, total amt, total sale, total sales,
-      total price, total charge, total charges, total cost, total fare, total purchase,
-      purchase total, sale total, order total, check total, bill total, ticket total, bill amount,
-      bill amt, sale amount, purchase amount, transaction amount, fuel total, fuel sale`,
+    total: `total, ttl, tot, totl, total amount, total amt, total sale, total sales, total price,
+      total charge, total charges, total cost, total fare, total purchase, purchase total,
+      sale total, order total, check total, bill total, ticket total, bill amount, bill amt,
+      sale amount, purchase amount, transaction amount, fuel total, fuel sale`,
     grandTotal: `grand total, g total, gr total, final total, final amount, invoice total,
       invoice amount, invoice value, total invoice, rounded total, total rounded,
       total after rounding, total after adj, nett total, total nett, nett amount, amount charged,

@@ -94,7 +94,7 @@ export const OTHER_CONTINENTS: Region[] = [
   {
     code: "PH",
     languages: ["en"],
-    monthFirstProbability: 0.9,
+    dateOrders: { dayFirst: 0.095, monthFirst: 0.9, yearFirst: 0.005 },
     decimalSeparator: ".",
     taxRates: [12],
     callingCode: 63,

@@ -1,6 +1,10 @@
 import type { LanguageCode } from "../languages/language";
 import type { PhraseList } from "../phraseList";
 
+export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst";
+
+export const DEFAULT_DATE_ORDERS = { dayFirst: 0.98, monthFirst: 0.015, yearFirst: 0.005 };
+
 /** How a country's documents are recognized, and the conventions that they follow. */
 export interface Region {
   /** ISO 3166-1 alpha-2. */
@@ -8,8 +12,8 @@ export interface Region {
   /** Log-odds that a document comes from here before any clue is seen; 0 when omitted. */
   prior?: number;
   languages: LanguageCode[];
-  /** Probability that `04/11` means April 11; near 0 when omitted. */
-  monthFirstProbability?: number;
+  /** Probability of each order in a numeric date; `DEFAULT_DATE_ORDERS` when omitted. */
+  dateOrders?: Record<DateOrder, number>;
   /** Omitted where both separators are common or prices have no fraction. */
   decimalSeparator?: "." | ",";
   /** True where prices are printed without a fraction, whatever ISO 4217 allows. */

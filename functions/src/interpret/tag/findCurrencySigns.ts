@@ -36,6 +36,14 @@ export function findCurrencySigns(text: string): TaggedCurrencySign[] {
       !ABBREVIATION_PATTERN.test(match[0]) ||
       PRICE_AFTER_PATTERN.test(text.slice(span.end)) ||
       PRICE_BEFORE_PATTERN.test(text.slice(0, span.start));
-    return isCurrency ? [{ ...span, currencies: CURRENCIES_BY_TEXT.get(match[0]) ?? [] }] : [];
+    return isCurrency
+      ? [
+          {
+            ...span,
+            currencies: CURRENCIES_BY_TEXT.get(match[0]) ?? [],
+            isCode: match[0].length >= 3,
+          },
+        ]
+      : [];
   });
 }

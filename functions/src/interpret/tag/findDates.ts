@@ -1,9 +1,10 @@
 import { LANGUAGES } from "../../data/languages/languages";
 import { splitPhraseList } from "../../data/phraseList";
+import type { DateOrder } from "../../data/regions/region";
 import { isOverlapping } from "../layout/row";
 import { foldText } from "../text/foldText";
 import { getMatchSpan } from "../text/spans";
-import type { DateOrder, TaggedDate } from "./taggedDocument";
+import type { TaggedDate } from "./taggedDocument";
 
 const MIN_YEAR = 1990;
 const MAX_YEAR = 2059;

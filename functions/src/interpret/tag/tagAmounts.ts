@@ -1,47 +1,59 @@
-import { getHorizontalExtent, type Row } from "../layout/row";
+import { type Cell, getHorizontalExtent, type Row } from "../layout/row";
 import { findNumbers, type PriceFormat, type PrintedNumber } from "./findNumbers";
-import type { TaggedAmount } from "./taggedDocument";
-import type { Tokens } from "./tokenizeText";
+import type { TaggedAmount, TaggedCurrencySign } from "./taggedDocument";
+import { tokenizeText, type Tokens } from "./tokenizeText";
 
-/** Integers with more digits and no grouping are codes. */
-const MAX_UNGROUPED_DIGIT_COUNT = 6;
+/** An ungrouped integer with a leading zero or over six digits. */
+const CODE_PATTERN = /^(?:0\d+|\d{7,})$/;
 
 export function tagAmounts(row: Row & Tokens, format: PriceFormat): TaggedAmount[] {
   return findNumbers(row.maskedText, format).flatMap((number) => {
     const cell = row.cells.find(({ end }) => number.start < end);
     if (!cell) return [];
-    return [
-      {
-        ...number,
-        ...getHorizontalExtent(row, number),
-        cell,
-        isMonetary: isMonetary(number, row, format),
-      },
-    ];
+    return {
+      ...number,
+      ...getHorizontalExtent(row, number),
+      cell,
+      isMonetary: isMonetary(number, row, format),
+      currencies: findAdjacentSign(number, row)?.currencies ?? [],
+      alternativeValues: listAlternativeValues(number, cell, format),
+    };
   });
 }
 
-function isMonetary(
+function isMonetary(number: PrintedNumber, tokens: Tokens, format: PriceFormat): boolean {
+  const { start, end, fractionDigitCount } = number;
+  const textBefore = tokens.maskedText.slice(Math.max(0, start - 2), start);
+  const textAfter = tokens.maskedText.slice(end, end + 2);
+  if (/\d[.,/-]$/.test(textBefore) || /^[.,/-]\d/.test(textAfter)) return false;
+  if (fractionDigitCount >= 2) return fractionDigitCount <= Math.max(2, format.fractionDigitCount);
+  if (CODE_PATTERN.test(tokens.maskedText.slice(start, end))) return false;
+  return format.fractionDigitCount === 0 || findAdjacentSign(number, tokens) !== undefined;
+}
+
+/** A sign between two numbers belongs to the second: "2 $4.50". */
+function findAdjacentSign(
   number: PrintedNumber,
   { maskedText, currencySigns }: Tokens,
-  format: PriceFormat,
-): boolean {
-  const { start, end, fractionDigitCount } = number;
-  const isPartOfCode =
-    /\d[.,/-]$|#$/.test(maskedText.slice(Math.max(0, start - 2), start)) ||
-    /^[.,/-]\d/.test(maskedText.slice(end, end + 2));
-  if (isPartOfCode) return false;
-  if (fractionDigitCount >= 2)
-    return fractionDigitCount === 2 || fractionDigitCount === format.fractionDigitCount;
-  const digits = maskedText.slice(start, end);
-  if (/^\d+$/.test(digits) && (digits.length > MAX_UNGROUPED_DIGIT_COUNT || /^0\d/.test(digits)))
-    return false;
-  const hasSign = currencySigns.some((sign) =>
-    /^ ?$/.test(
-      sign.end <= start
-        ? maskedText.slice(sign.end, start)
-        : maskedText.slice(end, sign.start) + (/^ ?\d/.test(maskedText.slice(sign.end)) ? "x" : ""),
-    ),
+): TaggedCurrencySign | undefined {
+  return currencySigns.find(({ start, end }) =>
+    end <= number.start
+      ? /^[\s.:]?-?$/.test(maskedText.slice(end, number.start))
+      : start - number.end <= 1 && !/^ ?\d/.test(maskedText.slice(Math.max(end, number.end))),
   );
-  return hasSign || format.fractionDigitCount === 0;
+}
+
+/** Takes from each other reading of `cell` the price at about the same distance from its end. */
+function listAlternativeValues(number: PrintedNumber, cell: Cell, format: PriceFormat): number[] {
+  const values = cell.alternatives.flatMap(({ text }) => {
+    const tokens = tokenizeText(text);
+    return findNumbers(tokens.maskedText, format)
+      .filter(
+        (other) =>
+          Math.abs(text.length - other.end - (cell.end - number.end)) <= 2 &&
+          isMonetary(other, tokens, format),
+      )
+      .map(({ value }) => value);
+  });
+  return [...new Set(values)].filter((value) => value !== number.value);
 }

@@ -1,5 +1,6 @@
 import type { AmountRole } from "../../data/amountRoles";
 import type { Keyword, LanguageCode } from "../../data/languages/language";
+import type { DateOrder } from "../../data/regions/region";
 import type { Cell, Row, Span } from "../layout/row";
 import type { PriceFormat } from "./findNumbers";
 import type { RankedRegion } from "./rankRegions";
@@ -17,6 +18,8 @@ export interface TaggedDocument {
 export interface TaggedRow extends Row {
   /** `text` in lower case without accents. Spans apply to both. */
   foldedText: string;
+  /** False where the row holds only numbers, signs and short codes. */
+  hasWords: boolean;
   keywords: TaggedKeyword[];
   /** Every number outside dates, times and rates, from left to right. */
   amounts: TaggedAmount[];
@@ -38,6 +41,10 @@ export interface TaggedAmount extends Span {
   fractionDigitCount: number;
   /** True when it is formatted as this document's prices are; false for counts and codes. */
   isMonetary: boolean;
+  /** What the adjacent currency sign can stand for; empty without one. */
+  currencies: string[];
+  /** Other values that the same characters may have, such as those of a second reading. */
+  alternativeValues: number[];
   cell: Cell;
   /** Horizontal extent, interpolated within the cell. */
   left: number;
@@ -51,9 +58,9 @@ export interface TaggedRate extends Span {
 export interface TaggedCurrencySign extends Span {
   /** The ISO 4217 codes that the sign can stand for, the most common first. */
   currencies: string[];
+  /** True for an ISO 4217 code or a name, which OCR noise does not produce as it does a symbol. */
+  isCode: boolean;
 }
-
-export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst";
 
 export interface TaggedDate extends Span {
   /** Every valid interpretation as YYYY-MM-DD: `04/11/2026` has two. */

@@ -11,6 +11,7 @@ export interface Tokens {
   foldedText: string;
   /** `foldedText` with its dates, times and rates masked. */
   maskedText: string;
+  hasWords: boolean;
   dates: TaggedDate[];
   times: Span[];
   rates: TaggedRate[];
@@ -34,12 +35,7 @@ export function tokenizeText(text: string): Tokens {
     percent: Number(match[1]?.replace(/[.,] ?/, ".")),
   }));
   const maskedText = maskSpans(textWithoutDates, [...times, ...rates]);
-  return {
-    foldedText,
-    maskedText,
-    dates,
-    times,
-    rates,
-    currencySigns: findCurrencySigns(maskedText),
-  };
+  const currencySigns = findCurrencySigns(maskedText);
+  const hasWords = /[a-z]{3}/.test(maskSpans(maskedText, currencySigns));
+  return { foldedText, maskedText, hasWords, dates, times, rates, currencySigns };
 }

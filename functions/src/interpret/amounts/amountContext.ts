@@ -1,0 +1,38 @@
+import type { StructuredFacts } from "../structured/structuredFacts";
+import type { TaggedDocument } from "../tag/taggedDocument";
+import { type AmountIndex, createAmountIndex } from "./amountIndex";
+import { labelAmounts } from "./labelAmounts";
+
+/** What other stages have found out about the amounts. */
+export interface AmountClues {
+  facts: StructuredFacts[];
+  /** The sums of the proposed item tables, best first. */
+  itemSums: number[];
+  currency: string | null;
+}
+
+export interface AmountContext extends AmountClues {
+  index: AmountIndex;
+  /** The step between two prices: 0.01, or 1 where prices have no fraction. */
+  minorUnit: number;
+  printedRates: number[];
+  regionalRates: number[];
+  hasTaxLabel: boolean;
+}
+
+/** The highest VAT rate is Hungary's 27 %. */
+export const MAX_TAX_PERCENT = 28;
+
+export function createAmountContext(document: TaggedDocument, clues: AmountClues): AmountContext {
+  const percents = document.rows.flatMap(({ rates }) => rates.map(({ percent }) => percent));
+  return {
+    ...clues,
+    index: createAmountIndex(labelAmounts(document.rows)),
+    minorUnit: 10 ** -document.priceFormat.fractionDigitCount,
+    printedRates: [...new Set(percents)].filter(
+      (percent) => percent > 0 && percent <= MAX_TAX_PERCENT,
+    ),
+    regionalRates: document.regions[0]?.region.taxRates ?? [],
+    hasTaxLabel: document.rows.some(({ role }) => role === "tax"),
+  };
+}

@@ -1,0 +1,46 @@
+import type { AmountRole } from "../../data/amountRoles";
+import type { LabeledAmount } from "./labelAmounts";
+
+/** The roles that claim to be the total. */
+export const TOTAL_ROLES: AmountRole[] = ["total", "grandTotal", "due", "gross", "taxOrGross"];
+export const PAYMENT_ROLES: AmountRole[] = ["cash", "card", "paid"];
+export const NET_ROLES: AmountRole[] = ["subtotal", "net"];
+
+/** Bounds the combinations that arithmetic checks try on a long document. */
+const MAX_VALUE_COUNT = 12;
+
+/** Looks up printed amounts by magnitude. Signs are unreliable: change may be printed negative. */
+export interface AmountIndex {
+  amounts: LabeledAmount[];
+  amountsByRow: LabeledAmount[][];
+  getOccurrences: (magnitude: number) => LabeledAmount[];
+  hasRole: (magnitude: number, roles: AmountRole[]) => boolean;
+  /** Returns the distinct magnitudes that are printed with one of `roles`, in reading order. */
+  listValues: (roles: AmountRole[]) => number[];
+}
+
+export function createAmountIndex(amountsByRow: LabeledAmount[][]): AmountIndex {
+  const amounts = amountsByRow.flat();
+  const amountsByMagnitude = new Map<number, LabeledAmount[]>();
+  for (const amount of amounts) {
+    const occurrences = amountsByMagnitude.get(Math.abs(amount.value)) ?? [];
+    occurrences.push(amount);
+    amountsByMagnitude.set(Math.abs(amount.value), occurrences);
+  }
+  const labeledAmounts = amounts.filter(({ role }) => role !== null);
+  const getOccurrences = (magnitude: number) => amountsByMagnitude.get(magnitude) ?? [];
+  return {
+    amounts,
+    amountsByRow,
+    getOccurrences,
+    hasRole: (magnitude, roles) => filterByRole(getOccurrences(magnitude), roles).length > 0,
+    listValues: (roles) =>
+      [...new Set(filterByRole(labeledAmounts, roles).map(({ value }) => Math.abs(value)))].slice(
+        -MAX_VALUE_COUNT,
+      ),
+  };
+}
+
+export function filterByRole(amounts: LabeledAmount[], roles: AmountRole[]): LabeledAmount[] {
+  return amounts.filter(({ role }) => role !== null && roles.includes(role));
+}

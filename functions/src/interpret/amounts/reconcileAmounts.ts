@@ -1,0 +1,42 @@
+import { NO_TOTAL_SCORE, SUM_WEIGHTS } from "../../data/weights";
+import { addProbabilities, scoreFeatures } from "../scoring";
+import type { AmountContext } from "./amountContext";
+import { createSumChecker, type SumFeatures } from "./checkSums";
+import { findTaxLines } from "./findTaxLines";
+import { deriveTaxes, NO_TAX, proposeTaxes, type TaxCandidate } from "./proposeTaxes";
+import { proposeTotals, type TotalCandidate } from "./proposeTotals";
+
+export interface Combination {
+  /** Null where no candidate is the total. */
+  total: TotalCandidate | null;
+  tax: TaxCandidate;
+  features: SumFeatures;
+  score: number;
+  probability: number;
+}
+
+const MAX_CANDIDATE_COUNT = 8;
+
+/** Scores the best totals and taxes in combination, and returns the combinations best first. */
+export function reconcileAmounts(context: AmountContext): Combination[] {
+  const taxLines = findTaxLines(context);
+  const taxes = proposeTaxes(taxLines, context).slice(0, 2 * MAX_CANDIDATE_COUNT);
+  const checkSums = createSumChecker(context, taxLines);
+  const combinations = proposeTotals(context)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .flatMap((total) =>
+      [NO_TAX, ...taxes, ...deriveTaxes(total.value, context)].map((tax) => {
+        const features = checkSums(total.value, tax);
+        return {
+          total,
+          tax,
+          features,
+          score: total.score + tax.score + scoreFeatures(features, SUM_WEIGHTS),
+        };
+      }),
+    );
+  return addProbabilities([
+    ...combinations,
+    { total: null, tax: NO_TAX, features: {}, score: NO_TOTAL_SCORE },
+  ]);
+}

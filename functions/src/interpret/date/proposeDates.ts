@@ -1,0 +1,63 @@
+import type { Keyword } from "../../data/languages/language";
+import { DATE_LABEL_WEIGHTS, DATE_WEIGHTS } from "../../data/weights";
+import { type Cell, getHorizontalExtent } from "../layout/row";
+import { scoreFeatures } from "../scoring";
+import type { TaggedDate, TaggedDocument, TaggedRow } from "../tag/taggedDocument";
+import { estimateDateOrders } from "./estimateDateOrders";
+
+/** One reading of one printed date. */
+export interface DateCandidate {
+  date: string;
+  cell: Cell;
+  score: number;
+}
+
+/** Largest number of characters between a label and its date. */
+const MAX_LABEL_GAP = 14;
+
+export function proposeDates(document: TaggedDocument): DateCandidate[] {
+  const { rows } = document;
+  const orderProbabilities = estimateDateOrders(document);
+  const firstDatedRow = rows.find(({ dates }) => dates.length > 0);
+
+  return rows.flatMap((row) =>
+    row.dates.flatMap((taggedDate) => {
+      const { readings, hasFixedOrder, isLoose, start } = taggedDate;
+      const cell = row.cells.find(({ end }) => start < end);
+      if (!cell) return [];
+      const label = findLabel(rows, row, taggedDate);
+      const formatProbability = readings.reduce(
+        (sum, { order }) => sum + orderProbabilities[order],
+        0,
+      );
+      return readings.map(({ date, order }) => {
+        const features = {
+          label: label && DATE_LABEL_WEIGHTS[label],
+          logOrderShare: Math.log(orderProbabilities[order] / formatProbability),
+          logFormatProbability: hasFixedOrder ? 0 : Math.log(formatProbability),
+          isLoose,
+          hasTime: row.times.length > 0,
+          isFirst: row === firstDatedRow,
+          readConfidence: cell.minConfidence,
+        };
+        return { date, cell, score: scoreFeatures(features, DATE_WEIGHTS) };
+      });
+    }),
+  );
+}
+
+/** Returns the date label just before `date`, or else the one printed above it. */
+function findLabel(rows: TaggedRow[], row: TaggedRow, date: TaggedDate): Keyword | undefined {
+  const listLabels = ({ keywords }: TaggedRow) =>
+    keywords.filter(({ keyword }) => keyword in DATE_LABEL_WEIGHTS);
+  const inlineLabel = listLabels(row).findLast(
+    ({ end }) => end <= date.start && date.start - end <= MAX_LABEL_GAP,
+  );
+  const above = rows[row.index - 1];
+  if (inlineLabel || !above || above.dates.length > 0) return inlineLabel?.keyword;
+  const { left, right } = getHorizontalExtent(row, date);
+  return listLabels(above).find((label) => {
+    const extent = getHorizontalExtent(above, label);
+    return extent.left < right && left < extent.right;
+  })?.keyword;
+}

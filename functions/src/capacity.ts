@@ -8,9 +8,10 @@ export const THREADS_PER_WORKER = 1;
 export const QUEUE_LIMITS: QueueLimits = { perInstall: 4, perAddress: 10, total: 16 };
 export const RETRY_AFTER_SECONDS = 10;
 
-// Together these stay below the app's 60 s timeout, so the app always receives an error code.
+// Together these stay below `timeoutSeconds`, so the caller receives our error and not the platform's.
 export const QUEUE_TIMEOUT_MS = 20_000;
 export const JOB_TIMEOUT_MS = 30_000;
+export const TERMINATION_GRACE_MS = 5_000;
 
 export const INSTANCE_OPTIONS: HttpsOptions = {
   cpu: WORKER_COUNT * THREADS_PER_WORKER,

@@ -8,6 +8,7 @@ import {
   JOB_TIMEOUT_MS,
   QUEUE_LIMITS,
   QUEUE_TIMEOUT_MS,
+  TERMINATION_GRACE_MS,
   THREADS_PER_WORKER,
   WORKER_COUNT,
 } from "./capacity";
@@ -33,8 +34,9 @@ onInit(() => {
     workerPool: new WorkerPool({
       workerPath: path.join(__dirname, "worker.js"),
       workerCount: WORKER_COUNT,
-      workerData: { threadCount: THREADS_PER_WORKER },
+      threadCount: THREADS_PER_WORKER,
       jobTimeoutMs: JOB_TIMEOUT_MS,
+      terminationGraceMs: TERMINATION_GRACE_MS,
     }),
   };
 });

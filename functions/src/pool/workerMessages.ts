@@ -2,6 +2,7 @@ import type { ErrorResponse, ExtractionResult } from "../../../contract/extracti
 
 export interface WorkerData {
   threadCount: number;
+  jobTimeoutMs: number;
 }
 
 /** A refusal is returned as data, because a thrown error loses its `code` between threads. */

@@ -6,25 +6,26 @@ import type { ExtractionRequest } from "../extract";
 import { ExtractionError } from "../extractionError";
 import { logUnexpectedError } from "../logging";
 
-export interface WorkerPoolOptions {
+export interface WorkerPoolOptions extends WorkerData {
   workerPath: string;
   workerCount: number;
-  workerData: WorkerData;
-  jobTimeoutMs: number;
+  /** A worker exits at `jobTimeoutMs`. If its event loop is blocked, it is terminated this much later. */
+  terminationGraceMs: number;
 }
 
 /** Worker threads that extract one document each. One that crashes or times out is replaced. */
 export class WorkerPool {
+  private readonly options: WorkerPoolOptions;
   private readonly piscina: Piscina<ExtractionRequest, WorkerResponse>;
-  private readonly jobTimeoutMs: number;
 
-  constructor({ workerPath, workerCount, workerData, jobTimeoutMs }: WorkerPoolOptions) {
-    this.jobTimeoutMs = jobTimeoutMs;
+  constructor(options: WorkerPoolOptions) {
+    const { workerPath, workerCount, threadCount, jobTimeoutMs } = options;
+    this.options = options;
     this.piscina = new Piscina({
       filename: workerPath,
       minThreads: workerCount,
       maxThreads: workerCount,
-      workerData,
+      workerData: { threadCount, jobTimeoutMs } satisfies WorkerData,
       // An idle worker's event loop must keep running to finalize its native buffers.
       atomics: "disabled",
     });
@@ -32,16 +33,24 @@ export class WorkerPool {
   }
 
   async extractDocument(request: ExtractionRequest): Promise<ExtractionResult> {
-    const signal = AbortSignal.timeout(this.jobTimeoutMs);
-    const response = await this.piscina.run(request, { signal }).catch((error: unknown) => {
-      if (!signal.aborted) throw error;
-      throw new ExtractionError("timeout", `Extraction exceeded ${this.jobTimeoutMs} ms.`);
-    });
+    const response = await this.runJob(request);
     if ("error" in response) throw new ExtractionError(response.error.code, response.error.message);
     return response.result;
   }
 
   terminateWorkers(): Promise<void> {
     return this.piscina.destroy();
+  }
+
+  private async runJob(request: ExtractionRequest): Promise<WorkerResponse> {
+    const { jobTimeoutMs, terminationGraceMs } = this.options;
+    const timeoutSignal = AbortSignal.timeout(jobTimeoutMs);
+    const terminationSignal = AbortSignal.timeout(jobTimeoutMs + terminationGraceMs);
+    try {
+      return await this.piscina.run(request, { signal: terminationSignal });
+    } catch (error) {
+      if (!timeoutSignal.aborted) throw error;
+      throw new ExtractionError("timeout", `Extraction exceeded ${jobTimeoutMs} ms.`);
+    }
   }
 }

@@ -7,7 +7,8 @@ export function createFakeWorkerPool() {
   return new WorkerPool({
     workerPath: path.join(__dirname, "fakeWorker.js"),
     workerCount: 1,
-    workerData: { threadCount: 1 },
+    threadCount: 1,
     jobTimeoutMs: 30_000,
+    terminationGraceMs: 5_000,
   });
 }

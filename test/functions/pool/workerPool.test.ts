@@ -35,12 +35,13 @@ test.each(["exit", "uncaught"])("a worker that crashes (%s) is replaced", async 
   expect(await getThreadId()).not.toBe(threadId);
 });
 
-test("a worker in an infinite loop is replaced at the job timeout", async () => {
+test("a worker in an infinite loop is terminated and replaced", async () => {
   const threadId = await getThreadId();
   const timeout = new AbortController();
-  jest.spyOn(AbortSignal, "timeout").mockReturnValueOnce(timeout.signal);
+  jest.spyOn(AbortSignal, "timeout").mockReturnValue(timeout.signal);
 
   const job = runCommand("loop");
+  jest.restoreAllMocks();
   setTimeout(() => timeout.abort(), 100);
 
   await expect(job).rejects.toMatchObject({ code: "timeout" });

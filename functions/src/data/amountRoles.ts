@@ -54,7 +54,7 @@ export const AMOUNT_ROLE_RULES: AmountRoleRule[] = [
   { role: "grandTotal", sequence: [["grandTotal"]] },
   { role: "gross", sequence: [["gross"]] },
   { role: "net", sequence: [["net"]] },
-  { role: "tax", sequence: [["tax"]] },
+  { role: "tax", sequence: [["tax", "localTax"]] },
   { role: "fee", sequence: [["fee"]] },
   { role: "subtotal", sequence: [["subtotal"]] },
   { role: "due", sequence: [["due"]] },

@@ -31,7 +31,7 @@ export const CURRENCY_WEIGHTS = {
 export const DATE_LABEL_WEIGHTS: Partial<Record<Keyword, number>> = {
   issueDate: 5,
   date: 2,
-  endDate: 0.5,
+  endDate: 1.5,
   startDate: -2.5,
   dueDate: -4,
 };
@@ -43,16 +43,20 @@ export const DATE_WEIGHTS = {
   isLoose: -1.5,
   hasTime: 2,
   isFirst: 1,
+  isOnPriceRow: -2,
+  isInRange: -2.5,
+  isInSentence: -1.5,
   readConfidence: 1,
   isStructured: 12,
   isInStructuredMonth: 5,
   isRepeated: 1.5,
   isFuture: -5,
-  excessAgeYears: -0.3,
+  ageYears: -0.08,
+  excessAgeYears: -0.2,
 };
 
 /** The score of the answer that the document prints no date. */
-export const NO_DATE_SCORE = -2.5;
+export const NO_DATE_SCORE = -3.5;
 
 export const TOTAL_LABEL_WEIGHTS: Record<AmountRole, number> = {
   grandTotal: 5.5,
@@ -69,8 +73,8 @@ export const TOTAL_LABEL_WEIGHTS: Record<AmountRole, number> = {
   count: 0,
   rounding: 0,
   unitPrice: -1,
-  tax: -1,
-  fee: -2,
+  tax: 0,
+  fee: 0,
   tip: -2,
   discount: -3,
   change: -3,
@@ -83,7 +87,7 @@ export const TOTAL_LABEL_WEIGHTS: Record<AmountRole, number> = {
 export const TOTAL_WEIGHTS = {
   label: 1,
   isStructured: 12,
-  repetition: 0.8,
+  logRowCount: 0.8,
   isAlsoPayment: 1,
   isLargest: 1.5,
   isTall: 0.7,
@@ -94,9 +98,12 @@ export const TOTAL_WEIGHTS = {
   includesSuggestedTip: -6,
   isForeignCurrency: -4,
   isZero: -8,
-  isBareInteger: -3,
-  isAlternativeReading: -1,
-  isUnprinted: -1,
+  isDamaged: -2.5,
+  isAlternativeReading: -0.5,
+  isUnprinted: -3.5,
+  derivationCount: 3,
+  resemblesTotal: 5,
+  resemblesUnclearTotal: 1.5,
 };
 
 /** The score of the answer that no candidate is the total. */
@@ -110,9 +117,14 @@ export const TAX_LINE_WEIGHTS = {
   hasAmbiguousLabel: 2,
   isOnTaxRow: 1.5,
   matchesRowRate: 3,
-  matchesRegionalRate: 1,
+  matchesRegionalRate: 0.6,
   completesRowSum: 2,
+  completesColumnSum: 1,
+  isBesideTaxRow: 0.4,
+  hasRate: 0.5,
   isLargestOnRow: -2.5,
+  isRate: -3,
+  isLevyBesideVat: -4,
 };
 
 export const TAX_WEIGHTS = {

@@ -3,7 +3,7 @@ import type { Evidence, LineReference } from "../evidence";
 import { answerAmounts } from "./amounts/answerAmounts";
 import { answerCurrency } from "./currency/answerCurrency";
 import { answerDate } from "./date/answerDate";
-import { MIN_CERTAIN_CONFIDENCE } from "./fieldAnswer";
+import type { Assessment } from "./fieldAnswer";
 import { layOutRows } from "./layout/layOutRows";
 import { parseStructuredSources } from "./structured/parseStructuredSources";
 import { tagDocument } from "./tag/tagDocument";
@@ -21,6 +21,10 @@ export interface Interpretation {
   linesToReread: LineReference[];
 }
 
+/** A field with a lower confidence is listed in `uncertain`. */
+const MIN_CERTAIN_CONFIDENCE = 0.75;
+/** The lines behind a field with a lower confidence are read again. */
+const MIN_SETTLED_CONFIDENCE = 0.9;
 const MAX_REREAD_LINE_COUNT = 6;
 
 export function interpretEvidence(
@@ -41,7 +45,6 @@ export function interpretEvidence(
   });
 
   const fields = { vendor, date, currency, subtotal, tax, total };
-  const doubtfulCells = new Set([total, date, tax].flatMap((field) => field.doubtfulCells ?? []));
   return {
     result: {
       vendor: vendor.name,
@@ -58,9 +61,14 @@ export function interpretEvidence(
         (name) => fields[name].confidence < MIN_CERTAIN_CONFIDENCE,
       ),
     },
-    linesToReread: [...doubtfulCells]
-      .filter(({ minConfidence }) => minConfidence < 0.8)
-      .slice(0, MAX_REREAD_LINE_COUNT)
-      .map(({ reference }) => reference),
+    linesToReread: listLinesToReread([date, total, tax]),
   };
+}
+
+function listLinesToReread(fields: Assessment[]): LineReference[] {
+  const cells = fields
+    .filter(({ confidence }) => confidence < MIN_SETTLED_CONFIDENCE)
+    .flatMap(({ sourceCells = [] }) => sourceCells)
+    .filter(({ minConfidence }) => minConfidence < 1);
+  return [...new Set(cells)].slice(0, MAX_REREAD_LINE_COUNT).map(({ reference }) => reference);
 }

@@ -17,14 +17,21 @@ export function sortByScore<Candidate extends { score: number }>(
   return candidates.toSorted((first, second) => second.score - first.score);
 }
 
-/** Sorts candidates from best to worst and turns their log-odds scores into probabilities. */
+/**
+ * Sorts candidates from best to worst and turns their log-odds scores into probabilities.
+ * `noneScore` is the score of the outcome that no candidate is right.
+ */
 export function addProbabilities<Candidate extends { score: number }>(
   candidates: readonly Candidate[],
+  noneScore = -Infinity,
 ): (Candidate & { probability: number })[] {
   const sorted = sortByScore(candidates);
-  const getOdds = ({ score }: Candidate) => Math.exp(score - (sorted[0]?.score ?? 0));
-  const oddsSum = sorted.reduce((sum, candidate) => sum + getOdds(candidate), 0);
-  return sorted.map((candidate) => ({ ...candidate, probability: getOdds(candidate) / oddsSum }));
+  const getOdds = (score: number) => Math.exp(score - (sorted[0]?.score ?? 0));
+  const oddsSum = sorted.reduce((sum, { score }) => sum + getOdds(score), getOdds(noneScore));
+  return sorted.map((candidate) => ({
+    ...candidate,
+    probability: getOdds(candidate.score) / oddsSum,
+  }));
 }
 
 export function sumProbabilities<Candidate extends { probability: number }>(

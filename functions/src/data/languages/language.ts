@@ -15,6 +15,8 @@ export type Keyword =
   | "net"
   | "gross"
   | "tax"
+  /** A tax of a city or on lodging: part of US sales tax, but outside VAT. */
+  | "localTax"
   /** Tax that is printed for information and is not part of the invoice's arithmetic. */
   | "taxEstimate"
   | "withholding"

@@ -103,6 +103,7 @@ export const EUROPE: Region[] = [
     code: "PT",
     prior: 2,
     languages: ["pt"],
+    dateOrders: { dayFirst: 0.695, monthFirst: 0.005, yearFirst: 0.3 },
     taxRates: [23, 13, 6, 22, 16],
     callingCode: 351,
     terms: `atcud, contribuinte, multibanco, nipc, fatura simplificada, programa certificado,

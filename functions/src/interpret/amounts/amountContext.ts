@@ -17,7 +17,7 @@ export interface AmountContext extends AmountClues {
   minorUnit: number;
   printedRates: number[];
   regionalRates: number[];
-  hasTaxLabel: boolean;
+  taxRowIndexes: Set<number>;
 }
 
 /** The highest VAT rate is Hungary's 27 %. */
@@ -33,6 +33,8 @@ export function createAmountContext(document: TaggedDocument, clues: AmountClues
       (percent) => percent > 0 && percent <= MAX_TAX_PERCENT,
     ),
     regionalRates: document.regions[0]?.region.taxRates ?? [],
-    hasTaxLabel: document.rows.some(({ role }) => role === "tax"),
+    taxRowIndexes: new Set(
+      document.rows.filter(({ role }) => role === "tax").map(({ index }) => index),
+    ),
   };
 }

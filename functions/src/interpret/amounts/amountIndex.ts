@@ -1,4 +1,5 @@
 import type { AmountRole } from "../../data/amountRoles";
+import { groupBy } from "../groupBy";
 import type { LabeledAmount } from "./labelAmounts";
 
 /** The roles that claim to be the total. */
@@ -21,12 +22,7 @@ export interface AmountIndex {
 
 export function createAmountIndex(amountsByRow: LabeledAmount[][]): AmountIndex {
   const amounts = amountsByRow.flat();
-  const amountsByMagnitude = new Map<number, LabeledAmount[]>();
-  for (const amount of amounts) {
-    const occurrences = amountsByMagnitude.get(Math.abs(amount.value)) ?? [];
-    occurrences.push(amount);
-    amountsByMagnitude.set(Math.abs(amount.value), occurrences);
-  }
+  const amountsByMagnitude = groupBy(amounts, ({ value }) => Math.abs(value));
   const labeledAmounts = amounts.filter(({ role }) => role !== null);
   const getOccurrences = (magnitude: number) => amountsByMagnitude.get(magnitude) ?? [];
   return {
@@ -41,6 +37,9 @@ export function createAmountIndex(amountsByRow: LabeledAmount[][]): AmountIndex 
   };
 }
 
-export function filterByRole(amounts: LabeledAmount[], roles: AmountRole[]): LabeledAmount[] {
+export function filterByRole(
+  amounts: LabeledAmount[],
+  roles: readonly AmountRole[],
+): LabeledAmount[] {
   return amounts.filter(({ role }) => role !== null && roles.includes(role));
 }

@@ -5,6 +5,7 @@ import { type AmountContext, MAX_TAX_PERCENT } from "./amountContext";
 import { type AmountIndex, NET_ROLES } from "./amountIndex";
 import type { TaxLine } from "./findTaxLines";
 import type { TaxCandidate } from "./proposeTaxes";
+import type { TotalCandidate } from "./proposeTotals";
 
 export type SumFeatures = Features<keyof typeof SUM_WEIGHTS>;
 
@@ -17,7 +18,7 @@ export function createSumChecker(context: AmountContext, taxLines: TaxLine[]) {
   const adjustments = listAdjustments(index);
   const tips = [0, ...index.listValues(["tip"])];
 
-  return (total: number, tax: TaxCandidate): SumFeatures => {
+  return ({ value: total, features }: TotalCandidate, tax: TaxCandidate): SumFeatures => {
     const isPlausibleTax = (value: number) =>
       value * (100 + MAX_TAX_PERCENT) <= total * MAX_TAX_PERCENT;
     const explainedValues = new Set([0, ...tax.runs.flat().map(({ value }) => value)]);
@@ -29,9 +30,11 @@ export function createSumChecker(context: AmountContext, taxLines: TaxLine[]) {
     if (value === null || value === 0) return { omitsTaxLine };
     if (!isPlausibleTax(value)) return { isTaxTooHigh: true };
 
-    const nets = tax.isDerived
-      ? []
-      : adjustments.map((adjustment) => sumAmounts([total, -value, -adjustment]));
+    // A derived amount earns nothing for the sum that it came from.
+    const nets =
+      tax.isDerived || (features.isUnprinted && !features.isStructured)
+        ? []
+        : adjustments.map((adjustment) => sumAmounts([total, -value, -adjustment]));
     const netIsLabeled = nets.some((net) => index.hasRole(net, [...NET_ROLES, "total", "amount"]));
     const matchesRate = (percent: number) =>
       tips.some((tip) =>

@@ -66,14 +66,16 @@ function scoreTaxLine(
     isOnTaxRow: row.role === "tax" && !isLabelInline,
     matchesRowRate: isRateOnRow,
     matchesRegionalRate: verifiedRate !== undefined && !isRateOnRow,
-    completesRowSum:
-      value > 0 &&
-      others.some(
-        (net) =>
-          value * 100 <= net * MAX_TAX_PERCENT &&
-          others.some((gross) => isSameAmount(net + value, gross)),
-      ),
+    completesRowSum: isTaxBetween(value, others, others),
     isLargestOnRow: others.some((other) => other > 0) && others.every((other) => other < value),
+    completesColumnSum: completesColumnSum(amount, context),
+    isBesideTaxRow:
+      role !== "tax" && [-1, 1].some((offset) => context.taxRowIndexes.has(row.index + offset)),
+    hasRate: role === null && rowRates.length > 0,
+    isLevyBesideVat:
+      context.regionalRates.length > 0 &&
+      row.keywords.some(({ keyword }) => keyword === "localTax"),
+    isRate: context.regionalRates.includes(value) && others.length > 1 && !isRateOnRow,
     bias: true,
   };
   return {
@@ -82,4 +84,24 @@ function scoreTaxLine(
     percent: verifiedRate ?? rowRates[0] ?? null,
     score: scoreFeatures(features, TAX_LINE_WEIGHTS),
   };
+}
+
+/** True where the amount above plus `amount` gives the amount below, as tax between net and total. */
+function completesColumnSum({ row, value }: LabeledAmount, { index }: AmountContext): boolean {
+  const listValues = (offsets: number[]) =>
+    offsets
+      .flatMap((offset) => index.amountsByRow[row.index + offset] ?? [])
+      .map((other) => other.value);
+  return isTaxBetween(value, listValues([-1, -2]), listValues([1, 2]));
+}
+
+function isTaxBetween(tax: number, nets: number[], grosses: number[]): boolean {
+  return (
+    tax > 0 &&
+    nets.some(
+      (net) =>
+        tax * 100 <= net * MAX_TAX_PERCENT &&
+        grosses.some((gross) => isSameAmount(net + tax, gross)),
+    )
+  );
 }

@@ -61,7 +61,10 @@ export function proposeTaxes(lines: TaxLine[], { facts }: AmountContext): TaxCan
 }
 
 /** Proposes `total` minus each net amount, for a tax whose label or digits were misread. */
-export function deriveTaxes(total: number, { index, hasTaxLabel }: AmountContext): TaxCandidate[] {
+export function deriveTaxes(
+  total: number,
+  { index, taxRowIndexes }: AmountContext,
+): TaxCandidate[] {
   return index.listValues(NET_ROLES).flatMap((net) => {
     const value = sumAmounts([total, -net]);
     const occurrences = index.getOccurrences(value);
@@ -70,7 +73,7 @@ export function deriveTaxes(total: number, { index, hasTaxLabel }: AmountContext
     const isPrinted = occurrences.length > 0;
     const features = {
       isDifference: true,
-      isUnprintedDifferenceWithLabel: !isPrinted && hasTaxLabel,
+      isUnprintedDifferenceWithLabel: !isPrinted && taxRowIndexes.size > 0,
     };
     return [
       { value, runs: [], isDerived: !isPrinted, score: scoreFeatures(features, TAX_WEIGHTS) },

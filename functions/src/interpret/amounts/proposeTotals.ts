@@ -1,15 +1,13 @@
+import { distance } from "fastest-levenshtein";
+
 import { TOTAL_LABEL_WEIGHTS, TOTAL_WEIGHTS } from "../../data/weights";
-import { sumAmounts } from "../arithmetic";
+import { isSameAmount } from "../arithmetic";
+import { isClearlyRead } from "../readConfidence";
 import { type Features, scoreFeatures, sortByScore } from "../scoring";
 import type { AmountContext } from "./amountContext";
-import {
-  type AmountIndex,
-  filterByRole,
-  NET_ROLES,
-  PAYMENT_ROLES,
-  TOTAL_ROLES,
-} from "./amountIndex";
+import { filterByRole, PAYMENT_ROLES, TOTAL_ROLES } from "./amountIndex";
 import type { LabeledAmount } from "./labelAmounts";
+import { relateTotals } from "./relateTotals";
 
 type TotalFeatures = Features<keyof typeof TOTAL_WEIGHTS>;
 
@@ -21,39 +19,67 @@ export interface TotalCandidate {
 }
 
 /** A label that is not beside its amount counts for this fraction of its weight. */
-const DISTANT_LABEL_FACTOR = 0.5;
+const DISTANT_LABEL_FACTOR = 0.6;
+const MAX_REPETITION_COUNT = 4;
+const MIN_TALL_HEIGHT = 1.3;
+/** Sums differ from the total by this many minor units through rounding alone. */
+const MAX_ROUNDING_UNITS = 5;
 
-/** Proposes every printed amount and the sums that stand in for an unreadable total, best first. */
-export function proposeTotals(context: AmountContext): TotalCandidate[] {
+/** Proposes every printed amount, and the sums that stand in for a misread total, best first. */
+export function proposeTotals(context: AmountContext, taxes: number[]): TotalCandidate[] {
   const { index, facts, itemSums } = context;
-  const netPayments = combine(index.listValues(PAYMENT_ROLES), index.listValues(["change"]), -1);
-  const values = new Set([
-    ...facts.flatMap(({ total }) => (total === undefined ? [] : [Math.abs(total)])),
-    ...index.amounts.map(({ value }) => Math.abs(value)),
-    ...combine(index.listValues(NET_ROLES), index.listValues(["tax"]), 1),
-    ...netPayments,
-    ...itemSums.slice(0, 1),
-  ]);
+  const relations = relateTotals(index, taxes);
+  const derivations = [
+    relations.netPlusTax,
+    relations.paymentMinusChange,
+    relations.amountPlusTip,
+    itemSums.slice(0, 1),
+  ];
+  const statedTotals = facts.flatMap(({ total }) => (total === undefined ? [] : Math.abs(total)));
+  const printedTotals = index
+    .listValues(TOTAL_ROLES)
+    .flatMap((value) => filterByRole(index.getOccurrences(value), TOTAL_ROLES).slice(0, 1));
   const largestValue = index.amounts
     .filter(
-      ({ role, isAlternative }) =>
-        !isAlternative && (role === null || (role !== "cash" && TOTAL_LABEL_WEIGHTS[role] >= 0)),
+      (amount) =>
+        amount.isMonetary && !amount.isAlternative && amount.role !== "cash" && canBeTotal(amount),
     )
     .reduce((max, { value }) => Math.max(max, Math.abs(value)), 0);
-  const { adjustedTotals, supersededTotals, suggestedTotals } = relateTotals(index);
+  const values = new Set([
+    ...statedTotals,
+    ...index.amounts.map(({ value }) => Math.abs(value)),
+    ...derivations.flat(),
+  ]);
+
+  const describePrinted = (value: number): TotalFeatures => ({
+    ...describeOccurrences(index.getOccurrences(value), context),
+    isLargest: value === largestValue,
+    equalsPaymentMinusChange: relations.paymentMinusChange.includes(value),
+    equalsItemSum: itemSums.includes(value),
+    isAdjustedTotal: relations.adjustments.some(({ after }) => after === value),
+    isSuperseded: relations.adjustments.some(({ before }) => before === value),
+    includesSuggestedTip:
+      relations.amountPlusSuggestedTip.includes(value) && !index.hasRole(value, PAYMENT_ROLES),
+  });
+  const describeUnprinted = (value: number): TotalFeatures => {
+    const similarTotals = printedTotals.filter((amount) => isMisreadingOf(amount, value, context));
+    return {
+      isUnprinted: true,
+      derivationCount: derivations.filter((derived) => derived.includes(value)).length,
+      resemblesTotal: similarTotals.length > 0,
+      resemblesUnclearTotal: similarTotals.some(
+        ({ cell, isMonetary }) => !isMonetary || !isClearlyRead(cell),
+      ),
+    };
+  };
 
   return sortByScore(
     [...values].map((value) => {
-      const features: TotalFeatures = {
-        ...describeOccurrences(index.getOccurrences(value), context),
-        isStructured: facts.some(({ total }) => total !== undefined && Math.abs(total) === value),
+      const describe = index.getOccurrences(value).length > 0 ? describePrinted : describeUnprinted;
+      const features = {
+        ...describe(value),
+        isStructured: statedTotals.includes(value),
         isZero: value === 0,
-        isLargest: value === largestValue,
-        equalsPaymentMinusChange: netPayments.includes(value),
-        equalsItemSum: itemSums.includes(value),
-        isAdjustedTotal: adjustedTotals.has(value),
-        isSuperseded: supersededTotals.has(value),
-        includesSuggestedTip: suggestedTotals.has(value),
       };
       return { value, features, score: scoreFeatures(features, TOTAL_WEIGHTS) };
     }),
@@ -64,21 +90,20 @@ function describeOccurrences(
   occurrences: LabeledAmount[],
   { currency }: AmountContext,
 ): TotalFeatures {
-  if (occurrences.length === 0) return { isUnprinted: true };
-  const supporting = occurrences.filter((amount) => getLabelWeight(amount) >= 0);
+  const supporting = occurrences.filter(canBeTotal);
+  const rowCount = new Set(supporting.map(({ row }) => row)).size;
   return {
     label: occurrences.reduce((max, amount) => Math.max(max, getLabelWeight(amount)), -Infinity),
-    repetition: Math.log2(Math.min(4, Math.max(1, new Set(supporting.map(({ row }) => row)).size))),
-    isAlsoPayment:
-      filterByRole(occurrences, TOTAL_ROLES).length > 0 &&
-      filterByRole(occurrences, PAYMENT_ROLES).length > 0,
-    isTall: supporting.some(({ cell }) => cell.height > 1.3),
+    logRowCount: Math.log2(Math.min(MAX_REPETITION_COUNT, Math.max(1, rowCount))),
+    isAlsoPayment: [TOTAL_ROLES, PAYMENT_ROLES].every(
+      (roles) => filterByRole(occurrences, roles).length > 0,
+    ),
+    isTall: supporting.some(({ cell }) => cell.height >= MIN_TALL_HEIGHT),
     isForeignCurrency: occurrences.every(
-      ({ currencies }) =>
-        currency !== null && currencies.length === 1 && currencies[0] !== currency,
+      ({ currencies }) => currencies.length === 1 && currencies[0] !== currency,
     ),
     isAlternativeReading: occurrences.every(({ isAlternative }) => isAlternative),
-    isBareInteger: occurrences.every(({ isMonetary }) => !isMonetary),
+    isDamaged: occurrences.every(({ isMonetary }) => !isMonetary),
   };
 }
 
@@ -86,50 +111,20 @@ function getLabelWeight({ role, isLabelInline }: LabeledAmount): number {
   return role === null ? 0 : TOTAL_LABEL_WEIGHTS[role] * (isLabelInline ? 1 : DISTANT_LABEL_FACTOR);
 }
 
-/** Finds the totals that follow from an earlier total by a printed tip, fee, discount or rounding. */
-function relateTotals(index: AmountIndex) {
-  const totals = index.listValues([...TOTAL_ROLES, "amount", "subtotal"]);
-  const roundings = index.listValues(["rounding"]);
-  const adjustments = [
-    ...index.listValues(["tip", "fee"]),
-    ...roundings,
-    ...[...roundings, ...index.listValues(["discount"])].map((value) => -value),
-  ].filter((value) => value !== 0);
-  const adjustedTotals = new Set<number>();
-  const supersededTotals = new Set<number>();
-  for (const total of totals) {
-    const firstRowIndex = index.getOccurrences(total)[0]?.row.index ?? 0;
-    for (const adjustment of adjustments) {
-      const adjusted = sumAmounts([total, adjustment]);
-      const laterTotals = filterByRole(index.getOccurrences(adjusted), [
-        ...TOTAL_ROLES,
-        ...PAYMENT_ROLES,
-        "rounding",
-      ]);
-      if (
-        adjusted === 0 ||
-        total === 0 ||
-        !laterTotals.some(({ row }) => row.index > firstRowIndex)
-      )
-        continue;
-      adjustedTotals.add(adjusted);
-      supersededTotals.add(total);
-    }
-  }
-  return {
-    adjustedTotals,
-    supersededTotals,
-    suggestedTotals: new Set(combine(totals, index.listValues(["suggestion"]), 1)),
-  };
+function canBeTotal(amount: LabeledAmount): boolean {
+  return getLabelWeight(amount) >= 0;
 }
 
-/** Returns each positive `first + sign × second` with two non-zero operands. */
-function combine(firstValues: number[], secondValues: number[], sign: 1 | -1): number[] {
-  return firstValues
-    .flatMap((first) =>
-      secondValues
-        .filter((second) => first > 0 && second > 0)
-        .map((second) => sumAmounts([first, sign * second])),
-    )
-    .filter((value) => value > 0);
+/** True where one wrong, lost or added digit turns `value` into `amount`. */
+function isMisreadingOf(
+  amount: LabeledAmount,
+  value: number,
+  { minorUnit }: AmountContext,
+): boolean {
+  if (amount.isMonetary && isSameAmount(amount.value, value, MAX_ROUNDING_UNITS * minorUnit))
+    return false;
+  const printedDigits = String(
+    Math.round(Math.abs(amount.value) * 10 ** amount.fractionDigitCount),
+  );
+  return distance(printedDigits, String(Math.round(value / minorUnit))) <= 1;
 }

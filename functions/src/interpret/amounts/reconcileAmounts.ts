@@ -1,3 +1,4 @@
+import { MAX_AMOUNT } from "../../../../contract/extraction";
 import { NO_TOTAL_SCORE, SUM_WEIGHTS } from "../../data/weights";
 import { addProbabilities, scoreFeatures } from "../scoring";
 import type { AmountContext } from "./amountContext";
@@ -7,8 +8,7 @@ import { deriveTaxes, NO_TAX, proposeTaxes, type TaxCandidate } from "./proposeT
 import { proposeTotals, type TotalCandidate } from "./proposeTotals";
 
 export interface Combination {
-  /** Null where no candidate is the total. */
-  total: TotalCandidate | null;
+  total: TotalCandidate;
   tax: TaxCandidate;
   features: SumFeatures;
   score: number;
@@ -22,11 +22,15 @@ export function reconcileAmounts(context: AmountContext): Combination[] {
   const taxLines = findTaxLines(context);
   const taxes = proposeTaxes(taxLines, context).slice(0, 2 * MAX_CANDIDATE_COUNT);
   const checkSums = createSumChecker(context, taxLines);
-  const combinations = proposeTotals(context)
+  const combinations = proposeTotals(
+    context,
+    taxes.slice(0, 3).map(({ value }) => value ?? 0),
+  )
+    .filter(({ value }) => value <= MAX_AMOUNT)
     .slice(0, MAX_CANDIDATE_COUNT)
     .flatMap((total) =>
       [NO_TAX, ...taxes, ...deriveTaxes(total.value, context)].map((tax) => {
-        const features = checkSums(total.value, tax);
+        const features = checkSums(total, tax);
         return {
           total,
           tax,
@@ -35,8 +39,7 @@ export function reconcileAmounts(context: AmountContext): Combination[] {
         };
       }),
     );
-  return addProbabilities([
-    ...combinations,
-    { total: null, tax: NO_TAX, features: {}, score: NO_TOTAL_SCORE },
-  ]);
+  return addProbabilities(combinations, NO_TOTAL_SCORE).filter(
+    ({ score }) => score > NO_TOTAL_SCORE,
+  );
 }

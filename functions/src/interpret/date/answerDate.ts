@@ -1,5 +1,6 @@
 import { DATE_WEIGHTS, NO_DATE_SCORE } from "../../data/weights";
-import { estimateReadConfidence, type FieldAnswer } from "../fieldAnswer";
+import type { FieldAnswer } from "../fieldAnswer";
+import { estimateReadConfidence } from "../readConfidence";
 import { addProbabilities, scoreFeatures, sortByScore } from "../scoring";
 import type { StructuredFacts } from "../structured/structuredFacts";
 import type { TaggedDocument } from "../tag/taggedDocument";
@@ -31,6 +32,7 @@ export function answerDate(
       isRepeated: cells.length > 1,
       // The user's day may be one ahead of the server's.
       isFuture: ageInDays < -1,
+      ageYears: Math.max(0, ageInDays / 365),
       excessAgeYears: Math.max(0, ageInDays / 365 - PLAUSIBLE_AGE_YEARS),
     };
     return {
@@ -47,6 +49,6 @@ export function answerDate(
   return {
     value: best.date,
     confidence: best.features.isFuture ? 0 : best.probability * readConfidence,
-    doubtfulCells: best.cells,
+    sourceCells: best.cells,
   };
 }

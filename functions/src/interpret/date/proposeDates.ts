@@ -1,6 +1,6 @@
 import type { Keyword } from "../../data/languages/language";
 import { DATE_LABEL_WEIGHTS, DATE_WEIGHTS } from "../../data/weights";
-import { type Cell, getHorizontalExtent } from "../layout/row";
+import { type Cell, getHorizontalExtent, isOverlapping } from "../layout/row";
 import { scoreFeatures } from "../scoring";
 import type { TaggedDate, TaggedDocument, TaggedRow } from "../tag/taggedDocument";
 import { estimateDateOrders } from "./estimateDateOrders";
@@ -14,6 +14,8 @@ export interface DateCandidate {
 
 /** Largest number of characters between a label and its date. */
 const MAX_LABEL_GAP = 14;
+/** A longer cell is prose. */
+const MAX_FIELD_LENGTH = 50;
 
 export function proposeDates(document: TaggedDocument): DateCandidate[] {
   const { rows } = document;
@@ -38,6 +40,9 @@ export function proposeDates(document: TaggedDocument): DateCandidate[] {
           isLoose,
           hasTime: row.times.length > 0,
           isFirst: row === firstDatedRow,
+          isOnPriceRow: row.prices.length > 0 && row.times.length === 0,
+          isInRange: row.dates.filter((other) => isOverlapping(other, cell)).length > 1,
+          isInSentence: cell.text.length > MAX_FIELD_LENGTH && row.times.length === 0,
           readConfidence: cell.minConfidence,
         };
         return { date, cell, score: scoreFeatures(features, DATE_WEIGHTS) };

@@ -1,4 +1,5 @@
 import type { Box, Page } from "../../evidence";
+import { findResidualSlope } from "./findResidualSlope";
 import type { PositionedLine } from "./row";
 
 /** Bounds on the work for one page. A dense A4 table has about 1,000 lines. */
@@ -7,8 +8,8 @@ const MAX_LINE_LENGTH = 300;
 
 /** Lines on each side, in vertical order, that vote on the local slope. */
 const SLOPE_NEIGHBOR_COUNT = 12;
-/** Vertical distance, in text heights, at which a vote on the local slope counts half. */
-const SLOPE_HALF_DISTANCE = 2.5;
+/** Distances, in text heights, at which a vote on the local slope counts a quarter. */
+const SLOPE_RANGE = { horizontal: 8, vertical: 3 };
 
 /**
  * Returns the page's lines from top to bottom. The page is rotated by its mean angle, then each
@@ -28,8 +29,15 @@ export function deskewPage(page: Page, pageIndex: number): PositionedLine[] {
   const rotatedBoxes = rotatedLines.map(({ box }) => box);
   const pivotX = getMedian(rotatedBoxes.map(({ centerX }) => centerX));
 
-  return rotatedLines
-    .map(({ text, confidence, minConfidence, alternatives = [], box, lineIndex }, index) => ({
+  const shearedLines = rotatedLines.map((line, index) => ({
+    ...line,
+    box: shearBox(line.box, getLocalSlope(rotatedBoxes, index, pivotX), pivotX),
+  }));
+  const residualSlope =
+    page.source === "ocr" ? findResidualSlope(shearedLines.map(({ box }) => box)) : 0;
+
+  return shearedLines
+    .map(({ text, confidence, minConfidence, alternatives = [], box, lineIndex }) => ({
       text,
       confidence,
       minConfidence,
@@ -37,7 +45,7 @@ export function deskewPage(page: Page, pageIndex: number): PositionedLine[] {
       reference: { pageIndex, lineIndex },
       left: box.centerX - box.width / 2,
       right: box.centerX + box.width / 2,
-      centerY: box.centerY - getLocalSlope(rotatedBoxes, box, index) * (box.centerX - pivotX),
+      centerY: shearBox(box, residualSlope, pivotX).centerY,
       height: box.height,
     }))
     .sort((first, second) => first.centerY - second.centerY);
@@ -60,13 +68,23 @@ function transformBox(box: Box, pageAngle: number, textHeight: number): Box {
   };
 }
 
-function getLocalSlope(boxes: Box[], box: Box, index: number): number {
+function shearBox(box: Box, slope: number, pivotX: number): Box {
+  return { ...box, centerY: box.centerY - slope * (box.centerX - pivotX) };
+}
+
+/** Returns the slope of the text halfway between the box at `index` and `pivotX`. */
+function getLocalSlope(boxes: Box[], index: number, pivotX: number): number {
+  const box = boxes[index];
+  if (!box) return 0;
   const neighbors = boxes.slice(
     Math.max(0, index - SLOPE_NEIGHBOR_COUNT),
     index + SLOPE_NEIGHBOR_COUNT + 1,
   );
-  const getProximity = ({ centerY }: Box) =>
-    1 / (1 + ((centerY - box.centerY) / SLOPE_HALF_DISTANCE) ** 2);
+  const getProximity = ({ centerX, centerY }: Box) => {
+    const horizontalDistance = (centerX - (box.centerX + pivotX) / 2) / SLOPE_RANGE.horizontal;
+    const verticalDistance = (centerY - box.centerY) / SLOPE_RANGE.vertical;
+    return 1 / (1 + horizontalDistance ** 2 + verticalDistance ** 2) ** 2;
+  };
   return Math.tan(getMeanAngle(neighbors, getProximity));
 }
 

@@ -1,40 +1,58 @@
 import type { Keyword, LanguageCode } from "../../data/languages/language";
 import { LANGUAGES } from "../../data/languages/languages";
 import { splitPhraseList } from "../../data/phraseList";
+import { isOverlapping } from "../layout/row";
+import { createFuzzyMatcher } from "../text/fuzzyMatcher";
 import { createPhraseMatcher, type PhraseMatch } from "../text/phraseMatcher";
+import { maskSpans } from "../text/spans";
 import type { TaggedKeyword } from "./taggedDocument";
+import type { LanguageShares } from "./voteOnLanguage";
 
 export type KeywordMatch = PhraseMatch<{ keyword: Keyword; language: LanguageCode }>;
 
-/** Each language's votes as a fraction of the leading language's votes. */
-export type LanguageShares = Map<LanguageCode, number>;
-
 /** Shorter keywords of one language are ordinary words or abbreviations in another: "bar". */
 const MIN_FOREIGN_KEYWORD_LENGTH = 6;
-const MIN_LANGUAGE_SHARE = 0.4;
+const MIN_LANGUAGE_SHARE = 0.5;
 
-/** Finds the phrases of all languages, since the document's language is voted on from them. */
-export const matchKeywords = createPhraseMatcher(
-  LANGUAGES.flatMap(({ code, keywords }) =>
-    (Object.keys(keywords) as Keyword[]).flatMap((keyword) =>
-      splitPhraseList(keywords[keyword]).map(
-        (phrase) => [phrase, { keyword, language: code }] as const,
-      ),
+/** The keywords that are recognized with one misread letter, and the length that this needs. */
+const MIN_FUZZY_LENGTHS: Partial<Record<Keyword, number>> = {
+  total: 5,
+  change: 6,
+  subtotal: 7,
+  grandTotal: 8,
+  due: 7,
+  tax: 8,
+  including: 8,
+  excluding: 8,
+  discount: 8,
+  rounding: 8,
+  cash: 7,
+};
+
+const ENTRIES = LANGUAGES.flatMap(({ code, keywords }) =>
+  (Object.keys(keywords) as Keyword[]).flatMap((keyword) =>
+    splitPhraseList(keywords[keyword]).map(
+      (phrase) => [phrase, { keyword, language: code }] as const,
     ),
   ),
 );
+const matchExactly = createPhraseMatcher(ENTRIES);
+const matchFuzzily = createFuzzyMatcher(
+  ENTRIES.filter(
+    ([phrase, { keyword }]) => phrase.length >= (MIN_FUZZY_LENGTHS[keyword] ?? Infinity),
+  ),
+);
 
-export function voteOnLanguage(matches: KeywordMatch[]): LanguageShares {
-  // A phrase's `values` array is shared by its matches, so each distinct phrase votes once.
-  const phrases = [
-    ...new Set(matches.filter(({ isWholeWord }) => isWholeWord).map(({ values }) => values)),
-  ];
-  const votes = LANGUAGES.map(({ code }) => ({
-    code,
-    count: 1 + phrases.filter((values) => values.some(({ language }) => language === code)).length,
-  }));
-  const maxCount = Math.max(...votes.map(({ count }) => count));
-  return new Map(votes.map(({ code, count }) => [code, count / maxCount]));
+/** Finds the phrases of all languages, since the document's language is voted on from them. */
+export function matchKeywords(foldedText: string): KeywordMatch[] {
+  let matches = matchExactly(foldedText);
+  for (const fuzzyMatch of /\d[.,] ?\d\d/.test(foldedText) ? matchFuzzily(foldedText) : []) {
+    const unmatchedText = maskSpans(foldedText, matches).slice(fuzzyMatch.start, fuzzyMatch.end);
+    if (/[a-z]{3}/.test(unmatchedText)) {
+      matches = [...matches.filter((match) => !isOverlapping(match, fuzzyMatch)), fuzzyMatch];
+    }
+  }
+  return matches.sort((first, second) => first.start - second.start);
 }
 
 /** Keeps the matches that fit the document's languages. English labels appear in every country. */
@@ -44,16 +62,12 @@ export function selectKeywords(
 ): TaggedKeyword[] {
   const getShare = (language: LanguageCode) => languageShares.get(language) ?? 0;
   return matches.flatMap(({ values, start, end }) => {
+    const isLong = end - start >= MIN_FOREIGN_KEYWORD_LENGTH;
     const meaning = values
       .toSorted((first, second) => getShare(second.language) - getShare(first.language))
       .find(
-        ({ language }) =>
-          language === "en" ||
-          getShare(language) >= MIN_LANGUAGE_SHARE ||
-          end - start >= MIN_FOREIGN_KEYWORD_LENGTH,
+        ({ language }) => isLong || language === "en" || getShare(language) >= MIN_LANGUAGE_SHARE,
       );
-    return meaning && meaning.keyword !== "neutral"
-      ? [{ keyword: meaning.keyword, start, end }]
-      : [];
+    return meaning && meaning.keyword !== "neutral" ? { keyword: meaning.keyword, start, end } : [];
   });
 }

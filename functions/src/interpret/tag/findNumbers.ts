@@ -1,12 +1,7 @@
 import { MAX_AMOUNT } from "../../../../contract/extraction";
 import type { Span } from "../layout/row";
 import { getMatchSpan } from "../text/spans";
-
-/** How a document prints its prices. */
-export interface PriceFormat {
-  decimalSeparator: "." | "," | null;
-  fractionDigitCount: number;
-}
+import type { PriceFormat } from "./priceFormat";
 
 export interface PrintedNumber extends Span {
   /** Signed, in major units. */
@@ -21,7 +16,7 @@ const NUMBER_PATTERN = new RegExp(
     // 1 234,56
     /[1-9]\d{0,2}(?: \d{3})+,\d\d(?!\d)/,
     // 8€00, and 80 .91 with a space that OCR inserted
-    /\d+(?:€| [.,] ?|[.,] )\d\d(?![.,]?\d)/,
+    /\d+(?:€|\s[.,]\s?|[.,]\s[.,]?|[.,]{2})\d\d(?![.,]?\d)/,
     // ,12
     /(?<![a-z\d.,])[.,]\d\d(?![.,]?\d)/,
     /\d+(?:[.,]\d+)?/,
@@ -31,24 +26,8 @@ const NUMBER_PATTERN = new RegExp(
   "g",
 );
 
-const TWO_DECIMALS_PATTERN = /(?<![\d.,])\d+(?:[.,]\d{3})*([.,])\d\d(?![.,]?\d| ?%)/g;
-const THREE_DIGIT_GROUP_PATTERN = /(?<![\d.,])\d{1,3}(?:[.,]\d{3})+(?![.,/-]?\d)/g;
-
 const MINUS_BEFORE_PATTERN = /(?<![\w-])-(?: ?(?:[$€£]|r\$|rm) ?)?$|(?:[$€£]|rm|^|\t) ?- ?$/;
 const MINUS_AFTER_PATTERN = /^(?: ?[€£])?-(?![\d-])/;
-
-/** Votes on the price format. `text` must have its dates masked. */
-export function detectPriceFormat(text: string): PriceFormat {
-  const separators = [...text.matchAll(TWO_DECIMALS_PATTERN)].map((match) => match[1]);
-  const groupedCount = text.match(THREE_DIGIT_GROUP_PATTERN)?.length ?? 0;
-  if (separators.length * 3 <= groupedCount)
-    return { decimalSeparator: null, fractionDigitCount: 0 };
-  const commaCount = separators.filter((separator) => separator === ",").length;
-  return {
-    decimalSeparator: commaCount * 2 > separators.length ? "," : ".",
-    fractionDigitCount: 2,
-  };
-}
 
 export function findNumbers(text: string, format: PriceFormat): PrintedNumber[] {
   return [...text.matchAll(NUMBER_PATTERN)].flatMap((match) => {

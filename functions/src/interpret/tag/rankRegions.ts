@@ -6,8 +6,8 @@ import { REGIONS } from "../../data/regions/regions";
 import { COUNTRY_WEIGHTS } from "../../data/weights";
 import { addProbabilities, scoreFeatures } from "../scoring";
 import { createPhraseMatcher } from "../text/phraseMatcher";
-import type { LanguageShares } from "./findKeywords";
-import type { PriceFormat } from "./findNumbers";
+import type { LanguageShares } from "./voteOnLanguage";
+import type { PriceFormat } from "./priceFormat";
 import type { Tokens } from "./tokenizeText";
 
 export interface CountryHints {

@@ -1,5 +1,6 @@
 import { type Cell, getHorizontalExtent, type Row } from "../layout/row";
-import { findNumbers, type PriceFormat, type PrintedNumber } from "./findNumbers";
+import { findNumbers, type PrintedNumber } from "./findNumbers";
+import type { PriceFormat } from "./priceFormat";
 import type { TaggedAmount, TaggedCurrencySign } from "./taggedDocument";
 import { tokenizeText, type Tokens } from "./tokenizeText";
 
@@ -28,7 +29,11 @@ function isMonetary(number: PrintedNumber, tokens: Tokens, format: PriceFormat):
   if (/\d[.,/-]$/.test(textBefore) || /^[.,/-]\d/.test(textAfter)) return false;
   if (fractionDigitCount >= 2) return fractionDigitCount <= Math.max(2, format.fractionDigitCount);
   if (CODE_PATTERN.test(tokens.maskedText.slice(start, end))) return false;
-  return format.fractionDigitCount === 0 || findAdjacentSign(number, tokens) !== undefined;
+  const touchesLetter = /[a-z]$/.test(textBefore) || /^[a-z]/.test(textAfter);
+  return (
+    (format.fractionDigitCount === 0 && !touchesLetter) ||
+    findAdjacentSign(number, tokens) !== undefined
+  );
 }
 
 /** A sign between two numbers belongs to the second: "2 $4.50". */
@@ -44,7 +49,11 @@ function findAdjacentSign(
 }
 
 /** Takes from each other reading of `cell` the price at about the same distance from its end. */
-function listAlternativeValues(number: PrintedNumber, cell: Cell, format: PriceFormat): number[] {
+export function listAlternativeValues(
+  number: PrintedNumber,
+  cell: Cell,
+  format: PriceFormat,
+): number[] {
   const values = cell.alternatives.flatMap(({ text }) => {
     const tokens = tokenizeText(text);
     return findNumbers(tokens.maskedText, format)

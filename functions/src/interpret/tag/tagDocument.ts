@@ -1,38 +1,56 @@
+import type { AmountRole } from "../../data/amountRoles";
 import type { Row } from "../layout/row";
-import { matchKeywords, selectKeywords, voteOnLanguage } from "./findKeywords";
-import { detectPriceFormat } from "./findNumbers";
+import { findDamagedPrice } from "./findDamagedPrice";
+import { matchKeywords, selectKeywords } from "./findKeywords";
+import { detectPriceFormat, type PriceFormat } from "./priceFormat";
 import { type CountryHints, rankRegions } from "./rankRegions";
 import { resolveRole } from "./resolveRole";
 import { tagAmounts } from "./tagAmounts";
-import type { TaggedDocument } from "./taggedDocument";
-import { tokenizeText } from "./tokenizeText";
+import type { TaggedDocument, TaggedKeyword, TaggedRow } from "./taggedDocument";
+import { tokenizeText, type Tokens } from "./tokenizeText";
+import { voteOnLanguage } from "./voteOnLanguage";
 
 const MIN_COUNTRY_PROBABILITY = 0.5;
+/** A price is expected after these labels, however badly it was read. */
+const PRICED_ROLES = new Set<AmountRole | null>([
+  "total",
+  "grandTotal",
+  "due",
+  "gross",
+  "taxOrGross",
+  "subtotal",
+  "cash",
+  "change",
+]);
 
 /** Marks amounts, dates, rates and labels, and votes on the language and the country. */
 export function tagDocument(rows: Row[], hints: CountryHints): TaggedDocument {
-  const tokenizedRows = rows.map((row) => {
-    const tokens = tokenizeText(row.text);
-    return { ...row, ...tokens, keywordMatches: matchKeywords(tokens.foldedText) };
-  });
-  const languageShares = voteOnLanguage(tokenizedRows.flatMap((row) => row.keywordMatches));
-  const priceFormat = detectPriceFormat(tokenizedRows.map((row) => row.maskedText).join("\n"));
+  const tokenizedRows = rows.map((row) => ({ ...row, ...tokenizeText(row.text) }));
+  const matchesByRow = tokenizedRows.map(({ foldedText }) => matchKeywords(foldedText));
+  const languageShares = voteOnLanguage(matchesByRow.flat());
+  const priceFormat = detectPriceFormat(tokenizedRows);
   const regions = rankRegions(tokenizedRows, languageShares, priceFormat, hints);
 
   return {
-    rows: tokenizedRows.map(({ keywordMatches, ...row }) => {
-      const keywords = selectKeywords(keywordMatches, languageShares);
-      return {
-        ...row,
-        keywords,
-        role: resolveRole(keywords),
-        amounts: tagAmounts(row, priceFormat),
-      };
-    }),
+    rows: tokenizedRows.map((row, index) =>
+      tagRow(row, selectKeywords(matchesByRow[index] ?? [], languageShares), priceFormat),
+    ),
     language: [...languageShares].find(([, share]) => share === 1)?.[0] ?? "en",
     country:
       regions.find(({ probability }) => probability > MIN_COUNTRY_PROBABILITY)?.region.code ?? null,
     regions,
     priceFormat,
   };
+}
+
+function tagRow(row: Row & Tokens, keywords: TaggedKeyword[], priceFormat: PriceFormat): TaggedRow {
+  const role = resolveRole(keywords);
+  const amounts = tagAmounts(row, priceFormat);
+  const prices = amounts.filter(({ isMonetary }) => isMonetary);
+  const lacksPrice =
+    prices.length === 0 &&
+    PRICED_ROLES.has(role) &&
+    keywords.every(({ keyword }) => keyword !== "count");
+  const damagedPrice = lacksPrice ? findDamagedPrice(row, priceFormat) : null;
+  return { ...row, keywords, role, amounts, prices: damagedPrice ? [damagedPrice] : prices };
 }

@@ -2,7 +2,7 @@ import type { AmountRole } from "../../data/amountRoles";
 import type { Keyword, LanguageCode } from "../../data/languages/language";
 import type { DateOrder } from "../../data/regions/region";
 import type { Cell, Row, Span } from "../layout/row";
-import type { PriceFormat } from "./findNumbers";
+import type { PriceFormat } from "./priceFormat";
 import type { RankedRegion } from "./rankRegions";
 
 export interface TaggedDocument {
@@ -23,6 +23,8 @@ export interface TaggedRow extends Row {
   keywords: TaggedKeyword[];
   /** Every number outside dates, times and rates, from left to right. */
   amounts: TaggedAmount[];
+  /** The monetary `amounts`, or a guess at a misread price after a label that needs one. */
+  prices: TaggedAmount[];
   dates: TaggedDate[];
   times: Span[];
   rates: TaggedRate[];

@@ -20,7 +20,7 @@ export interface Tokens {
 
 const TIME_PATTERN =
   /(?<!\d)(?:[01]?\d|2[0-3])(?:: ?|h)[0-5]\d(?:: ?[0-5]\d)?(?![.,]?\d)(?: ?[ap]m)?/g;
-const RATE_PATTERN = /(?<![\d.,])(\d\d?(?:[.,] ?\d{1,5})?) ?%/g;
+const RATE_PATTERN = /(?<![\d.,])(\d\d?(?:[.,] ?\d{1,5})?)[ )]?%/g;
 const MISREAD_ZERO_PATTERN = /(?<=\d[.,/]?o?)o(?=o?(?:[^a-z]|$))|(?<![a-z])o(?=[.,/]?\d)/g;
 const MISREAD_ONE_PATTERN = /(?<=\d[.,/]?)[il](?=[.,/]?\d)/g;
 

@@ -1,5 +1,13 @@
+import { groupBy } from "../groupBy";
 import type { Span } from "../layout/row";
-import { foldText } from "./foldText";
+import {
+  extractLetters,
+  getTextSpan,
+  groupByLetters,
+  isWordBoundary,
+  type LetterSequence,
+  type PhraseEntries,
+} from "./letterSequence";
 
 export interface PhraseMatch<Value> extends Span {
   /** The values of all phrases with this spelling. */
@@ -10,81 +18,52 @@ export interface PhraseMatch<Value> extends Span {
 
 export type PhraseMatcher<Value> = (foldedText: string) => PhraseMatch<Value>[];
 
-/** Shorter phrases occur inside unrelated words by chance, such as "tip" in "multiple". */
+/** Shorter phrases occur inside unrelated words by chance, such as "tip" in "tipo". */
 const MIN_EMBEDDED_LENGTH = 5;
 const PREFIX_LENGTH = 2;
-
-/** A run of letters, with the digits that OCR substitutes for letters inside it. */
-const WORD_PATTERN = /[a-z]+(?:[015][a-z]+)*(?:1(?![\d.,]))?/g;
-const LETTER_BY_HOMOGLYPH: Record<string, string> = { 0: "o", 1: "i", l: "i", 5: "s" };
-
-/** The letters of a text without separators, and the index of each in that text. */
-interface LetterSequence {
-  letters: string;
-  indexes: number[];
-}
 
 /**
  * Returns a function that finds the longest phrases in a folded text, from left to right. It
  * ignores spaces and punctuation, which OCR drops and inserts: "sub total" matches "SUB-T0TAL".
  */
-export function createPhraseMatcher<Value>(
-  entries: Iterable<readonly [phrase: string, value: Value]>,
-): PhraseMatcher<Value> {
-  const valuesByKey = new Map<string, Value[]>();
-  for (const [phrase, value] of entries) {
-    const key = extractLetters(foldText(phrase)).letters;
-    valuesByKey.set(key, [...new Set([...(valuesByKey.get(key) ?? []), value])]);
-  }
-  const keysByPrefix = new Map<string, string[]>();
-  for (const key of [...valuesByKey.keys()].sort((first, second) => second.length - first.length)) {
-    const prefix = key.slice(0, PREFIX_LENGTH);
-    keysByPrefix.set(prefix, [...(keysByPrefix.get(prefix) ?? []), key]);
-  }
+export function createPhraseMatcher<Value>(entries: PhraseEntries<Value>): PhraseMatcher<Value> {
+  const valuesByKey = groupByLetters(entries);
+  const keys = [...valuesByKey.keys()].sort((first, second) => second.length - first.length);
+  const keysByPrefix = groupBy(keys, (key) => key.slice(0, PREFIX_LENGTH));
 
   return (foldedText) => {
-    const { letters, indexes } = extractLetters(foldedText);
-    const isBoundary = (position: number) =>
-      indexes[position] !== (indexes[position - 1] ?? -2) + 1;
+    const sequence = extractLetters(foldedText);
     const matches: PhraseMatch<Value>[] = [];
-    let previousEnd = 0;
-    for (
-      let position = 0;
-      position < letters.length;
-      position = Math.max(position + 1, previousEnd)
-    ) {
-      const startsWord = isBoundary(position) || position === previousEnd;
+    let end = 0;
+    for (let start = 0; start < sequence.letters.length; start = Math.max(start + 1, end)) {
       const key = keysByPrefix
-        .get(letters.slice(position, position + PREFIX_LENGTH))
-        ?.find((candidate) => {
-          if (!letters.startsWith(candidate, position)) return false;
-          const endsWord = isBoundary(position + candidate.length);
-          return candidate.length >= MIN_EMBEDDED_LENGTH
-            ? startsWord || endsWord
-            : startsWord && endsWord;
-        });
+        .get(sequence.letters.slice(start, start + PREFIX_LENGTH))
+        ?.find((candidate) => isKeyAt(sequence, candidate, start, start === end));
       if (key === undefined) continue;
-      previousEnd = position + key.length;
+      end = start + key.length;
       matches.push({
+        ...getTextSpan(sequence, start, end),
         values: valuesByKey.get(key) ?? [],
-        isWholeWord: isBoundary(position) && isBoundary(previousEnd),
-        start: indexes[position] ?? 0,
-        end: (indexes[previousEnd - 1] ?? 0) + 1,
+        isWholeWord: isWordBoundary(sequence, start) && isWordBoundary(sequence, end),
       });
     }
     return matches;
   };
 }
 
-function extractLetters(foldedText: string): LetterSequence {
-  let letters = "";
-  const indexes: number[] = [];
-  for (const { 0: word, index } of foldedText.matchAll(WORD_PATTERN)) {
-    letters += word;
-    for (let offset = 0; offset < word.length; offset++) indexes.push(index + offset);
-  }
-  return {
-    letters: letters.replace(/[015l]/g, (homoglyph) => LETTER_BY_HOMOGLYPH[homoglyph] ?? homoglyph),
-    indexes,
-  };
+function isKeyAt(
+  sequence: LetterSequence,
+  key: string,
+  start: number,
+  followsMatch: boolean,
+): boolean {
+  if (!sequence.letters.startsWith(key, start)) return false;
+  const end = start + key.length;
+  const isBoundary = (position: number) => isWordBoundary(sequence, position);
+  const startsWord = followsMatch || isBoundary(start);
+  if (startsWord && isBoundary(end)) return true;
+  if (key.length < MIN_EMBEDDED_LENGTH) return false;
+  // A phrase must not borrow just two letters of a word: "s total" is not in "sales total".
+  if (startsWord) return ![end - 1, end - 2].some(isBoundary);
+  return isBoundary(end) && ![start + 1, start + 2].some(isBoundary);
 }

@@ -1,0 +1,38 @@
+import { getHorizontalExtent, type Row } from "../layout/row";
+import { getMatchSpan, maskSpans } from "../text/spans";
+import type { PriceFormat } from "./priceFormat";
+import { listAlternativeValues } from "./tagAmounts";
+import type { TaggedAmount } from "./taggedDocument";
+import type { Tokens } from "./tokenizeText";
+
+/** Digits at the end of a row with a misread or missing separator: 43:82, 185 38, 40.4, 1200. */
+const DAMAGED_PRICE_PATTERN =
+  /(?<![\d.,:/#-])(\d{1,6})(?:[ :;-](\d\d)|[.,](\d\d?)\d?)?[^\d%]{0,2}$/;
+
+/** Guesses a price on a row that should have one. Without a separator both scales are kept. */
+export function findDamagedPrice(row: Row & Tokens, format: PriceFormat): TaggedAmount | null {
+  const match = DAMAGED_PRICE_PATTERN.exec(maskSpans(row.foldedText, row.dates));
+  const cell = row.cells.at(-1);
+  if (!match || !cell) return null;
+  const [, integerDigits = "", misseparatedDigits, separatedDigits] = match;
+  const fractionDigits = misseparatedDigits ?? separatedDigits ?? "";
+  const number = {
+    ...getMatchSpan(match),
+    value: Number(`${integerDigits}.${fractionDigits}`),
+    fractionDigitCount: fractionDigits.length,
+  };
+  const lacksSeparator = fractionDigits === "" && integerDigits.length > 2;
+  return {
+    ...number,
+    ...getHorizontalExtent(row, number),
+    cell,
+    isMonetary: false,
+    currencies: [],
+    alternativeValues: [
+      ...new Set([
+        ...(lacksSeparator ? [number.value / 100] : []),
+        ...listAlternativeValues(number, cell, format),
+      ]),
+    ],
+  };
+}

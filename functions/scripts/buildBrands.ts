@@ -4,6 +4,7 @@ import path from "node:path";
 import type { NsiItem, NsiJSON } from "name-suggestion-index";
 
 import { BUILT_IN_CATEGORIES } from "../../contract/extraction";
+import { splitPhraseList } from "../src/data/phraseList";
 import { EXCLUDED_PATHS, PATHS_BY_CATEGORY } from "../src/data/vendors/brandSources";
 import { WELL_KNOWN_BRANDS } from "../src/data/vendors/wellKnownBrands";
 import { createNameKey } from "../src/interpret/vendor/nameKey";
@@ -22,7 +23,7 @@ export async function buildBrands(): Promise<void> {
   const { nsi }: NsiJSON = JSON.parse(await readFile(sourcePath, "utf8"));
 
   const wellKnownRecords = BUILT_IN_CATEGORIES.flatMap((category) =>
-    WELL_KNOWN_BRANDS[category].map((name) => createRecord(name, category, [])),
+    splitPhraseList(WELL_KNOWN_BRANDS[category]).map((name) => createRecord(name, category, [])),
   );
   const indexRecords = Object.entries(nsi).flatMap(([indexPath, { items }]) => {
     const category = getCategory(indexPath);

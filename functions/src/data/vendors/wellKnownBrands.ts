@@ -1,12 +1,12 @@
 import type { BuiltInCategory } from "../../../../contract/extraction";
-import { splitTerms } from "./splitTerms";
+import type { PhraseList } from "../phraseList";
 
 /** Brands that name-suggestion-index lacks, or misclassifies, because they have no shops. */
-export const WELL_KNOWN_BRANDS: Record<BuiltInCategory, string[]> = {
-  Meals: splitTerms(`
+export const WELL_KNOWN_BRANDS: Record<BuiltInCategory, PhraseList> = {
+  Meals: `
     Deliveroo, DoorDash, Glovo, Grubhub, HelloFresh, iFood, Instacart, Just Eat, Lieferando,
-    PedidosYa, Postmates, Rappi, SkipTheDishes, Too Good To Go, Uber Eats, Wolt`),
-  Travel: splitTerms(`
+    PedidosYa, Postmates, Rappi, SkipTheDishes, Too Good To Go, Uber Eats, Wolt`,
+  Travel: `
     Aegean Airlines, Aer Lingus, Aerolíneas Argentinas, Aeroméxico, Air Canada, Air Europa,
     Air France, Air New Zealand, Air Transat, airBaltic, Alaska Airlines, Allegiant,
     American Airlines, Austrian Airlines, Avianca, Azul Linhas Aéreas, Binter, British Airways,
@@ -20,8 +20,8 @@ export const WELL_KNOWN_BRANDS: Record<BuiltInCategory, string[]> = {
     Accor, Agoda, Airbnb, Booking.com, Decolar, Despegar, eDreams, Egencia, Expedia, Hostelworld,
     Hotels.com, HRS, Kiwi.com, lastminute.com, Navan, Omio, Opodo, Orbitz, Pestana, Priceline,
     TravelPerk, Trip.com, Vila Galé, Vrbo,
-    Amtrak, Brittany Ferries, DFDS, Eurostar, Eurotunnel, Stena Line, VIA Rail`),
-  Transport: splitTerms(`
+    Amtrak, Brittany Ferries, DFDS, Eurostar, Eurotunnel, Stena Line, VIA Rail`,
+  Transport: `
     BlaBlaCar, Bolt, Cabify, Citi Bike, DiDi, FreeNow, Getaround, Heetch, Lyft, Share Now, Turo,
     Uber, Vélib', Voi, Zipcar,
     ALSA, Avanti West Coast, BVG, Carris, Comboios de Portugal, Deutsche Bahn, FlixBus, FlixTrain,
@@ -30,13 +30,13 @@ export const WELL_KNOWN_BRANDS: Record<BuiltInCategory, string[]> = {
     Trenitalia, Wiener Linien,
     APCOA, APRR, ASFINAG, Brisa, CAPUFE, ConectCar, Contipark, E-ZPass, EasyPark, Effia, EMEL,
     Empark, Estapar, FasTrak, Impark, Interparking, LAZ Parking, NCP, ParkMobile, PayByPhone,
-    Q-Park, RingGo, Sanef, Sem Parar, SpotHero, SunPass, Telpark, Via Verde, Vinci Autoroutes`),
-  Office: splitTerms(`
+    Q-Park, RingGo, Sanef, Sem Parar, SpotHero, SunPass, Telpark, Via Verde, Vinci Autoroutes`,
+  Office: `
     Bruneau, Canada Post, Chronopost, Colissimo, Correios, Correos, CTT, Deutsche Post, DHL, DPD,
     Estafeta, Evri, FedEx, Flyeralarm, GLS, La Poste, Lyreco, Mondial Relay, MRW, Otto Office,
     Purolator, Quill, Regus, Royal Mail, SEUR, Stamps.com, Uline, UPS, USPS, Viking Direct,
-    Vistaprint, WeWork`),
-  Software: splitTerms(`
+    Vistaprint, WeWork`,
+  Software: `
     1Password, Adobe, Ahrefs, Airtable, Akamai, Algolia, Amazon Web Services, Anthropic, Asana,
     Atlassian, Auth0, Autodesk, Automattic, Avast, AWS, Backblaze, Basecamp, Bitdefender,
     Bitwarden, Bluehost, Brevo, Calendly, Canva, CircleCI, ClickUp, Cloudflare, Contabo, Datadog,
@@ -50,8 +50,8 @@ export const WELL_KNOWN_BRANDS: Record<BuiltInCategory, string[]> = {
     Salesforce, Scaleway, Semrush, SendGrid, Sentry, sevDesk, Shopify, Shutterstock, Slack,
     Squarespace, STRATO, Supabase, SurveyMonkey, Tailscale, TeamViewer, Todoist, Toggl, TOTVS,
     Trello, Twilio, Typeform, Vercel, Vimeo, Vultr, Webflow, WeTransfer, Wix, WordPress.com, Xero,
-    Zapier, Zendesk, Zoho, Zoom`),
-  Utilities: splitTerms(`
+    Zapier, Zendesk, Zoho, Zoom`,
+  Utilities: `
     1&1, A1, Altice, AT&T, Bell Canada, Bouygues Telecom, BT, CenturyLink, Claro, Comcast,
     congstar, Cox Communications, Deutsche Telekom, Digi, EE, Eir, Entel, Free Mobile, giffgaff,
     Izzi, Jazztel, KPN, Magenta, MásMóvil, Megacable, MEO, Mint Mobile, Movistar, NOS, O2, Orange,
@@ -65,13 +65,13 @@ export const WELL_KNOWN_BRANDS: Record<BuiltInCategory, string[]> = {
     LichtBlick, Luminus, Mainova, Metrogas, National Grid, Naturgy, Neoenergia, Octopus Energy,
     OVO Energy, Pacific Gas and Electric, PG&E, PSE&G, RheinEnergie, Sabesp, ScottishPower,
     Severn Trent, SoCalGas, Southern California Edison, Suez, Thames Water, United Utilities,
-    Vattenfall, Veolia, Wien Energie, Xcel Energy, Yello`),
-  Equipment: splitTerms(`
+    Vattenfall, Veolia, Wien Energie, Xcel Energy, Yello`,
+  Equipment: `
     Adorama, Anker, Apple, ASUS, B&H Photo, Back Market, Brother, Canon, CDW, Coolblue, Cyberport,
     Dell, DigiKey, Digitec, Farnell, Galaxus, Grainger, KaBuM!, LDLC, Lenovo, Logitech, ManoMano,
     Materiel.net, Mindfactory, Mouser, Newegg, notebooksbilliger.de, PcComponentes, PCDIGA,
-    Reichelt, RS Components, Sweetwater, Thomann`),
-  Other: splitTerms(`
+    Reichelt, RS Components, Sweetwater, Thomann`,
+  Other: `
     AliExpress, Amazon, Cdiscount, Coursera, eBay, Etsy, Eventbrite, Fiverr, Mercado Libre,
-    Mercado Livre, Netflix, Spotify, Temu, Ticketmaster, Udemy, Upwork, Zalando`),
+    Mercado Livre, Netflix, Spotify, Temu, Ticketmaster, Udemy, Upwork, Zalando`,
 };

@@ -1,0 +1,100 @@
+import type { CategoryTerms } from "./categoryTerms";
+
+export const en: CategoryTerms = {
+  Meals: {
+    businesses: `
+      bakery, bar, bbq, bistro, brewery, brewing, buffet, burger, butcher, cafe, caffe, canteen,
+      cantina, catering, coffee, confectionery, creamery, cuisine, deli, diner, donut, eatery,
+      food, grill, grille, grocer, grocery, ice cream, kitchen, liquor, lounge, market, mart,
+      noodle, osteria, pizza, pizzeria, pub, restaurant, ristorante, saloon, seafood, steakhouse,
+      supermarket, sushi, taproom, taqueria, tavern, tea room, trattoria, winery`,
+    purchases: `
+      ale, americano, appetizer, avocado, bacon, bagel, banana, beef, beer, beverage, bread,
+      brunch, burger, burrito, butter, cake, candy, cappuccino, cheese, cheeseburger, chicken,
+      chips, chocolate, cider, cocktail, coffee, coke, cola, combo, cookie, covers, curry,
+      dessert, dine in, dinner, drink, drive thru, eat in, egg, entree, espresso, fish, fries,
+      fruit, gin, gratuity, ham, ipa, juice, kebab, lager, lamb, latte, lemonade, lunch,
+      macchiato, margarita, meal, milk, mocha, mojito, muffin, naan, nachos, noodle, onion,
+      pancake, pasta, pepsi, pie, pint, pizza, pork, potato, prawn, ramen, rice, salad, salmon,
+      sandwich, sausage, server, shake, shrimp, smoothie, snack, soda, soup, sprite, starter,
+      steak, sushi, table, taco, take out, takeaway, tea, to go, toast, tomato, tuna, vegetable,
+      vodka, waffle, waiter, whisky, wine, wings, yogurt`,
+  },
+  Travel: {
+    businesses: `
+      air lines, airline, airways, aparthotel, bed and breakfast, car hire, car rental,
+      guest house, guesthouse, hostel, hotel, inn, motel, rent a car, resort, suites, tours,
+      travel`,
+    purchases: `
+      accommodation, airfare, arrival, baggage, boarding pass, booking reference, business class,
+      check in, city tax, departure, e ticket, economy class, flight, folio, guest room,
+      itinerary, lodging, night, nightly, occupancy tax, passenger, rental agreement,
+      reservation, resort fee, room charge, room no, room number, room rate, room type,
+      tourist tax`,
+  },
+  Transport: {
+    businesses: `
+      auto parts, auto repair, bus, cab, car park, car wash, coaches, ferry, filling station,
+      fuel, garage, gas station, limousine, oil, parking, petrol, petroleum, rail, railway,
+      service station, taxi, tires, tollway, trains, transit, transport, transportation,
+      turnpike, tyres`,
+    purchases: `
+      adblue, bus, cab, car park, car wash, charging session, day pass, diesel, driver, drop off,
+      fare, fuel, gallon, gasoline, journey, licence plate, license plate, medallion, mileage,
+      octane, off peak, oil change, one way, parked, parking, pay and display, petrol, pickup,
+      platform, price gal, pump, rail, railcard, ride, round trip, taxi, toll, train, tram,
+      travelcard, trip, unld, unleaded, vehicle, zone`,
+  },
+  Office: {
+    businesses: `
+      books, bookshop, bookstore, copy center, courier, coworking, office products,
+      office supplies, post office, postal service, print shop, printing, stationers, stationery`,
+    purchases: `
+      ballpoint, binder, business cards, cartridge, copies, copy paper, envelope,
+      first class mail, folder, highlighter, hot desk, ink, laminating, marker, meeting room,
+      notepad, paper, parcel, pen, pencil, photocopy, postage, priority mail, stamps, stapler,
+      stationery, sticky notes, toner, whiteboard`,
+  },
+  Software: {
+    businesses: `
+      cloud, hosting, labs, saas, software, web services`,
+    purchases: `
+      annual plan, antivirus, api, app store, bandwidth, business plan, cloud, compute,
+      data transfer, database, dedicated server, dns, domain, hosting, in app, licence key,
+      license key, monthly plan, per user, plugin, premium plan, pro plan, recurring, renewal,
+      saas, seats, software, ssl, starter plan, subscription, team plan, user license,
+      virtual server, vpn, vps, workspace, yearly`,
+  },
+  Utilities: {
+    businesses: `
+      broadband, communications, electric, electricity, energy, mobile, power, telecom,
+      telecommunications, utilities, utility, water company, waterworks, wireless`,
+    purchases: `
+      airtime, broadband, data plan, delivery charges, electricity, energy, fiber, fibre,
+      heating, internet service, kwh, line rental, meter number, meter reading, mobile plan,
+      natural gas, phone bill, roaming, service address, sewer, standing charge, supply address,
+      supply charge, therms, wastewater, water usage`,
+  },
+  Equipment: {
+    businesses: `
+      appliances, building supplies, camera, computer, electrical, electronics, furniture,
+      hardware, home improvement, lumber, tools`,
+    purchases: `
+      adapter, batteries, battery, bulb, cable, camera, charger, computer, desk, drill, hammer,
+      hard drive, hdmi, headphones, headset, imei, ipad, iphone, keyboard, ladder, lamp, laptop,
+      led, lens, macbook, memory card, microphone, monitor, mouse, office chair, pliers, printer,
+      router, scanner, screw, screwdriver, serial number, smartphone, speaker, ssd, tablet, tool,
+      tripod, usb, webcam, wrench`,
+  },
+  Other: {
+    businesses: `
+      accountants, apparel, barber, beauty, chemist, cinema, cleaners, clinic, clothing,
+      consulting, cosmetics, dental, drugstore, fashion, fitness, florist, gifts, gym, hospital,
+      insurance, jewellery, jewelry, laundry, law firm, museum, optician, pharmacy, salon, shoes,
+      theater, theatre, toys`,
+    purchases: `
+      admission, advertising, consultancy, consulting, donation, dress, flowers, haircut,
+      insurance premium, jacket, jeans, legal fees, lipstick, mascara, perfume, prescription,
+      professional services, shampoo, shirt, socks, toothpaste, tuition`,
+  },
+};

@@ -1,0 +1,7 @@
+import { de } from "./de";
+import { en } from "./en";
+import { es } from "./es";
+import { fr } from "./fr";
+import { pt } from "./pt";
+
+export const CATEGORY_TERMS_BY_LANGUAGE = { en, de, fr, es, pt };

@@ -1,0 +1,12 @@
+/** The support that each clue gives a category. `category/suggestCategory.ts` counts the clues. */
+export const CATEGORY_WEIGHTS = {
+  isBrand: 5,
+  containsBrand: 3,
+  businessTermsInName: 5,
+  businessTermsInHeader: 2,
+  businessTermsInBody: 0.5,
+  purchaseTermsInBody: 1.5,
+  /** Multiplies the category's share of the line items' value. */
+  itemShare: 5,
+  isDefault: 0.75,
+};

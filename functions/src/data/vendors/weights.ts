@@ -1,0 +1,39 @@
+/** Log-odds that a candidate is the vendor's name. `vendor/scoreNames.ts` defines the features. */
+export const VENDOR_WEIGHTS = {
+  isFirstName: 1.5,
+  logRowIndex: -1.2,
+  logHeight: 1.2,
+  precedesAddress: 1.5,
+  precedesContact: 0.7,
+  precedesRegistrationNumber: 2,
+  followsAddress: -1.5,
+  isIntroduced: 3.5,
+  isInCustomerBlock: -5,
+  isJoined: 1,
+  isFromDomain: -1.5,
+
+  isBrand: 2.5,
+  containsBrand: 1,
+  matchesDomain: 2.5,
+  isRepeated: 1.2,
+  hasLegalForm: 3,
+  hasBusinessTerm: 1.2,
+
+  isGeneric: -4,
+  isAddress: -5,
+  isPlace: -3,
+  isPaymentProvider: -5,
+  boilerplateShare: -7,
+  proseTermCount: -2,
+  isFieldValue: -2.5,
+  isBesideFigures: -2.5,
+  nonLetterShare: -5,
+  isShort: -2,
+  excessWordCount: -0.8,
+  startsInLowerCase: -0.7,
+  misreadProbability: -8,
+};
+export type VendorFeature = keyof typeof VENDOR_WEIGHTS;
+
+/** The score of the hypothesis that the document does not show its vendor. */
+export const NO_VENDOR_SCORE = -1.5;

@@ -1,0 +1,79 @@
+import {
+  BUILT_IN_CATEGORIES,
+  type BuiltInCategory,
+  type ExtractedLineItem,
+} from "../../../../contract/extraction";
+import { CATEGORY_WEIGHTS } from "../../data/categories/weights";
+import type { LanguageCode } from "../../data/languages/language";
+import { sumAmounts } from "../arithmetic";
+import { scoreFeatures, sortByScore } from "../scoring";
+import type { TaggedDocument, TaggedRow } from "../tag/taggedDocument";
+import type { Vendor } from "../vendor/findVendor";
+import { type CategoryTerm, matchCategoryTerms } from "./matchCategoryTerms";
+
+const DEFAULT_CATEGORY = "Other";
+const HEADER_ROW_COUNT = 6;
+/** Later rows are mostly terms and conditions. */
+const MAX_ROW_COUNT = 80;
+
+export function suggestCategory(
+  { rows, language }: TaggedDocument,
+  { name, brand }: Vendor,
+  lineItems: ExtractedLineItem[],
+): BuiltInCategory {
+  const matchRow = ({ text }: TaggedRow) => matchCategoryTerms(text, language);
+  const nameTerms = matchCategoryTerms(name ?? "", language);
+  const headerTerms = rows.slice(0, HEADER_ROW_COUNT).flatMap(matchRow);
+  const bodyTerms = rows.slice(0, MAX_ROW_COUNT).flatMap(matchRow);
+  const itemShares = getItemShares(lineItems, language);
+
+  const candidates = BUILT_IN_CATEGORIES.map((category) => {
+    const isBrandCategory = brand !== null && brand.categories.includes(category);
+    const features = {
+      isBrand: isBrandCategory && brand.isWholeName,
+      containsBrand: isBrandCategory && !brand.isWholeName,
+      businessTermsInName: measureTerms(nameTerms, category, "businesses"),
+      businessTermsInHeader: measureTerms(headerTerms, category, "businesses"),
+      businessTermsInBody: measureTerms(bodyTerms, category, "businesses"),
+      purchaseTermsInBody: measureTerms(bodyTerms, category, "purchases"),
+      itemShare: itemShares.get(category),
+      isDefault: category === DEFAULT_CATEGORY,
+    };
+    return { category, score: scoreFeatures(features, CATEGORY_WEIGHTS) };
+  });
+  return sortByScore(candidates)[0]?.category ?? DEFAULT_CATEGORY;
+}
+
+/** Grows logarithmically with the count of distinct terms: 0 for none, 1 for one, 2 for three. */
+function measureTerms(
+  terms: CategoryTerm[],
+  category: BuiltInCategory,
+  kind: CategoryTerm["kind"],
+): number {
+  const distinctTerms = new Set(
+    terms.filter((term) => term.category === category && term.kind === kind),
+  );
+  return Math.log2(1 + distinctTerms.size);
+}
+
+/** Returns the fraction of the items' value that each category's purchase terms describe. */
+function getItemShares(
+  lineItems: ExtractedLineItem[],
+  language: LanguageCode,
+): Map<BuiltInCategory, number> {
+  const items = lineItems.slice(0, MAX_ROW_COUNT).filter(({ amount }) => amount !== 0);
+  const totalValue = sumAmounts(items.map(({ amount }) => Math.abs(amount)));
+  const shares = new Map<BuiltInCategory, number>();
+  for (const { description, amount } of items) {
+    const terms = matchCategoryTerms(description, language).filter(
+      ({ kind }) => kind === "purchases",
+    );
+    for (const { category } of terms) {
+      shares.set(
+        category,
+        (shares.get(category) ?? 0) + Math.abs(amount) / totalValue / terms.length,
+      );
+    }
+  }
+  return shares;
+}

@@ -1,0 +1,21 @@
+import { splitPhraseList } from "../../data/phraseList";
+import { LEGAL_FORMS } from "../../data/vendors/legalForms";
+import type { Span } from "../layout/row";
+import { foldText } from "../text/foldText";
+import { createPhraseMatcher } from "../text/phraseMatcher";
+
+const matchLegalForms = createPhraseMatcher(
+  splitPhraseList(LEGAL_FORMS).map((spelling) => [spelling, spelling] as const),
+);
+
+/** Shorter forms are also words and units, as in "Sa Pobla" and "2 kg Äpfel". */
+const MIN_UNAMBIGUOUS_LENGTH = 4;
+
+/** Finds the first legal form in `text`, with its usual spelling. */
+export function findLegalForm(text: string): (Span & { spelling: string }) | null {
+  const match = matchLegalForms(foldText(text)).find(({ isWholeWord, start, end }) => {
+    const isSuffix = !/[\d'/] ?$/.test(text.slice(0, start)) && !/^ ?\p{L}/u.test(text.slice(end));
+    return isWholeWord && (isSuffix || end - start >= MIN_UNAMBIGUOUS_LENGTH);
+  });
+  return match ? { start: match.start, end: match.end, spelling: match.values[0] ?? "" } : null;
+}

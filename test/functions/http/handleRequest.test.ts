@@ -4,6 +4,7 @@ import { MAX_UPLOAD_BYTES } from "@/contract/extraction";
 import { handleRequest } from "@/functions/src/http/handleRequest";
 import { Scheduler } from "@/functions/src/pool/scheduler";
 
+import { createExpectedError } from "./createExpectedError";
 import { hostFunction } from "./hostFunction";
 import { sendRequest, uploadFiles } from "./uploadFiles";
 import { createFakeWorkerPool } from "../pool/createFakeWorkerPool";
@@ -32,10 +33,6 @@ afterAll(async () => {
   server.close();
   await services.workerPool.terminateWorkers();
 });
-
-function createExpectedError(status, code) {
-  return { status, body: { error: { code, message: expect.any(String) } } };
-}
 
 describe("an upload", () => {
   test("reaches the worker with its slices in order", async () => {

@@ -1,0 +1,3 @@
+export function createExpectedError(status, code) {
+  return { status, body: { error: { code, message: expect.any(String) } } };
+}

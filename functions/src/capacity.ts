@@ -15,7 +15,8 @@ export const TERMINATION_GRACE_MS = 5_000;
 
 export const INSTANCE_OPTIONS: HttpsOptions = {
   cpu: WORKER_COUNT * THREADS_PER_WORKER,
-  memory: "2GiB",
+  // The platform buffers each body, of up to 32 MB, before the handler can refuse it.
+  memory: "4GiB",
   // More than the running and queued jobs, so that a Pro request still reaches a full queue.
   concurrency: 24,
   // The endpoint is public, so this is what limits its cost.

@@ -20,11 +20,12 @@ function readName(pdfium: Pdfium, attachment: number): string {
 }
 
 function readContent(pdfium: Pdfium, attachment: number): string | null {
-  // The first four bytes receive the content's length, and the rest the content if it fits.
-  const output = readOutputBuffer(pdfium, 4 + MAX_XML_BYTES, (pointer) =>
-    pdfium.FPDFAttachment_GetFile(attachment, pointer + 4, MAX_XML_BYTES, pointer),
-  );
-  const byteCount = new DataView(output).getUint32(0, true);
+  const copyContent = (pointer: number, capacity: number) =>
+    readOutputBuffer(pdfium, 4, (lengthPointer) =>
+      pdfium.FPDFAttachment_GetFile(attachment, pointer, capacity, lengthPointer),
+    );
+  const [byteCount = 0] = new Uint32Array(copyContent(0, 0));
   if (byteCount === 0 || byteCount > MAX_XML_BYTES) return null;
-  return new TextDecoder().decode(new Uint8Array(output, 4, byteCount));
+  const content = readOutputBuffer(pdfium, byteCount, (pointer) => copyContent(pointer, byteCount));
+  return new TextDecoder().decode(content);
 }

@@ -6,7 +6,7 @@ export const TABLE_WEIGHTS = {
   followsTotal: -3.5,
   precedesSummary: 0.5,
   productShare: 1,
-  isInnerColumn: -1.5,
+  isInnerColumn: -2.5,
   hasAdjustments: -0.5,
   mergedBlockCount: -1.5,
 };
@@ -14,7 +14,8 @@ export const TABLE_WEIGHTS = {
 /** Scores a table against the document's amounts. `items/selectLineItems.ts` applies them. */
 export const SELECTION_WEIGHTS = {
   isSumConfirmed: 6,
-  isEdited: -2,
+  exceedsTotal: -1.5,
+  isEdited: -1.5,
   removedItemShare: -5,
 };
 

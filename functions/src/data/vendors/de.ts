@@ -6,7 +6,7 @@ export const de: VendorTerms = {
     kontoinhaber, rechnung von, verkauf durch, verkauft von, willkommen bei, willkommen im,
     willkommen in der`,
   sellerLabel: `
-    absender, anbieter, händler, leistungserbringer, lieferant, rechnungssteller, unternehmer,
+    absender, anbieter, händler, leistungserbringer, lieferant, rechnungsersteller, rechnungssteller, unternehmer,
     verkäufer`,
   customerLabel: `
     auftraggeber, empfänger, frau, gastname, herr, herrn, käufer, kunde, leistungsempfänger,

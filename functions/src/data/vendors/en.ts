@@ -2,7 +2,7 @@ import type { VendorTerms } from "./vendorTerms";
 
 export const en: VendorTerms = {
   introduction: `
-    account holder, dimiliki oleh, for choosing, for dining at, for dining with, for eating at,
+    account holder, dimiliki, dimiliki oleh, for choosing, for dining at, for dining with, for eating at,
     for flying, for flying with, for riding with, for shopping, for shopping at,
     for shopping with, for staying at, for stopping at, for using, for visiting, invoice from,
     issued by, operated by, owned by, payable to, provided by, receipt from, sold by, supplied by,
@@ -18,7 +18,7 @@ export const en: VendorTerms = {
   boilerplate: `
     account, amount, approved, auth, bill, cardholder copy, carry out, cash bill, cash sale,
     cashier, check, chk, confirmation, copy, credit note, customer copy, customer receipt, date,
-    day pass, description, details, dine in, duplicate, eat in, guest check, guest copy, invoice,
+    day pass, description, details, dine in, duplicate, eat in, guest check, guest copy, id, invoice,
     item, itinerary, manager, member, merchant copy, number, official receipt, opening hours,
     operator, order, original, page, paid, passenger receipt, payment, qty, receipt, reference,
     register, reprint, sale, sales receipt, server, signature, statement, status, store no,
@@ -30,7 +30,7 @@ export const en: VendorTerms = {
     will, win, with, you, your`,
   street: `
     ave, avenue, block, blvd, boulevard, broadway, building, court, dr, drive, floor, freeway,
-    fwy, highway, hwy, jalan, jln, lane, level, ln, lot, parkway, pkwy, place, po box, rd, road,
+    fwy, highway, hwy, jalan, jln, lane, level, lot, parkway, pkwy, place, po box, rd, road,
     route, square, st, ste, street, suite, taman, unit, way`,
   contact: `
     abn, co no, co reg, company no, company reg, ein, email, fax, gst id, gst no, gst reg, ph,

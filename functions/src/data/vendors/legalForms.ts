@@ -8,3 +8,6 @@ export const LEGAL_FORMS: PhraseList = `
   S.L., S.L.U., S.A.U., S.A.C., S.A. de C.V., S.A.B. de C.V., S. de R.L. de C.V., SpA, Lda,
   Unipessoal Lda, Ltda, Ltda ME, Ltda EPP, Eireli, Eireli ME, E.P.E., B.V., N.V., ApS, Sdn Bhd,
   Bhd, Berhad, S/B`;
+
+/** A company number that the law requires directly after the registered name, as in Malaysia. */
+export const REGISTRATION_NUMBER_PATTERN = /^\D{0,20}\d{5,} ?- ?[a-z]\b/i;

@@ -13,7 +13,7 @@ export const pt: VendorTerms = {
   boilerplate: `
     artigo, atendente, bilhete, caixa, chave de acesso, código, comprovante, comprovativo,
     conferência, consulta de mesa, cupom, cupom fiscal, danfe, data, descrição,
-    documento auxiliar, duplicado, extrato, fatura, fatura recibo, fatura simplificada, folha,
+    documento auxiliar, duplicado, endereço, extrato, fatura, fatura recibo, fatura simplificada, folha,
     município, nf e, nfc e, nfs e, nota fiscal, operador, pagamento, preço, prefeitura, produto,
     qtd, quantidade, secretaria, série, talão, valor, via cliente, via do cliente`,
   prose: `

@@ -1,5 +1,6 @@
 import type { ClassifiedRow } from "./classifyRow";
 import type { PriceColumn } from "./findPriceColumns";
+import { LEADING_CODE_PATTERN } from "./itemPatterns";
 
 /** For each priced row, the row that holds its description. */
 export type DescriptionRows = Map<ClassifiedRow, ClassifiedRow>;
@@ -13,11 +14,19 @@ const MAX_ROW_DISTANCE = 3;
  */
 export function assignDescriptions(rows: ClassifiedRow[], column: PriceColumn): DescriptionRows {
   const relevantRows = rows.filter(
-    (row) => column.has(row) || (row.description !== "" && row.kind !== "figures"),
+    (row) =>
+      column.has(row) || row.kind === "text" || (row.kind === "item" && row.description !== ""),
   );
   const above = pairWithPrecedingRows(relevantRows, column);
   const below = pairWithPrecedingRows(relevantRows.toReversed(), column);
-  return scorePairs(below) > scorePairs(above) ? below : above;
+  if (above.size !== below.size) return above.size > below.size ? above : below;
+
+  // An article number opens its item, unless the table's first row is already a description.
+  const startsWithCodes = [...column.keys()].every(({ row }) =>
+    LEADING_CODE_PATTERN.test(row.text),
+  );
+  const startsWithDescription = [...above.values()].some((row) => row === rows[0]);
+  return startsWithCodes && !startsWithDescription ? below : above;
 }
 
 /**
@@ -30,24 +39,18 @@ function pairWithPrecedingRows(rows: ClassifiedRow[], column: PriceColumn): Desc
   for (const row of rows) {
     const previous = run.at(-1);
     if (previous && Math.abs(row.row.index - previous.row.index) > MAX_ROW_DISTANCE) run = [];
-    if (!column.has(row)) {
+    const price = column.get(row);
+    if (price === undefined) {
       run = [row];
     } else if (row.description !== "") {
       pairs.set(row, row);
-      if (run.length > 0) run.push(row);
-    } else {
+      const canBeSkewed = row.prices.some(({ cell }) => cell.confidence < 1);
+      run = run[0]?.kind === "text" && canBeSkewed ? [...run, row] : [];
+    } else if (price > 0 || run.length === 1) {
       for (const [index, descriptionRow] of run.entries())
         pairs.set(run[index + 1] ?? row, descriptionRow);
       run = [];
     }
   }
   return pairs;
-}
-
-/** Counts the pairs; among equal counts, prefers those that stay on their own row. */
-function scorePairs(pairs: DescriptionRows): number {
-  const sameRowCount = [...pairs].filter(
-    ([priceRow, descriptionRow]) => priceRow === descriptionRow,
-  ).length;
-  return pairs.size + sameRowCount / (pairs.size + 1);
 }

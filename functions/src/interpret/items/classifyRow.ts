@@ -1,10 +1,13 @@
 import type { AmountRole } from "../../data/amountRoles";
 import { COLUMN_HEADINGS } from "../../data/items/itemTerms";
 import { splitPhraseList } from "../../data/phraseList";
-import { isOverlapping, type Span } from "../layout/row";
+import { CELL_SEPARATOR, isOverlapping } from "../layout/row";
 import type { TaggedAmount, TaggedRow } from "../tag/taggedDocument";
+import { foldText } from "../text/foldText";
 import { createPhraseMatcher } from "../text/phraseMatcher";
 import { getMatchSpan } from "../text/spans";
+import { countLetters, getLetterCoverage } from "../text/letterCoverage";
+import { findCount } from "./findQuantity";
 import { MULTIPLICATION_PATTERN, PER_UNIT_PATTERN } from "./itemPatterns";
 import { parseDescription } from "./parseDescription";
 
@@ -19,8 +22,8 @@ export type RowKind =
   | "summary"
   /** Words without a price. */
   | "text"
-  /** Neither words nor a price, such as a barcode or "2 x 4,50". */
-  | "figures";
+  /** Neither a description nor a price, such as a barcode, "2 x 4,50" or "Server: Ana". */
+  | "other";
 
 export interface ClassifiedRow {
   kind: RowKind;
@@ -39,56 +42,84 @@ export const TOTAL_ROLES: (AmountRole | null)[] = [
 ];
 const ADJUSTMENT_ROLES: (AmountRole | null)[] = ["discount", "fee", "amount", "unitPrice"];
 
+/** Labels that follow a count of items or a tax class. Other counted rows are items. */
+const COUNTED_ROLES = [...TOTAL_ROLES, "tax", "net", "count", "tip"];
+
 /** Below this share of the letters, a keyword is part of an item's name: "birthday card". */
 const MIN_LABEL_COVERAGE = 0.6;
 /** The keywords of totals, taxes and discounts are rare in the names of items. */
-const MIN_DISTINCT_LABEL_COVERAGE = 0.2;
-const DISTINCT_ROLES = [...TOTAL_ROLES, "tax", "taxEstimate", "discount", "tip", "suggestion"];
-const MIN_HEADING_COUNT = 2;
+const MIN_DISTINCT_LABEL_COVERAGE = 0.15;
+const DISTINCT_ROLES = [
+  ...TOTAL_ROLES,
+  "tax",
+  "taxEstimate",
+  "discount",
+  "tip",
+  "suggestion",
+  "paid",
+];
 
+const MIN_HEADING_COVERAGE = 0.3;
+const MIN_SINGLE_CELL_HEADING_COVERAGE = 0.5;
+/** "Server: Ana", "Check #33" */
+const FIELD_PATTERN = /:|^\S+ ?#/;
+
+const HEADINGS = new Set(Object.values(COLUMN_HEADINGS).flatMap(splitPhraseList).map(foldText));
 const matchHeadings = createPhraseMatcher(
-  Object.values(COLUMN_HEADINGS)
-    .flatMap(splitPhraseList)
-    .map((heading) => [heading, heading] as const),
+  [...HEADINGS].map((heading) => [heading, heading] as const),
 );
 
 export function classifyRow(row: TaggedRow): ClassifiedRow {
-  const prices = row.amounts.filter(
-    (amount) => amount.isMonetary && !isUnitPrice(amount, row) && !isInSentence(amount, row),
+  const prices = row.prices.filter(
+    (price) => !isUnitPrice(price, row) && !isInSentence(price, row),
   );
   const description = parseDescription(row, prices.at(-1)?.start ?? row.text.length);
-  return { kind: getRowKind(row, description, prices.length > 0), row, description, prices };
+  const kind =
+    prices.length > 0 ? classifyPricedRow(row, description) : classifyUnpricedRow(row, description);
+  return { kind, row, description, prices };
 }
 
-function getRowKind(row: TaggedRow, description: string, hasPrice: boolean): RowKind {
-  if (!hasPrice && hasHeadings(row)) return "headings";
-  if (description !== "" && isLabel(row)) {
-    if (!hasPrice && !TOTAL_ROLES.includes(row.role)) return "figures";
-    return ADJUSTMENT_ROLES.includes(row.role) ? "adjustment" : "summary";
+function classifyPricedRow(row: TaggedRow, description: string): RowKind {
+  if (!isLabel(row, description)) {
+    const isField = description !== "" && row.text.includes(`${description}:`);
+    return isField || isHeading(description) ? "adjustment" : "item";
   }
-  if (hasPrice) return "item";
-  return description === "" ? "figures" : "text";
+  // Neither a zero tax under each item nor a hotel folio's nightly tax ends the table.
+  const isZero = row.prices.every(({ value }) => value === 0);
+  const isDatedTax = row.role === "tax" && row.dates.length > 0;
+  return isZero || isDatedTax || ADJUSTMENT_ROLES.includes(row.role) ? "adjustment" : "summary";
 }
 
-function hasHeadings(row: TaggedRow): boolean {
-  const headings = matchHeadings(row.foldedText);
-  return headings.length >= MIN_HEADING_COUNT && getLetterCoverage(row, headings) >= 0.4;
+function classifyUnpricedRow(row: TaggedRow, description: string): RowKind {
+  if (isHeadingRow(row)) return "headings";
+  if (isLabel(row, description)) return TOTAL_ROLES.includes(row.role) ? "summary" : "other";
+  const isField = row.times.length > 0 || FIELD_PATTERN.test(row.text);
+  return description === "" || isField || isHeading(description) ? "other" : "text";
 }
 
-function isLabel(row: TaggedRow): boolean {
-  if (row.role === null) return false;
-  const minCoverage = DISTINCT_ROLES.includes(row.role)
+function isHeadingRow({ foldedText, cells }: TaggedRow): boolean {
+  const headings = matchHeadings(foldedText);
+  const minCoverage = cells.length > 1 ? MIN_HEADING_COVERAGE : MIN_SINGLE_CELL_HEADING_COVERAGE;
+  return headings.length > 1 && getLetterCoverage(foldedText, headings) >= minCoverage;
+}
+
+function isHeading(description: string): boolean {
+  return HEADINGS.has(foldText(description));
+}
+
+/** True where `description` consists largely of keywords, such as "Total" or "Visa". */
+function isLabel(row: TaggedRow, description: string): boolean {
+  const { role, keywords, text } = row;
+  if (role === null || description === "") return false;
+  if (findCount(row) !== null && !COUNTED_ROLES.includes(role)) return false;
+  const labelText = keywords
+    .map(({ start, end }) => text.slice(start, end))
+    .filter((keyword) => description.includes(keyword.replaceAll(CELL_SEPARATOR, " ")))
+    .join("");
+  const minCoverage = DISTINCT_ROLES.includes(role)
     ? MIN_DISTINCT_LABEL_COVERAGE
     : MIN_LABEL_COVERAGE;
-  return getLetterCoverage(row, [...row.keywords, ...row.currencySigns]) > minCoverage;
-}
-
-function getLetterCoverage({ foldedText }: TaggedRow, spans: Span[]): number {
-  const count = (text: string) => text.replace(/[^a-z]/g, "").length;
-  return (
-    count(spans.map(({ start, end }) => foldedText.slice(start, end)).join("")) /
-    Math.max(1, count(foldedText))
-  );
+  return countLetters(labelText) > minCoverage * countLetters(description);
 }
 
 function isUnitPrice(amount: TaggedAmount, { text }: TaggedRow): boolean {

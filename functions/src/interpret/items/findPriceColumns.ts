@@ -1,4 +1,3 @@
-import type { TaggedAmount } from "../tag/taggedDocument";
 import type { ClassifiedRow } from "./classifyRow";
 
 /** The amount of each row that has one in the column. */
@@ -8,22 +7,55 @@ export type PriceColumn = Map<ClassifiedRow, number>;
 const MAX_COLUMN_OFFSET = 2.5;
 const MAX_COLUMN_COUNT = 6;
 
+/** A cell whose decimal separator OCR lost or misread, with its tax class: "249 B", "28:00". */
+const DAMAGED_PRICE_PATTERN = /^[$€£]?(\d{1,3})[:; ]?(\d\d)\D{0,3}$/;
+
 /** Returns the columns of prices, the rightmost first, ignoring sparsely filled ones. */
 export function findPriceColumns(rows: ClassifiedRow[]): PriceColumn[] {
   const columns: PriceColumn[] = [];
-  const unassigned = new Set(rows.flatMap(({ prices }) => prices));
-  while (unassigned.size > 0 && columns.length < MAX_COLUMN_COUNT) {
-    const rightEdge = Math.max(...[...unassigned].map(({ right }) => right));
-    const isAligned = ({ right }: TaggedAmount) => Math.abs(rightEdge - right) <= MAX_COLUMN_OFFSET;
+  const unassignedPrices = new Set(rows.flatMap(({ prices }) => prices));
+  while (unassignedPrices.size > 0 && columns.length < MAX_COLUMN_COUNT) {
+    const minRight =
+      Math.max(...[...unassignedPrices].map(({ right }) => right)) - MAX_COLUMN_OFFSET;
     const column: PriceColumn = new Map();
     for (const row of rows) {
-      const price = row.prices.findLast((amount) => unassigned.has(amount) && isAligned(amount));
+      const price = row.prices.findLast(
+        (amount) => unassignedPrices.has(amount) && amount.right >= minRight,
+      );
       if (!price) continue;
-      unassigned.delete(price);
+      unassignedPrices.delete(price);
       column.set(row, price.value);
     }
-    columns.push(column);
+    columns.push(new Map([...column, ...findDamagedPrices(rows, column, minRight)]));
   }
   const maxSize = Math.max(...columns.map(({ size }) => size));
   return columns.filter(({ size }) => size * 2 >= maxSize);
+}
+
+/** Reads the digits that stand in `column`, directly above or below one of its prices. */
+function findDamagedPrices(
+  rows: ClassifiedRow[],
+  column: PriceColumn,
+  minRight: number,
+): PriceColumn {
+  const damagedPrices: PriceColumn = new Map();
+  for (const [index, row] of rows.entries()) {
+    const hasPricedNeighbor = [rows[index - 1], rows[index + 1]].some(
+      (neighbor) =>
+        neighbor && column.has(neighbor) && neighbor.prices.at(-1)?.fractionDigitCount === 2,
+    );
+    if (
+      row.prices.length > 0 ||
+      row.description === "" ||
+      row.row.role !== null ||
+      !hasPricedNeighbor
+    )
+      continue;
+    const cell = row.row.cells.find(
+      ({ right, minConfidence }) => right >= minRight && minConfidence < 1,
+    );
+    const match = DAMAGED_PRICE_PATTERN.exec(cell?.text ?? "");
+    if (match) damagedPrices.set(row, Number(`${match[1]}.${match[2]}`));
+  }
+  return damagedPrices;
 }

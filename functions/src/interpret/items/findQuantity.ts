@@ -1,6 +1,6 @@
 import { isSameAmount } from "../arithmetic";
 import type { TaggedAmount, TaggedRow } from "../tag/taggedDocument";
-import { LEADING_COUNT_PATTERN } from "./itemPatterns";
+import { LEADING_COUNT_PATTERN, MEASURE_PATTERN } from "./itemPatterns";
 
 export interface Factors {
   quantity: number;
@@ -11,17 +11,22 @@ export interface Factors {
 const PRODUCT_TOLERANCE = 0.01;
 const MAX_FACTOR_COUNT = 10;
 
-/** Finds two numbers of `row` whose product is `amount`. */
-export function findPrintedFactors(row: TaggedRow, amount: number): Factors | null {
-  const numbers = row.amounts.filter(({ value }) => value !== 0).slice(-MAX_FACTOR_COUNT);
-  const pairs = numbers.flatMap((first, index) =>
-    numbers
-      .slice(index + 1)
-      .filter((second) =>
-        isSameAmount(Math.abs(first.value * second.value), Math.abs(amount), PRODUCT_TOLERANCE),
-      )
-      .map((second) => orderFactors(first, second, Math.sign(amount))),
+/** Finds two numbers in `rows` whose product is `amount`. */
+export function findPrintedFactors(rows: TaggedRow[], amount: number): Factors | null {
+  const numbers = rows.flatMap((row) =>
+    row.amounts
+      .slice(-MAX_FACTOR_COUNT)
+      .map((number) => ({ value: Math.abs(number.value), number, row })),
   );
+  const pairs: Factors[] = [];
+  for (const [index, first] of numbers.entries()) {
+    for (const second of numbers.slice(index + 1)) {
+      if (!isSameAmount(first.value * second.value, Math.abs(amount), PRODUCT_TOLERANCE)) continue;
+      const [quantity, unitPrice] =
+        rankAsQuantity(second) > rankAsQuantity(first) ? [second, first] : [first, second];
+      pairs.push({ quantity: quantity.value, unitPrice: Math.sign(amount) * unitPrice.value });
+    }
+  }
   return pairs.find(({ quantity }) => quantity !== 1) ?? pairs[0] ?? null;
 }
 
@@ -40,12 +45,8 @@ export function deriveFactors(amount: number, count: number): Factors {
     : { quantity: 1, unitPrice: amount };
 }
 
-/** The quantity is printed first, unless the second number is the smaller or the only integer. */
-function orderFactors(first: TaggedAmount, second: TaggedAmount, sign: number): Factors {
-  const isQuantityLast =
-    second.value === 1 ||
-    (second.fractionDigitCount === 0 &&
-      (first.fractionDigitCount > 0 || second.value < first.value));
-  const [quantity, unitPrice] = isQuantityLast ? [second, first] : [first, second];
-  return { quantity: Math.abs(quantity.value), unitPrice: sign * Math.abs(unitPrice.value) };
+/** Ranks a measure such as "0,540 kg" highest, then small integers, and prices lowest. */
+function rankAsQuantity({ number, row }: { number: TaggedAmount; row: TaggedRow }): number {
+  if (row.text.slice(number.start).search(MEASURE_PATTERN) === 0) return 2;
+  return number.fractionDigitCount === 0 || number.value === 1 ? 1 / Math.abs(number.value) : 0;
 }

@@ -1,15 +1,17 @@
 import { CELL_SEPARATOR } from "../layout/row";
 import type { TaggedRow } from "../tag/taggedDocument";
 import { maskSpans } from "../text/spans";
+import { countLetters } from "../text/letterCoverage";
 import {
+  LEADING_CODE_PATTERN,
   LEADING_COUNT_PATTERN,
   MEASURE_PATTERN,
   MULTIPLICATION_PATTERN,
   PER_UNIT_PATTERN,
 } from "./itemPatterns";
 
-/** Bullets, a tax class in parentheses, and an article number with its position. */
-const PREFIX_PATTERN = /^[^\p{L}\d([]*(?:\(?[A-Z]\) ?)?(?:(?:\d{1,3} )?\d{5,} ?)?/u;
+/** Bullets, and a tax class in parentheses. */
+const PREFIX_PATTERN = /^[^\p{L}\d([]*(?:\(?[A-Z]\) ?)?/u;
 /** An article number, a unit price, a currency symbol and leader dots. "0,33" is a size. */
 const SUFFIX_PATTERN =
   /(?: \d{8,}(?: ?[A-Z]{1,2})?| (?:[@aà] ?)?[$€£]?[1-9]\d*[.,]\d\d)?(?:[ _$€£*:=@(-]|\.{2,})*$/;
@@ -17,14 +19,19 @@ const CODE_PATTERN = /^[A-Z]{0,4}[-_#]?\d{3,}\S{0,3}$/;
 /** A cell after the description that starts a column of figures or tax classes. */
 const FIGURE_CELL_PATTERN = /^[\W_]*\d|^[A-Z]{1,2}$/;
 
+const MIN_LETTER_COUNT = 2;
+/** In a row of quantities and prices, two letters are a tax class or a unit. */
+const MIN_LETTER_COUNT_AMONG_FIGURES = 3;
+
 /** Returns the words of `row` before offset `end`, without quantity, codes and other columns. */
 export function parseDescription(row: TaggedRow, end: number): string {
   const currencyCodes = row.currencySigns.filter(({ isCode }) => isCode);
-  const cells = maskSpans(row.text, [...row.dates, ...currencyCodes])
+  const cells = maskSpans(row.text, [...row.dates, ...row.times, ...currencyCodes])
     .replace(MULTIPLICATION_PATTERN, (match) => CELL_SEPARATOR.repeat(match.length))
     .slice(0, end)
     .split(CELL_SEPARATOR);
-  const startIndex = cells.findIndex(hasDescriptiveWord);
+  const minLetterCount = row.amounts.length > 2 ? MIN_LETTER_COUNT_AMONG_FIGURES : MIN_LETTER_COUNT;
+  const startIndex = cells.findIndex((cell) => countDescriptiveLetters(cell) >= minLetterCount);
   if (startIndex < 0) return "";
   const endIndex = cells.findIndex(
     (cell, index) => index > startIndex && FIGURE_CELL_PATTERN.test(cell),
@@ -34,13 +41,14 @@ export function parseDescription(row: TaggedRow, end: number): string {
     .slice(startIndex, endIndex < 0 ? undefined : endIndex)
     .join(" ")
     .replace(PREFIX_PATTERN, "")
+    .replace(LEADING_CODE_PATTERN, "")
     .replace(LEADING_COUNT_PATTERN, "")
     .replace(SUFFIX_PATTERN, "")
     .replace(/(?:_{2,}|\s)+/g, " ")
     .trim();
 }
 
-function hasDescriptiveWord(cell: string): boolean {
+function countDescriptiveLetters(cell: string): number {
   const text = cell.replace(MEASURE_PATTERN, "").replace(PER_UNIT_PATTERN, "");
-  return /\p{L}\d?\p{L}/u.test(text) && !CODE_PATTERN.test(text);
+  return CODE_PATTERN.test(text) ? 0 : countLetters(text);
 }

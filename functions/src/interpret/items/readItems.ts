@@ -4,58 +4,55 @@ import { assignDescriptions } from "./assignDescriptions";
 import type { ClassifiedRow } from "./classifyRow";
 import type { PriceColumn } from "./findPriceColumns";
 import { deriveFactors, findCount, findPrintedFactors } from "./findQuantity";
+import { joinWrappedLines } from "./joinWrappedLines";
 
 export interface TableEntry {
   item: ExtractedLineItem;
-  rowIndex: number;
   isAdjustment: boolean;
   /** True where the printed quantity times the printed unit price is the amount. */
   isProduct: boolean;
 }
 
-/** Reads one item for each price of `column`. */
+/** Reads one item for each non-zero price of `column` that has a description. */
 export function readItems(blockRows: ClassifiedRow[], column: PriceColumn): TableEntry[] {
-  const rows = truncateAtRunningSum(blockRows, column);
+  const rows = removeTrailingSum(blockRows, column);
   const descriptionRows = assignDescriptions(rows, column);
+  const pairedRows = new Set([...column.keys(), ...descriptionRows.values()]);
+  const unpairedRowsByIndex = new Map(
+    rows.filter((row) => !pairedRows.has(row)).map((row) => [row.row.index, row]),
+  );
 
-  return rows.flatMap((priceRow, index) => {
+  return rows.flatMap((priceRow) => {
     const price = column.get(priceRow);
     const descriptionRow = descriptionRows.get(priceRow);
     if (!price || !descriptionRow) return [];
     const isAdjustment = priceRow.kind === "adjustment";
     const amount = isAdjustment && priceRow.row.role === "discount" ? -Math.abs(price) : price;
-    const neighbors = [rows[index + 1], rows[index - 1]]
-      .filter((row) => row !== undefined)
-      .filter((row) => !column.has(row));
-    const printedFactors = [priceRow, descriptionRow, ...neighbors]
-      .map(({ row }) => findPrintedFactors(row, amount))
-      .find((factors) => factors !== null);
-    const factors = printedFactors ?? deriveFactors(amount, findCount(descriptionRow.row) ?? 1);
-    return {
-      item: { description: descriptionRow.description, ...factors, amount },
-      rowIndex: priceRow.row.index,
-      isAdjustment,
-      isProduct: printedFactors !== undefined,
+
+    const rowIndexes = [priceRow.row.index, descriptionRow.row.index];
+    const above = unpairedRowsByIndex.get(Math.min(...rowIndexes) - 1);
+    const below = unpairedRowsByIndex.get(Math.max(...rowIndexes) + 1);
+    const nearbyRows = [...new Set([priceRow, descriptionRow, below, above])].flatMap(
+      (nearby) => nearby?.row ?? [],
+    );
+    const printedFactors =
+      nearbyRows.map((row) => findPrintedFactors([row], amount)).find(Boolean) ??
+      findPrintedFactors(nearbyRows, amount);
+    const item = {
+      description: joinWrappedLines(descriptionRow, above, below),
+      ...(printedFactors ?? deriveFactors(amount, findCount(descriptionRow.row) ?? 1)),
+      amount,
     };
+    return { item, isAdjustment, isProduct: printedFactors !== null };
   });
 }
 
-/** Ends the table at a subtotal whose label is missing or unknown, such as "Food". */
-function truncateAtRunningSum(rows: ClassifiedRow[], column: PriceColumn): ClassifiedRow[] {
-  let sum = 0;
-  let itemCount = 0;
-  for (const [index, row] of rows.entries()) {
-    const price = column.get(row);
-    if (!price || row.kind !== "item") continue;
-    // Two items in a row may cost the same, but then the second has a description.
-    if (
-      isSameAmount(price, sum) &&
-      (itemCount > 1 || (row.row.amounts.length === 1 && row.description === "")) &&
-      !rows.slice(index + 1).some((other) => column.has(other))
-    )
-      return rows.slice(0, index);
-    sum = sumAmounts([sum, price]);
-    itemCount += 1;
-  }
-  return rows;
+/** Removes a last row that holds the sum of the others under a missing or unknown label. */
+function removeTrailingSum(rows: ClassifiedRow[], column: PriceColumn): ClassifiedRow[] {
+  const itemRows = rows.filter((row) => row.kind === "item" && column.get(row));
+  const lastRow = itemRows.pop();
+  // A second item may cost the same as the first.
+  if (!lastRow || (itemRows.length === 1 && lastRow.description !== "")) return rows;
+  const sum = sumAmounts(itemRows.map((row) => column.get(row) ?? 0));
+  return isSameAmount(sum, column.get(lastRow) ?? 0) ? rows.slice(0, rows.indexOf(lastRow)) : rows;
 }

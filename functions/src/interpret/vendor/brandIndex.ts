@@ -1,6 +1,8 @@
 import { distance } from "fastest-levenshtein";
 
 import brandRecords from "../../data/vendors/generated/brands.json";
+import { groupBy } from "../groupBy";
+import { GENERIC_KEYS } from "./genericWords";
 import { createNameKey } from "./nameKey";
 
 export interface Brand {
@@ -22,10 +24,15 @@ const MIN_PREFIX_KEY_LENGTH = 3;
 const MIN_INNER_KEY_LENGTH = 6;
 const MIN_FUZZY_KEY_LENGTH = 6;
 
-const entriesByKey = new Map<string, { name: string; category: string; countries: string }[]>();
-for (const [key = "", name = "", category = "", countries = ""] of brandRecords) {
-  entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), { name, category, countries }]);
-}
+const entriesByKey = groupBy(
+  brandRecords.map(([key = "", name = "", category = "", countries = ""]) => ({
+    key,
+    name,
+    category,
+    countries,
+  })),
+  ({ key }) => key,
+);
 
 /** Returns the brand with this key that trades in `country`, or anywhere when `country` is null. */
 export function getBrand(key: string, country: string | null): Brand | null {
@@ -49,7 +56,8 @@ export function findBrand(name: string, country: string | null): BrandMatch | nu
       if (!wordKeys[startIndex] || !wordKeys[endIndex - 1]) continue;
       const key = wordKeys.slice(startIndex, endIndex).join("");
       const isWholeName = endIndex - startIndex === wordKeys.length;
-      const brand = isWholeName || key.length >= minKeyLength ? getBrand(key, country) : null;
+      const isDistinctive = key.length >= minKeyLength && !GENERIC_KEYS.has(key);
+      const brand = isWholeName || isDistinctive ? getBrand(key, country) : null;
       if (brand) return { ...brand, startIndex, endIndex, isWholeName };
     }
   }

@@ -1,5 +1,8 @@
+import { maskSpans } from "../text/spans";
+import { getBrand } from "./brandIndex";
 import { isParticle } from "./formatName";
-import { countLetters, filterTerms, getCoverage, matchTerms, type TermMatch } from "./matchTerms";
+import { countLetters } from "../text/letterCoverage";
+import { filterTerms, hasTerm, matchTerms, type TermMatch } from "./matchTerms";
 import { createNameKey } from "./nameKey";
 import type { Segment } from "./segments";
 import { type TrimmedName, trimName } from "./trimName";
@@ -13,13 +16,10 @@ export interface NameCandidate extends TrimmedName {
   lastSegment: Segment;
 }
 
-const MIN_GENERIC_COVERAGE = 0.8;
 const WEB_ADDRESS_PATTERN = /ww\.|@|:\/\/|\.\w+\//i;
 
 export function proposeNames(segments: Segment[]): NameCandidate[] {
-  const lines = segments
-    .filter(({ text }) => !WEB_ADDRESS_PATTERN.test(trimName(text).text))
-    .map((segment) => createCandidate("line", segment.text, segment));
+  const lines = segments.map((segment) => createCandidate("line", segment.text, segment));
   const lineBySegment = new Map(lines.map((line) => [line.segment, line]));
 
   const joinedLines = lines.flatMap((upper) => {
@@ -33,25 +33,30 @@ export function proposeNames(segments: Segment[]): NameCandidate[] {
   );
 
   return [...lines, ...joinedLines, ...segments.flatMap(proposeIntroducedName), ...domains].filter(
-    ({ text, key }) => key.length > 1 && countLetters(text) > 0,
+    ({ text, key }) => key.length > 1 && countLetters(text) > 0 && !WEB_ADDRESS_PATTERN.test(text),
   );
 }
 
 /** True for a text such as "Bar & Grill", which describes a business without naming it. */
 export function isGeneric({ text, terms }: NameCandidate): boolean {
-  return getCoverage(text, filterTerms(terms, "business", "descriptor")) >= MIN_GENERIC_COVERAGE;
+  const otherText = maskSpans(text, filterTerms(terms, "business", "descriptor"));
+  return otherText.split(/[^\p{L}\d]+/u).every((word) => word === "" || isParticle(word));
 }
 
 /** True where one of two consecutive lines is incomplete without the other. */
 function isWrappedName(upper: NameCandidate, lower: NameCandidate): boolean {
   if (upper.legalForm || upper.remainder || lower.segment.isAddress) return false;
+  if (lower.key === "") return lower.legalForm !== null;
   const lastWord = upper.text.split(" ").at(-1) ?? "";
-  const isUpperIncomplete = isGeneric(upper) || isParticle(lastWord) || lastWord === "&";
-  const isLowerIncomplete =
+  const isConnected =
+    isParticle(lastWord) || lastWord === "&" || lower.segment.text.startsWith("&");
+  const isBusinessType = isGeneric(upper) && hasTerm(upper.terms, "business");
+  return (
+    isConnected ||
+    isBusinessType ||
     isGeneric(lower) ||
-    (lower.legalForm !== null && lower.key.length <= 1) ||
-    lower.segment.text.startsWith("&");
-  return isUpperIncomplete || isLowerIncomplete;
+    getBrand(upper.key + lower.key, null) !== null
+  );
 }
 
 /** Proposes what follows "Welcome to" or "Seller:", on the same line or else on the next. */

@@ -13,9 +13,9 @@ const NAME_END_PATTERN = new RegExp(
   [
     /[•·|]|!\s/,
     // A dash or a comma before an address
-    /(?: [-–—]|[-–—] |,)(?=.*\d)/,
+    /(?: [-–—]|[-–—] |,)(?=.*\d)|-(?=[^-]{6,} \d+\w? ?-)/,
     // A store or registration number
-    /\([^)]*\d| ?(?:store )?#| \d{4,}/,
+    /\([^)]*\d| ?(?:store )?#| n[o°r][.:] ?\d| \d{4,}/,
   ]
     .map(({ source }) => source)
     .join("|"),

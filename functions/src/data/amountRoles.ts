@@ -27,7 +27,14 @@ export type AmountRole =
   | "unitPrice"
   | "otherFigure";
 
-export interface AmountRoleRule {
+/** The element type admits null so that `includes` accepts the role of an unlabeled amount. */
+export type RoleList = readonly (AmountRole | null)[];
+
+export const TOTAL_ROLES: RoleList = ["total", "grandTotal", "due", "gross", "taxOrGross"];
+export const PAYMENT_ROLES: RoleList = ["cash", "card", "paid"];
+export const NET_ROLES: RoleList = ["subtotal", "net"];
+
+interface AmountRoleRule {
   role: AmountRole;
   /** The label has one keyword of each group, in this order. */
   sequence: Keyword[][];

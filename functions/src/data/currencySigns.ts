@@ -57,5 +57,11 @@ export const PRINTED_CURRENCY_CODES = `USD, EUR, GBP, CHF, CAD, MXN, BRL, ARS, C
   JOD, TND, EGP, ZAR, SEK, NOK, DKK, ISK, PLN, CZK, HUF, BGN, UAH`;
 
 /** Probability that a seller bills in this currency although its country has another. */
-export const FOREIGN_CURRENCY_PRIORS: Record<string, number> = { USD: 0.02, EUR: 0.01, GBP: 0.005 };
+export const FOREIGN_CURRENCY_PRIORS: Record<string, number> = {
+  USD: 0.02,
+  EUR: 0.01,
+  GBP: 0.005,
+  CAD: 0.003,
+  AUD: 0.003,
+};
 export const RARE_CURRENCY_PRIOR = 0.001;

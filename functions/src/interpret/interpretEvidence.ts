@@ -1,12 +1,16 @@
 import { type ExtractionResult, UNCERTAIN_FIELDS } from "../../../contract/extraction";
 import type { Evidence, LineReference } from "../evidence";
 import { answerAmounts } from "./amounts/answerAmounts";
+import { suggestCategory } from "./category/suggestCategory";
 import { answerCurrency } from "./currency/answerCurrency";
 import { answerDate } from "./date/answerDate";
 import type { Assessment } from "./fieldAnswer";
+import { proposeItemTables } from "./items/proposeItemTables";
+import { selectLineItems } from "./items/selectLineItems";
 import { layOutRows } from "./layout/layOutRows";
 import { parseStructuredSources } from "./structured/parseStructuredSources";
 import { tagDocument } from "./tag/tagDocument";
+import { findVendor } from "./vendor/findVendor";
 
 export interface InterpretationOptions {
   /** ISO 3166-1 alpha-2 code of the device's region. */
@@ -22,27 +26,39 @@ export interface Interpretation {
 }
 
 /** A field with a lower confidence is listed in `uncertain`. */
-const MIN_CERTAIN_CONFIDENCE = 0.75;
+const MIN_CERTAIN_CONFIDENCE = 0.8;
 /** The lines behind a field with a lower confidence are read again. */
-const MIN_SETTLED_CONFIDENCE = 0.9;
+const MIN_SETTLED_CONFIDENCE = 0.92;
 const MAX_REREAD_LINE_COUNT = 6;
+/** Lower-ranked item tables are usually payment or tax rows. */
+const MAX_ITEM_TABLE_COUNT = 3;
 
+/** Runs the stages from laying out the lines to answering each field. */
 export function interpretEvidence(
   evidence: Evidence,
   { region, today }: InterpretationOptions,
 ): Interpretation {
   const facts = parseStructuredSources(evidence);
-  const declaredCountry = facts.find(({ country }) => country)?.country ?? null;
+  const declaredCountry = facts.find((fact) => fact.country)?.country ?? null;
   const document = tagDocument(layOutRows(evidence.pages), { region, declaredCountry });
 
-  const vendor = { name: facts.find((fact) => fact.vendor)?.vendor ?? null, confidence: 0 };
+  const vendor = findVendor(document, facts.find((fact) => fact.vendor)?.vendor ?? null);
   const date = answerDate(document, facts, today);
   const currency = answerCurrency(document, facts);
+
+  const itemTables = proposeItemTables(document);
+  const itemSums = itemTables
+    .slice(0, MAX_ITEM_TABLE_COUNT)
+    .filter(({ items }) => items.length > 1)
+    .map(({ sum }) => Math.abs(sum));
   const { total, tax, subtotal, tip } = answerAmounts(document, {
     facts,
-    itemSums: [],
+    itemSums,
     currency: currency.value,
   });
+  const amounts = { subtotal: subtotal.value, tax: tax.value, tip, total: total.value };
+  const lineItems =
+    facts.find((fact) => fact.lineItems?.length)?.lineItems ?? selectLineItems(itemTables, amounts);
 
   const fields = { vendor, date, currency, subtotal, tax, total };
   return {
@@ -50,25 +66,27 @@ export function interpretEvidence(
       vendor: vendor.name,
       date: date.value,
       currency: currency.value,
-      subtotal: subtotal.value,
-      tax: tax.value,
-      tip,
-      total: total.value,
-      suggestedCategory: "Other",
-      lineItems: [],
-      confidence: total.confidence,
+      ...amounts,
+      suggestedCategory: suggestCategory(document, vendor, lineItems),
+      lineItems,
+      confidence: combineConfidences([date, currency, total]),
       uncertain: UNCERTAIN_FIELDS.filter(
         (name) => fields[name].confidence < MIN_CERTAIN_CONFIDENCE,
       ),
     },
-    linesToReread: listLinesToReread([date, total, tax]),
+    linesToReread: listLinesToReread([date, total, tax], evidence),
   };
 }
 
-function listLinesToReread(fields: Assessment[]): LineReference[] {
-  const cells = fields
+/** Returns the probability that all of `fields` are right, to two decimals. */
+function combineConfidences(fields: Assessment[]): number {
+  return Math.round(fields.reduce((product, { confidence }) => product * confidence, 100)) / 100;
+}
+
+function listLinesToReread(fields: Assessment[], { pages }: Evidence): LineReference[] {
+  const references = fields
     .filter(({ confidence }) => confidence < MIN_SETTLED_CONFIDENCE)
-    .flatMap(({ sourceCells = [] }) => sourceCells)
-    .filter(({ minConfidence }) => minConfidence < 1);
-  return [...new Set(cells)].slice(0, MAX_REREAD_LINE_COUNT).map(({ reference }) => reference);
+    .flatMap(({ sourceCells = [] }) => sourceCells.map(({ reference }) => reference))
+    .filter(({ pageIndex }) => pages[pageIndex]?.source === "ocr");
+  return [...new Set(references)].slice(0, MAX_REREAD_LINE_COUNT);
 }

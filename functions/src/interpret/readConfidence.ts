@@ -8,6 +8,6 @@ export function isClearlyRead({ minConfidence }: Cell): boolean {
 
 /** Estimates the probability that a value, printed in each of `cells`, has no misread digit. */
 export function estimateReadConfidence(cells: Cell[]): number {
-  // The weakest character of a line is usually outside the value, hence the square.
-  return 1 - cells.reduce((product, { minConfidence }) => product * (1 - minConfidence) ** 2, 1);
+  // The weakest character of a line is usually outside the value, hence the cube.
+  return 1 - cells.reduce((product, { minConfidence }) => product * (1 - minConfidence) ** 3, 1);
 }

@@ -35,6 +35,7 @@ export type Keyword =
   | "unitPrice"
   /** A figure from outside this purchase: loyalty points, an account balance, a conversion. */
   | "otherFigure"
+  | "invoice"
   | "creditNote"
   | "date"
   | "issueDate"

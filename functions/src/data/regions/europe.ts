@@ -130,12 +130,13 @@ export const EUROPE: Region[] = [
     prior: 2.5,
     languages: ["en"],
     decimalSeparator: ".",
-    taxRates: [20, 5, 12.5, 17.5],
+    taxRates: [20, 5, 17.5],
     callingCode: 44,
     domain: "uk",
     terms: `registered in england`,
     places: `united kingdom, uk, england, scotland, wales, london, manchester, birmingham, leeds,
-      glasgow, edinburgh, liverpool, bristol, cardiff, belfast, sheffield, nottingham, vat, plc`,
+      glasgow, edinburgh, liverpool, bristol, cardiff, belfast, sheffield, nottingham, vat, plc,
+      discretionary, high street, oxford, cambridge, brighton`,
     uniquePatterns: [
       /\bgb ?\d{3} ?\d{4} ?\d\d\b/,
       /vat[a-z .:#]*\d{3} \d{4} \d\d\b/,
@@ -158,6 +159,7 @@ export const EUROPE: Region[] = [
   },
   {
     code: "DK",
+    prior: 1,
     languages: [],
     decimalSeparator: ",",
     taxRates: [25],
@@ -167,6 +169,7 @@ export const EUROPE: Region[] = [
   },
   {
     code: "SE",
+    prior: 1,
     languages: [],
     decimalSeparator: ",",
     taxRates: [25, 12, 6],
@@ -176,6 +179,7 @@ export const EUROPE: Region[] = [
   },
   {
     code: "NO",
+    prior: 1,
     languages: [],
     decimalSeparator: ",",
     taxRates: [25, 15, 12],
@@ -185,6 +189,7 @@ export const EUROPE: Region[] = [
   },
   {
     code: "FI",
+    prior: 1,
     languages: [],
     decimalSeparator: ",",
     taxRates: [25.5, 24, 14, 10],
@@ -194,6 +199,7 @@ export const EUROPE: Region[] = [
   },
   {
     code: "PL",
+    prior: 1,
     languages: [],
     decimalSeparator: ",",
     taxRates: [23, 8, 5],
@@ -203,6 +209,7 @@ export const EUROPE: Region[] = [
   },
   {
     code: "CZ",
+    prior: 1,
     languages: [],
     taxRates: [21, 12, 15],
     callingCode: 420,
@@ -211,6 +218,7 @@ export const EUROPE: Region[] = [
   },
   {
     code: "HU",
+    prior: 1,
     languages: [],
     hasIntegerPrices: true,
     taxRates: [27, 18, 5],

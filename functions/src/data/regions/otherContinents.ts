@@ -31,7 +31,8 @@ export const OTHER_CONTINENTS: Region[] = [
     callingCode: 60,
     terms: `sdn bhd, berhad, selangor, johor, kuala lumpur`,
     places: `malaysia, penang, melaka, perak, petaling jaya, shah alam, klang, jalan, jln, taman,
-      bandar, terima kasih, ringgit, gst, tax invoice`,
+      bandar, terima kasih, ringgit, gst, tax invoice, service charge, damansara, puchong, cheras,
+      subang, ipoh, seremban, kuching, sabah, sarawak, gst id, gst summary`,
     sharedPatterns: [/\( ?\d{5,7}-[a-z] ?\)/],
   },
   {
@@ -41,8 +42,8 @@ export const OTHER_CONTINENTS: Region[] = [
     taxRates: [9, 8, 7],
     callingCode: 65,
     terms: `pte ltd, uen`,
-    places: `singapore, nets, gst`,
-    uniquePatterns: [/(?:singapore|s'pore) ?\(?\d{6}\b/],
+    places: `singapore, nets, gst, service charge, svc, orchard road`,
+    uniquePatterns: [/#(?:0\d|b\d)-\d\d/, /(?:singapore|s'pore) ?\(?\d{6}\b/],
     sharedPatterns: [/tel\W*6\d{3} ?\d{4}\b/],
   },
   {
@@ -54,7 +55,8 @@ export const OTHER_CONTINENTS: Region[] = [
     callingCode: 91,
     terms: `gstin, cgst, sgst, igst, fssai, pvt ltd`,
     places: `india, delhi, mumbai, bangalore, bengaluru, chennai, hyderabad, kolkata, pune,
-      gurgaon, noida, jaipur, goa, nagar, rupees, cess, tin, kot`,
+      gurgaon, noida, jaipur, goa, nagar, rupees, cess, tin, kot, round off, gst no, maharashtra,
+      karnataka, kerala, tamil nadu, ahmedabad`,
   },
   {
     code: "AE",
@@ -80,7 +82,7 @@ export const OTHER_CONTINENTS: Region[] = [
     decimalSeparator: ".",
     callingCode: 852,
     terms: `kowloon, tsim sha tsui, wan chai, causeway bay`,
-    places: `hong kong, hk`,
+    places: `hong kong, hk, service charge`,
   },
   {
     code: "TH",
@@ -108,7 +110,8 @@ export const OTHER_CONTINENTS: Region[] = [
     taxRates: [10, 11],
     callingCode: 62,
     terms: `npwp, ppn`,
-    places: `indonesia, jakarta, bali, bandung, surabaya, jl, terima kasih, tunai, kembali`,
+    places: `indonesia, jakarta, bali, bandung, surabaya, jl, terima kasih, tunai, kembali, pajak,
+      kasir`,
   },
   {
     code: "JP",

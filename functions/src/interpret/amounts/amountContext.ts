@@ -1,7 +1,9 @@
-import type { StructuredFacts } from "../structured/structuredFacts";
-import type { TaggedDocument } from "../tag/taggedDocument";
 import { type AmountIndex, createAmountIndex } from "./amountIndex";
 import { labelAmounts } from "./labelAmounts";
+import { MAX_TAX_PERCENT } from "./taxArithmetic";
+import type { StructuredFacts } from "../structured/structuredFacts";
+import { hasKeyword } from "../tag/resolveRole";
+import type { TaggedDocument } from "../tag/taggedDocument";
 
 /** What other stages have found out about the amounts. */
 export interface AmountClues {
@@ -18,10 +20,8 @@ export interface AmountContext extends AmountClues {
   printedRates: number[];
   regionalRates: number[];
   taxRowIndexes: Set<number>;
+  localTaxes: Set<number>;
 }
-
-/** The highest VAT rate is Hungary's 27 %. */
-export const MAX_TAX_PERCENT = 28;
 
 export function createAmountContext(document: TaggedDocument, clues: AmountClues): AmountContext {
   const percents = document.rows.flatMap(({ rates }) => rates.map(({ percent }) => percent));
@@ -33,6 +33,11 @@ export function createAmountContext(document: TaggedDocument, clues: AmountClues
       (percent) => percent > 0 && percent <= MAX_TAX_PERCENT,
     ),
     regionalRates: document.regions[0]?.region.taxRates ?? [],
+    localTaxes: new Set(
+      document.rows
+        .filter((row) => hasKeyword(row, "localTax"))
+        .flatMap(({ prices }) => prices.map(({ value }) => value)),
+    ),
     taxRowIndexes: new Set(
       document.rows.filter(({ role }) => role === "tax").map(({ index }) => index),
     ),

@@ -1,11 +1,6 @@
-import type { AmountRole } from "../../data/amountRoles";
+import type { RoleList } from "../../data/amountRoles";
 import { groupBy } from "../groupBy";
 import type { LabeledAmount } from "./labelAmounts";
-
-/** The roles that claim to be the total. */
-export const TOTAL_ROLES: AmountRole[] = ["total", "grandTotal", "due", "gross", "taxOrGross"];
-export const PAYMENT_ROLES: AmountRole[] = ["cash", "card", "paid"];
-export const NET_ROLES: AmountRole[] = ["subtotal", "net"];
 
 /** Bounds the combinations that arithmetic checks try on a long document. */
 const MAX_VALUE_COUNT = 12;
@@ -15,9 +10,9 @@ export interface AmountIndex {
   amounts: LabeledAmount[];
   amountsByRow: LabeledAmount[][];
   getOccurrences: (magnitude: number) => LabeledAmount[];
-  hasRole: (magnitude: number, roles: AmountRole[]) => boolean;
+  hasRole: (magnitude: number, roles: RoleList) => boolean;
   /** Returns the distinct magnitudes that are printed with one of `roles`, in reading order. */
-  listValues: (roles: AmountRole[]) => number[];
+  listValues: (roles: RoleList) => number[];
 }
 
 export function createAmountIndex(amountsByRow: LabeledAmount[][]): AmountIndex {
@@ -37,9 +32,6 @@ export function createAmountIndex(amountsByRow: LabeledAmount[][]): AmountIndex 
   };
 }
 
-export function filterByRole(
-  amounts: LabeledAmount[],
-  roles: readonly AmountRole[],
-): LabeledAmount[] {
-  return amounts.filter(({ role }) => role !== null && roles.includes(role));
+export function filterByRole(amounts: LabeledAmount[], roles: RoleList): LabeledAmount[] {
+  return amounts.filter(({ role }) => roles.includes(role));
 }

@@ -1,12 +1,12 @@
 import { sumAmounts } from "../arithmetic";
-import type { FieldAnswer } from "../fieldAnswer";
-import type { TaggedDocument } from "../tag/taggedDocument";
+import { CONTRADICTED_CONFIDENCE, type FieldAnswer } from "../fieldAnswer";
 import { type AmountClues, createAmountContext } from "./amountContext";
-import { NET_ROLES } from "./amountIndex";
 import { assessTax, assessTotal } from "./assessAmounts";
+import { detectRefund } from "./detectRefund";
 import { findTip } from "./findTip";
-import { isRefund } from "./isRefund";
 import { reconcileAmounts } from "./reconcileAmounts";
+import { NET_ROLES } from "../../data/amountRoles";
+import type { TaggedDocument } from "../tag/taggedDocument";
 
 export interface AmountAnswers {
   total: FieldAnswer<number>;
@@ -34,12 +34,16 @@ export function answerAmounts(document: TaggedDocument, clues: AmountClues): Amo
   const net = sumAmounts([total, -(tax ?? 0), -(tip ?? 0)]);
   const subtotal = tax !== null || context.index.hasRole(net, NET_ROLES) ? net : null;
 
-  const sign = isRefund(total, document.rows, context) ? -1 : 1;
-  const applySign = (magnitude: number | null) => (magnitude ? sign * magnitude : magnitude);
+  const refund = detectRefund(total, document.rows, context);
+  const applySign = (magnitude: number | null) => (refund && magnitude ? -magnitude : magnitude);
   const totalAssessment = assessTotal(best, combinations, context);
   const taxAssessment = assessTax(best, combinations, context);
   return {
-    total: { value: applySign(total), ...totalAssessment },
+    total: {
+      ...totalAssessment,
+      value: applySign(total),
+      confidence: totalAssessment.confidence * (refund === "implied" ? CONTRADICTED_CONFIDENCE : 1),
+    },
     tax: { value: applySign(tax), ...taxAssessment },
     subtotal: {
       value: applySign(subtotal),

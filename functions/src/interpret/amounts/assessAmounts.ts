@@ -2,8 +2,17 @@ import { type Assessment, CONTRADICTED_CONFIDENCE } from "../fieldAnswer";
 import { estimateReadConfidence, isClearlyRead } from "../readConfidence";
 import { sumProbabilities } from "../scoring";
 import type { AmountContext } from "./amountContext";
-import { filterByRole, NET_ROLES, TOTAL_ROLES } from "./amountIndex";
+import { filterByRole } from "./amountIndex";
 import type { Combination } from "./reconcileAmounts";
+import { NET_ROLES, TOTAL_ROLES } from "../../data/amountRoles";
+
+const TAX_CONFIRMATIONS = [
+  "netIsLabeled",
+  "netIsPrinted",
+  "matchesSeveralRates",
+  "matchesPrintedRate",
+  "matchesRegionalRate",
+] as const;
 
 /** Takes the confidence from the lead over other totals, and from the OCR where no sum confirms it. */
 export function assessTotal(
@@ -38,9 +47,10 @@ export function assessTax(
   combinations: Combination[],
   { index }: AmountContext,
 ): Assessment {
-  const { netIsLabeled, netIsPrinted, matchesPrintedRate, matchesRegionalRate } = best.features;
   const cells = best.tax.runs.flat().map(({ amount }) => amount.cell);
-  const isConfirmed = netIsLabeled || netIsPrinted || matchesPrintedRate || matchesRegionalRate;
+  const isConfirmed =
+    TAX_CONFIRMATIONS.some((name) => best.features[name]) ||
+    best.tax.runs.some((run) => run.every(({ isVerified }) => isVerified));
   const lead = sumProbabilities(
     combinations,
     ({ tax }) => (tax.value ?? 0) === (best.tax.value ?? 0),

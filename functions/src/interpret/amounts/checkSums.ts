@@ -1,74 +1,82 @@
+import { NET_ROLES } from "../../data/amountRoles";
 import type { SUM_WEIGHTS } from "../../data/weights";
 import { isSameAmount, sumAmounts } from "../arithmetic";
 import type { Features } from "../scoring";
-import { type AmountContext, MAX_TAX_PERCENT } from "./amountContext";
-import { type AmountIndex, NET_ROLES } from "./amountIndex";
+import type { AmountContext } from "./amountContext";
+import type { AmountIndex } from "./amountIndex";
 import type { TaxLine } from "./findTaxLines";
 import type { TaxCandidate } from "./proposeTaxes";
 import type { TotalCandidate } from "./proposeTotals";
+import { isPlausibleTax, isTaxOfGross } from "./taxArithmetic";
 
 export type SumFeatures = Features<keyof typeof SUM_WEIGHTS>;
 
 /** Bounds the subsets of adjustments at 2^6. */
 const MAX_ADJUSTMENT_COUNT = 6;
+/** Card slips and tax tables also print the net amount as "Amount" or "Total". */
+const ANY_NET_ROLES = [...NET_ROLES, "total", "amount"] as const;
 
 /** Returns a function that tells how well a total and a tax agree with the other amounts. */
 export function createSumChecker(context: AmountContext, taxLines: TaxLine[]) {
   const { index, itemSums, minorUnit } = context;
   const adjustments = listAdjustments(index);
   const tips = [0, ...index.listValues(["tip"])];
+  const statedNets = index.listValues(["net"]);
 
-  return ({ value: total, features }: TotalCandidate, tax: TaxCandidate): SumFeatures => {
-    const isPlausibleTax = (value: number) =>
-      value * (100 + MAX_TAX_PERCENT) <= total * MAX_TAX_PERCENT;
-    const explainedValues = new Set([0, ...tax.runs.flat().map(({ value }) => value)]);
-    const omitsTaxLine = taxLines.some(
-      ({ value, amount }) =>
-        !amount.isAlternative && !explainedValues.has(value) && isPlausibleTax(value),
-    );
-    const { value } = tax;
-    if (value === null || value === 0) return { omitsTaxLine };
-    if (!isPlausibleTax(value)) return { isTaxTooHigh: true };
-
-    // A derived amount earns nothing for the sum that it came from.
-    const nets =
-      tax.isDerived || (features.isUnprinted && !features.isStructured)
-        ? []
-        : adjustments.map((adjustment) => sumAmounts([total, -value, -adjustment]));
-    const netIsLabeled = nets.some((net) => index.hasRole(net, [...NET_ROLES, "total", "amount"]));
-    const matchesRate = (percent: number) =>
-      tips.some((tip) =>
-        isSameAmount(value, ((total - tip) * percent) / (100 + percent), minorUnit),
-      );
-    const matchesPrintedRate =
-      context.printedRates.some(matchesRate) ||
-      tax.runs.some((run) => isGrossOfRun(total, run, minorUnit));
+  function checkNet(total: number, tax: number): SumFeatures {
+    const nets = adjustments.map((adjustment) => sumAmounts([total, -tax, -adjustment]));
+    if (nets.some((net) => index.hasRole(net, ANY_NET_ROLES))) return { netIsLabeled: true };
     return {
-      omitsTaxLine,
-      netIsLabeled,
       netIsPrinted:
-        !netIsLabeled &&
-        nets.some(
-          (net, netIndex) =>
-            itemSums.includes(net) || (netIndex === 0 && index.getOccurrences(net).length > 0),
-        ),
-      matchesPrintedRate,
-      matchesRegionalRate: !matchesPrintedRate && context.regionalRates.some(matchesRate),
+        index.getOccurrences(sumAmounts([total, -tax])).length > 0 ||
+        nets.some((net) => itemSums.includes(net)),
+      leavesNetUnexplained: statedNets.length === 1 && statedNets[0] !== total,
+    };
+  }
+
+  function checkRates(total: number, tax: number, runs: TaxLine[][]): SumFeatures {
+    if (runs.some((run) => tips.some((tip) => isGrossOfRun(total - tip, run, minorUnit))))
+      return { matchesSeveralRates: true };
+    const matchesRate = (percent: number) =>
+      tips.some((tip) => isTaxOfGross(tax, total - tip, percent, minorUnit));
+    if (context.printedRates.some(matchesRate)) return { matchesPrintedRate: true };
+    return { matchesRegionalRate: context.regionalRates.some(matchesRate) };
+  }
+
+  return (total: TotalCandidate, tax: TaxCandidate): SumFeatures => {
+    const omissions = checkOmissions(total.value, tax, taxLines);
+    if (!tax.value) return omissions;
+    if (!isPlausibleTax(tax.value, total.value - tax.value))
+      return { ...omissions, isTaxTooHigh: true };
+    return {
+      ...omissions,
+      // A derived amount earns nothing for the sum that it came from.
+      ...(total.isDerived || tax.isDerived ? {} : checkNet(total.value, tax.value)),
+      ...checkRates(total.value, tax.value, tax.runs),
     };
   };
 }
 
-/** Returns every sum of tips, fees, discounts and rounding that may separate net + tax from the total. */
+function checkOmissions(total: number, tax: TaxCandidate, taxLines: TaxLine[]): SumFeatures {
+  const includedValues = new Set([0, ...tax.runs.flat().map(({ value }) => value)]);
+  const includedCells = new Set(
+    tax.runs.flat().map(({ amount }) => amount.isAlternative && amount.cell),
+  );
+  const omitted = taxLines.filter(
+    ({ value, amount }) =>
+      !amount.isAlternative && !includedValues.has(value) && !includedCells.has(amount.cell),
+  );
+  return {
+    omitsTaxLine: omitted.some(({ value }) => isPlausibleTax(value, total - value)),
+    omitsVerifiedTaxLine: omitted.some(({ isVerified }) => isVerified),
+  };
+}
+
+/** Returns each sum of tips, fees, discounts and rounding that may lie between net + tax and total. */
 function listAdjustments(index: AmountIndex): number[] {
-  const roundings = index.listValues(["rounding"]);
-  const terms = [
-    ...index.listValues(["tip", "fee"]),
-    ...roundings,
-    ...[...roundings, ...index.listValues(["discount", "withholding"]).toReversed()].map(
-      (value) => -value,
-    ),
-  ];
-  return terms
+  const additions = index.listValues(["tip", "fee", "rounding"]);
+  const deductions = index.listValues(["discount", "withholding", "rounding"]).toReversed();
+  return [...additions, ...deductions.map((value) => -value)]
     .filter((term) => term !== 0)
     .slice(0, MAX_ADJUSTMENT_COUNT)
     .reduce((sums, term) => [...sums, ...sums.map((sum) => sumAmounts([sum, term]))], [0]);
@@ -79,7 +87,7 @@ function isGrossOfRun(total: number, run: TaxLine[], minorUnit: number): boolean
   let gross = 0;
   let tolerance = 0;
   for (const { value, percent } of run) {
-    if (!percent) return false;
+    if (!percent || !value) return false;
     gross += (value * (100 + percent)) / percent;
     tolerance += (minorUnit * (100 + percent)) / percent;
   }

@@ -1,19 +1,25 @@
+import type { RoleList } from "../../data/amountRoles";
 import { TAX_LINE_WEIGHTS } from "../../data/weights";
-import { isSameAmount } from "../arithmetic";
-import { scoreFeatures, sortByScore } from "../scoring";
-import { type AmountContext, MAX_TAX_PERCENT } from "./amountContext";
+import { type Features, scoreFeatures, sortByScore } from "../scoring";
+import type { AmountContext } from "./amountContext";
 import type { LabeledAmount } from "./labelAmounts";
+import { isTaxBetween, isTaxOfGross, isTaxOfNet } from "./taxArithmetic";
+import { hasKeyword } from "../tag/resolveRole";
 
 /** One printed tax amount: the whole tax, or the part at one rate. */
 export interface TaxLine {
   value: number;
   amount: LabeledAmount;
   percent: number | null;
+  /** True where the row also prints the rate and the amount that the tax is on. */
+  isVerified: boolean;
   score: number;
 }
 
+type TaxLineFeatures = Features<keyof typeof TAX_LINE_WEIGHTS>;
+
 /** These rows also hold a percentage of another amount. */
-const NON_TAX_ROLES = new Set<LabeledAmount["role"]>([
+const NON_TAX_ROLES: RoleList = [
   "discount",
   "tip",
   "suggestion",
@@ -21,13 +27,16 @@ const NON_TAX_ROLES = new Set<LabeledAmount["role"]>([
   "taxEstimate",
   "withholding",
   "otherFigure",
-]);
+];
 
 /** Finds tax amounts by their labels, and in tables with columns in any order by arithmetic. */
 export function findTaxLines(context: AmountContext): TaxLine[] {
   return context.index.amountsByRow.flatMap((rowAmounts) => {
     const lines = rowAmounts
-      .filter(({ role, row }) => !NON_TAX_ROLES.has(role) && !NON_TAX_ROLES.has(row.role))
+      .filter(
+        ({ role, row }) =>
+          !NON_TAX_ROLES.includes(role) && (role === "tax" || !NON_TAX_ROLES.includes(row.role)),
+      )
       .map((amount) => scoreTaxLine(amount, rowAmounts, context))
       .filter(({ score }) => score > 0);
     const bestScore = sortByScore(lines)[0]?.score;
@@ -40,68 +49,69 @@ function scoreTaxLine(
   rowAmounts: LabeledAmount[],
   context: AmountContext,
 ): TaxLine {
-  const { row, role, isLabelInline } = amount;
+  const { row } = amount;
+  const { index, regionalRates, minorUnit } = context;
   const value = Math.abs(amount.value);
-  const others = rowAmounts
-    .filter(({ start }) => start !== amount.start)
-    .map((other) => Math.abs(other.value));
-  const rowRates = row.rates.map(({ percent }) => percent);
-  const verifiedRate = [...rowRates, ...context.regionalRates].find(
-    (percent) =>
-      value > 0 &&
-      others.some((base) =>
-        [100, 100 + percent].some((divisor) =>
-          isSameAmount(value, (base * percent) / divisor, context.minorUnit),
-        ),
-      ),
-  );
-  const isRateOnRow =
-    verifiedRate !== undefined &&
-    (rowRates.includes(verifiedRate) ||
-      (!row.hasWords && row.amounts.some((other) => other.value === verifiedRate)));
-  const features = {
-    hasInlineLabel: role === "tax" && isLabelInline,
-    hasDistantLabel: role === "tax" && !isLabelInline,
-    hasAmbiguousLabel: role === "taxOrGross",
-    isOnTaxRow: row.role === "tax" && !isLabelInline,
-    matchesRowRate: isRateOnRow,
-    matchesRegionalRate: verifiedRate !== undefined && !isRateOnRow,
-    completesRowSum: isTaxBetween(value, others, others),
-    isLargestOnRow: others.some((other) => other > 0) && others.every((other) => other < value),
-    completesColumnSum: completesColumnSum(amount, context),
-    isBesideTaxRow:
-      role !== "tax" && [-1, 1].some((offset) => context.taxRowIndexes.has(row.index + offset)),
-    hasRate: role === null && rowRates.length > 0,
-    isLevyBesideVat:
-      context.regionalRates.length > 0 &&
-      row.keywords.some(({ keyword }) => keyword === "localTax"),
-    isRate: context.regionalRates.includes(value) && others.length > 1 && !isRateOnRow,
+  const others = listMagnitudes(rowAmounts.filter(({ start }) => start !== amount.start));
+  const listNeighbors = (offsets: number[]) =>
+    listMagnitudes(offsets.flatMap((offset) => index.amountsByRow[row.index + offset] ?? []));
+
+  // Tables often print the rate without a percent sign.
+  const rowRates = [
+    ...row.rates.map(({ percent }) => percent),
+    ...regionalRates.filter(
+      (percent) =>
+        (row.role === "tax" || !row.hasWords) &&
+        row.amounts.some((other) => other.start !== amount.start && other.value === percent),
+    ),
+  ];
+  const matchesRate = (percent: number) =>
+    value > 0 &&
+    others.some(
+      (base) =>
+        (base !== percent || row.rates.length > 0) &&
+        (isTaxOfNet(value, base, percent, minorUnit) ||
+          isTaxOfGross(value, base, percent, minorUnit)),
+    );
+  const rowRate = rowRates.find(matchesRate);
+  const regionalRate = regionalRates.find(matchesRate);
+
+  const features: TaxLineFeatures = {
+    ...describeLabel(amount, context),
     bias: true,
+    hasRate: amount.role === null && row.rates.length > 0,
+    matchesRowRate: rowRate !== undefined,
+    matchesRegionalRate: rowRate === undefined && regionalRate !== undefined,
+    completesRowSum: isTaxBetween(value, others, others),
+    completesColumnSum:
+      others.length <= 1 && isTaxBetween(value, listNeighbors([-1, -2]), listNeighbors([1, 2])),
+    isLargestOnRow: others.some((other) => other > 0) && others.every((other) => other < value),
+    isRate: regionalRates.includes(value) && others.length > 0 && rowRates.length === 0,
   };
   return {
     value,
     amount,
-    percent: verifiedRate ?? rowRates[0] ?? null,
+    percent: rowRate ?? regionalRate ?? rowRates[0] ?? null,
+    isVerified: rowRate !== undefined,
     score: scoreFeatures(features, TAX_LINE_WEIGHTS),
   };
 }
 
-/** True where the amount above plus `amount` gives the amount below, as tax between net and total. */
-function completesColumnSum({ row, value }: LabeledAmount, { index }: AmountContext): boolean {
-  const listValues = (offsets: number[]) =>
-    offsets
-      .flatMap((offset) => index.amountsByRow[row.index + offset] ?? [])
-      .map((other) => other.value);
-  return isTaxBetween(value, listValues([-1, -2]), listValues([1, 2]));
+function describeLabel(
+  { value, row, role, isLabelInline }: LabeledAmount,
+  { regionalRates, taxRowIndexes, localTaxes }: AmountContext,
+): TaxLineFeatures {
+  return {
+    hasInlineLabel: role === "tax" && isLabelInline,
+    hasDistantLabel: role === "tax" && !isLabelInline,
+    hasAmbiguousLabel: role === "taxOrGross",
+    isOnTaxRow: row.role === "tax" && !isLabelInline,
+    isBesideTaxRow:
+      role !== "tax" && [-1, 1].some((offset) => taxRowIndexes.has(row.index + offset)),
+    isLocalTaxBesideVat: regionalRates.length > 0 && localTaxes.has(value),
+  };
 }
 
-function isTaxBetween(tax: number, nets: number[], grosses: number[]): boolean {
-  return (
-    tax > 0 &&
-    nets.some(
-      (net) =>
-        tax * 100 <= net * MAX_TAX_PERCENT &&
-        grosses.some((gross) => isSameAmount(net + tax, gross)),
-    )
-  );
+function listMagnitudes(amounts: LabeledAmount[]): number[] {
+  return amounts.map(({ value }) => Math.abs(value));
 }

@@ -1,7 +1,7 @@
+import { findHeadingRole } from "./findHeadingRole";
 import type { AmountRole } from "../../data/amountRoles";
 import { resolveRole } from "../tag/resolveRole";
 import type { TaggedAmount, TaggedRow } from "../tag/taggedDocument";
-import { findHeadingRole } from "./findHeadingRole";
 
 /** A price with the role that its label gives it. */
 export interface LabeledAmount extends TaggedAmount {
@@ -39,6 +39,8 @@ function findInlineRole(
   price: TaggedAmount,
   labelStart: number,
 ): AmountRole | null {
+  if (row.role === "suggestion") return row.role;
+  if (price.isPerUnit) return "unitPrice";
   const keywords = row.keywords.filter(({ start }) => start >= labelStart && start < price.start);
   return resolveRole(keywords) ?? (row.prices.length === 1 ? row.role : null);
 }

@@ -2,8 +2,8 @@ import { TAX_WEIGHTS } from "../../data/weights";
 import { sumAmounts } from "../arithmetic";
 import { scoreFeatures, sortByScore } from "../scoring";
 import type { AmountContext } from "./amountContext";
-import { NET_ROLES } from "./amountIndex";
 import type { TaxLine } from "./findTaxLines";
+import { NET_ROLES } from "../../data/amountRoles";
 
 export interface TaxCandidate {
   /** A magnitude, or null where the document states no tax. */
@@ -25,7 +25,9 @@ const MAX_LINE_COUNT = 24;
 
 /** Proposes each tax line and each sum of consecutive ones, best first. */
 export function proposeTaxes(lines: TaxLine[], { facts }: AmountContext): TaxCandidate[] {
-  const runs = listRuns(lines.slice(-MAX_LINE_COUNT));
+  // A hotel folio posts each night's taxes on dated rows, often without their sum.
+  const ledger = lines.filter(({ amount }) => amount.row.dates.length > 0 && !amount.isAlternative);
+  const runs = [...listRuns(lines.slice(-MAX_LINE_COUNT)), ...(ledger.length > 1 ? [ledger] : [])];
   const sumRun = (run: TaxLine[]) => sumAmounts(run.map(({ value }) => value));
   const statedTaxes = facts.flatMap(({ tax, isTaxDerived = false }) =>
     tax === undefined ? [] : [{ value: Math.abs(tax), isTaxDerived }],
@@ -41,6 +43,7 @@ export function proposeTaxes(lines: TaxLine[], { facts }: AmountContext): TaxCan
           0,
           ...matchingRuns.map((run) => Math.min(3, ...run.map(({ score }) => score))),
         ),
+        isLedgerSum: matchingRuns.includes(ledger),
         isRepeated: matchingRuns.length > 1,
         addsDuplicate: matchingRuns.length > 0 && matchingRuns.every(hasDuplicate),
         isAlternativeReading:

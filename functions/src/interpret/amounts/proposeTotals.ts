@@ -5,15 +5,18 @@ import { isSameAmount } from "../arithmetic";
 import { isClearlyRead } from "../readConfidence";
 import { type Features, scoreFeatures, sortByScore } from "../scoring";
 import type { AmountContext } from "./amountContext";
-import { filterByRole, PAYMENT_ROLES, TOTAL_ROLES } from "./amountIndex";
+import { filterByRole } from "./amountIndex";
 import type { LabeledAmount } from "./labelAmounts";
 import { relateTotals } from "./relateTotals";
+import { NET_ROLES, PAYMENT_ROLES, TOTAL_ROLES } from "../../data/amountRoles";
 
 type TotalFeatures = Features<keyof typeof TOTAL_WEIGHTS>;
 
 export interface TotalCandidate {
   /** A magnitude; the sign is decided after reconciliation. */
   value: number;
+  /** True where `value` is neither printed nor stated, but the result of a sum. */
+  isDerived: boolean;
   features: TotalFeatures;
   score: number;
 }
@@ -39,12 +42,15 @@ export function proposeTotals(context: AmountContext, taxes: number[]): TotalCan
   const printedTotals = index
     .listValues(TOTAL_ROLES)
     .flatMap((value) => filterByRole(index.getOccurrences(value), TOTAL_ROLES).slice(0, 1));
-  const largestValue = index.amounts
-    .filter(
-      (amount) =>
-        amount.isMonetary && !amount.isAlternative && amount.role !== "cash" && canBeTotal(amount),
-    )
-    .reduce((max, { value }) => Math.max(max, Math.abs(value)), 0);
+  const largestValue = getLargestValue(
+    index.amounts.filter((amount) => amount.role !== "cash" && canBeTotal(amount)),
+  );
+  const largestItemPrice = getLargestValue(
+    index.amounts.filter(
+      ({ role, row, end }) => role === null && row.hasWords && end === row.prices.at(-1)?.end,
+    ),
+  );
+  const hasLabeledTotal = printedTotals.some(({ value, isMonetary }) => isMonetary && value !== 0);
   const values = new Set([
     ...statedTotals,
     ...index.amounts.map(({ value }) => Math.abs(value)),
@@ -54,7 +60,19 @@ export function proposeTotals(context: AmountContext, taxes: number[]): TotalCan
   const describePrinted = (value: number): TotalFeatures => ({
     ...describeOccurrences(index.getOccurrences(value), context),
     isLargest: value === largestValue,
+    isBelowItemPrice: value < largestItemPrice,
+    isUnlabeledBesideTotal:
+      hasLabeledTotal &&
+      index
+        .getOccurrences(value)
+        .every((amount) => getLabelWeight(amount) <= 0 && amount.row.hasWords),
     equalsPaymentMinusChange: relations.paymentMinusChange.includes(value),
+    isRemainingBalance:
+      relations.totalMinusPayment.includes(value) &&
+      index.hasRole(value, ["due"]) &&
+      !relations.paymentMinusChange.includes(value),
+    isTendered: relations.totalPlusChange.includes(value),
+    isPartOfTotal: relations.totalMinusPart.includes(value),
     equalsItemSum: itemSums.includes(value),
     isAdjustedTotal: relations.adjustments.some(({ after }) => after === value),
     isSuperseded: relations.adjustments.some(({ before }) => before === value),
@@ -81,14 +99,15 @@ export function proposeTotals(context: AmountContext, taxes: number[]): TotalCan
         isStructured: statedTotals.includes(value),
         isZero: value === 0,
       };
-      return { value, features, score: scoreFeatures(features, TOTAL_WEIGHTS) };
+      const isDerived = features.isUnprinted === true && !features.isStructured;
+      return { value, isDerived, features, score: scoreFeatures(features, TOTAL_WEIGHTS) };
     }),
   );
 }
 
 function describeOccurrences(
   occurrences: LabeledAmount[],
-  { currency }: AmountContext,
+  { currency, taxRowIndexes }: AmountContext,
 ): TotalFeatures {
   const supporting = occurrences.filter(canBeTotal);
   const rowCount = new Set(supporting.map(({ row }) => row)).size;
@@ -98,6 +117,9 @@ function describeOccurrences(
     isAlsoPayment: [TOTAL_ROLES, PAYMENT_ROLES].every(
       (roles) => filterByRole(occurrences, roles).length > 0,
     ),
+    precedesTax:
+      occurrences.every(({ role }) => role === null || NET_ROLES.includes(role)) &&
+      occurrences.some(({ row }) => taxRowIndexes.has(row.index + 1)),
     isTall: supporting.some(({ cell }) => cell.height >= MIN_TALL_HEIGHT),
     isForeignCurrency: occurrences.every(
       ({ currencies }) => currencies.length === 1 && currencies[0] !== currency,
@@ -127,4 +149,10 @@ function isMisreadingOf(
     Math.round(Math.abs(amount.value) * 10 ** amount.fractionDigitCount),
   );
   return distance(printedDigits, String(Math.round(value / minorUnit))) <= 1;
+}
+
+function getLargestValue(amounts: LabeledAmount[]): number {
+  return amounts
+    .filter(({ isMonetary, isAlternative }) => isMonetary && !isAlternative)
+    .reduce((max, { value }) => Math.max(max, Math.abs(value)), 0);
 }

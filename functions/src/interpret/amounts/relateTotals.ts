@@ -1,11 +1,7 @@
+import { type AmountIndex, filterByRole } from "./amountIndex";
+import type { AmountRole } from "../../data/amountRoles";
+import { NET_ROLES, PAYMENT_ROLES, TOTAL_ROLES } from "../../data/amountRoles";
 import { sumAmounts } from "../arithmetic";
-import {
-  type AmountIndex,
-  filterByRole,
-  NET_ROLES,
-  PAYMENT_ROLES,
-  TOTAL_ROLES,
-} from "./amountIndex";
 
 /** The totals that arithmetic over other labeled amounts arrives at. */
 export interface TotalRelations {
@@ -13,14 +9,25 @@ export interface TotalRelations {
   paymentMinusChange: number[];
   amountPlusTip: number[];
   amountPlusSuggestedTip: number[];
+  totalMinusPayment: number[];
+  totalPlusChange: number[];
+  /** What is left of a total after the total of one section or tax rate. */
+  totalMinusPart: number[];
   /** A printed total, and the later one that a tip, fee, discount or rounding turns it into. */
   adjustments: { before: number; after: number }[];
 }
 
-const FINAL_ROLES = [...TOTAL_ROLES, ...PAYMENT_ROLES, "net", "rounding"] as const;
+const SUMMARY_ROLES = new Set<AmountRole | null>([
+  ...TOTAL_ROLES,
+  ...PAYMENT_ROLES,
+  ...NET_ROLES,
+  "amount",
+  "rounding",
+]);
 
 export function relateTotals(index: AmountIndex, taxes: number[]): TotalRelations {
   const totals = index.listValues([...TOTAL_ROLES, ...NET_ROLES, "amount"]);
+  const labeledTotals = index.listValues(TOTAL_ROLES);
   const roundings = index.listValues(["rounding"]);
   const terms = [
     ...index.listValues(["tip", "fee"]),
@@ -29,26 +36,37 @@ export function relateTotals(index: AmountIndex, taxes: number[]): TotalRelation
   ];
 
   return {
-    netPlusTax: addPairs(index.listValues(NET_ROLES), taxes),
+    netPlusTax: addPairs([...index.listValues(NET_ROLES), ...listUnlabeledNets(index)], taxes),
     paymentMinusChange: addPairs(
       index.listValues([...PAYMENT_ROLES, "total"]),
       negate(index.listValues(["change"])),
     ),
     amountPlusTip: addPairs(totals, index.listValues(["tip"])),
     amountPlusSuggestedTip: addPairs(totals, index.listValues(["suggestion"])),
+    totalMinusPayment: addPairs(labeledTotals, negate(index.listValues(PAYMENT_ROLES))),
+    totalPlusChange: addPairs(labeledTotals, index.listValues(["change"])),
+    totalMinusPart: labeledTotals.flatMap((total) =>
+      addPairs([total], negate(labeledTotals)).filter((part) => part !== total / 2),
+    ),
     adjustments: totals.flatMap((before) =>
       addPairs([before], terms)
-        .filter((after) => isPrintedLater(index, after, before))
+        .filter(
+          (after) =>
+            (findSummaryRowIndex(index, after) ?? -1) >
+            (findSummaryRowIndex(index, before) ?? Infinity),
+        )
         .map((after) => ({ before, after })),
     ),
   };
 }
 
-function isPrintedLater(index: AmountIndex, after: number, before: number): boolean {
-  const firstRowIndex = index.getOccurrences(before)[0]?.row.index ?? 0;
-  return filterByRole(index.getOccurrences(after), FINAL_ROLES).some(
-    ({ row, isLabelInline }) => isLabelInline && row.index > firstRowIndex,
-  );
+/** Returns the first row on which `value` stands as a sum rather than as the price of an item. */
+function findSummaryRowIndex(index: AmountIndex, value: number): number | undefined {
+  return index
+    .getOccurrences(value)
+    .find(({ role, row, isLabelInline }) =>
+      isLabelInline ? SUMMARY_ROLES.has(role) : !row.hasWords && row.prices.length === 1,
+    )?.row.index;
 }
 
 function negate(values: number[]): number[] {
@@ -62,4 +80,10 @@ function addPairs(firstValues: number[], secondValues: number[]): number[] {
       secondValues.map((second) => (first && second ? sumAmounts([first, second]) : 0)),
     )
     .filter((sum) => sum > 0);
+}
+
+/** Tills that print "Food 38.00" instead of a subtotal put it just above the tax. */
+function listUnlabeledNets({ amounts }: AmountIndex): number[] {
+  const previous = amounts[amounts.findIndex(({ role }) => role === "tax") - 1];
+  return previous?.role === null ? [previous.value] : [];
 }

@@ -1,47 +1,56 @@
+import { isCurrencyCode } from "../../../../contract/currency";
+import { TOTAL_ROLES } from "../../data/amountRoles";
 import { FOREIGN_CURRENCY_PRIORS, RARE_CURRENCY_PRIOR } from "../../data/currencySigns";
 import { CURRENCY_WEIGHTS } from "../../data/weights";
-import { TOTAL_ROLES } from "../amounts/amountIndex";
 import type { FieldAnswer } from "../fieldAnswer";
-import { addProbabilities, scoreFeatures, sumProbabilities } from "../scoring";
+import { addProbabilities, type Features, scoreFeatures, sumProbabilities } from "../scoring";
 import type { StructuredFacts } from "../structured/structuredFacts";
-import type { TaggedDocument } from "../tag/taggedDocument";
-import { isCurrencyCode } from "../../../../contract/currency";
+import type { TaggedCurrencySign, TaggedDocument, TaggedRow } from "../tag/taggedDocument";
+
+type PrintedSign = TaggedCurrencySign & { row: TaggedRow };
+
+/** Below this, the user's default currency is a better guess. */
+const MIN_PROBABILITY = 0.4;
 
 /** Weighs the printed signs and codes against the currency of the document's country. */
 export function answerCurrency(
   { rows, regions }: TaggedDocument,
   facts: StructuredFacts[],
 ): FieldAnswer<string> {
-  const signs = rows.flatMap((row) =>
-    row.currencySigns.map((sign) => ({
-      ...sign,
-      isOnPriceRow: row.amounts.some(({ isMonetary }) => isMonetary),
-      isOnTotalRow: row.role !== null && TOTAL_ROLES.includes(row.role),
-    })),
-  );
+  const signs = rows
+    .flatMap((row) => row.currencySigns.map((sign) => ({ ...sign, row })))
+    .filter(({ isCode, row }) => isCode || row.prices.length > 0);
   const codes = new Set([
-    ...facts.flatMap(({ currency }) => currency ?? []),
-    ...regions.flatMap(({ currency }) => currency ?? []),
+    ...[...facts, ...regions].flatMap(({ currency }) => currency ?? []),
     ...signs.flatMap(({ currencies }) => currencies),
   ]);
 
   const [best] = addProbabilities(
     [...codes].filter(isCurrencyCode).map((code) => {
       const localProbability = sumProbabilities(regions, ({ currency }) => currency === code);
-      const matchingSigns = signs.filter(({ currencies }) => currencies.includes(code));
       const features = {
         logPrior: Math.log(
           localProbability + (FOREIGN_CURRENCY_PRIORS[code] ?? RARE_CURRENCY_PRIOR),
         ),
         isStructured: facts.some(({ currency }) => currency === code),
-        logSignCount: Math.log2(
-          1 + matchingSigns.filter(({ isOnPriceRow, isCode }) => isOnPriceRow || isCode).length,
-        ),
-        hasCode: matchingSigns.some(({ isCode }) => isCode),
-        hasCodeOnTotalRow: matchingSigns.some(({ isCode, isOnTotalRow }) => isCode && isOnTotalRow),
+        ...describeSigns(signs.filter(({ currencies }) => currencies.includes(code))),
       };
       return { code, score: scoreFeatures(features, CURRENCY_WEIGHTS) };
     }),
   );
-  return { value: best?.code ?? null, confidence: best?.probability ?? 0 };
+  if (!best || best.probability < MIN_PROBABILITY) return { value: null, confidence: 0 };
+  return { value: best.code, confidence: best.probability };
+}
+
+function describeSigns(signs: PrintedSign[]): Features<keyof typeof CURRENCY_WEIGHTS> {
+  const codes = signs.filter(({ isCode }) => isCode);
+  const sharedSigns = signs.filter(({ currencies }) => currencies.length > 1);
+  const rowsWithSharedSign = new Set(sharedSigns.map(({ row }) => row));
+  return {
+    logUniqueSignCount: Math.log2(1 + signs.length - sharedSigns.length),
+    logSharedSignCount: Math.log2(1 + sharedSigns.length),
+    hasCode: codes.length > 0,
+    hasCodeOnTotalRow: codes.some(({ row }) => TOTAL_ROLES.includes(row.role)),
+    hasCodeBesideSharedSign: codes.some(({ row }) => rowsWithSharedSign.has(row)),
+  };
 }

@@ -1,15 +1,17 @@
 import { DATE_WEIGHTS, NO_DATE_SCORE } from "../../data/weights";
-import type { FieldAnswer } from "../fieldAnswer";
-import { estimateReadConfidence } from "../readConfidence";
+import { CONTRADICTED_CONFIDENCE, type FieldAnswer } from "../fieldAnswer";
+import type { Cell } from "../layout/row";
+import { estimateReadConfidence, isClearlyRead } from "../readConfidence";
 import { addProbabilities, scoreFeatures, sortByScore } from "../scoring";
-import type { StructuredFacts } from "../structured/structuredFacts";
-import type { TaggedDocument } from "../tag/taggedDocument";
 import { proposeDates } from "./proposeDates";
+import type { StructuredFacts } from "../structured/structuredFacts";
+import { resemblesDate } from "../tag/findDates";
+import type { TaggedDocument } from "../tag/taggedDocument";
 
 const MAX_CANDIDATE_COUNT = 40;
 const MILLISECONDS_PER_DAY = 86_400_000;
-/** Receipts are kept for ten years, so only a greater age suggests a misread year. */
-const PLAUSIBLE_AGE_YEARS = 15;
+/** Receipts are kept for about ten years, so only a greater age suggests a misread year. */
+const MAX_PLAUSIBLE_AGE_YEARS = 15;
 
 export function answerDate(
   document: TaggedDocument,
@@ -17,10 +19,7 @@ export function answerDate(
   today: string,
 ): FieldAnswer<string> {
   const candidates = sortByScore(proposeDates(document)).slice(0, MAX_CANDIDATE_COUNT);
-  const dates = new Set([
-    ...facts.flatMap(({ date }) => date ?? []),
-    ...candidates.map(({ date }) => date),
-  ]);
+  const dates = new Set([...facts, ...candidates].flatMap(({ date }) => date ?? []));
 
   const scoredDates = [...dates].map((date) => {
     const occurrences = candidates.filter((candidate) => candidate.date === date);
@@ -33,22 +32,28 @@ export function answerDate(
       // The user's day may be one ahead of the server's.
       isFuture: ageInDays < -1,
       ageYears: Math.max(0, ageInDays / 365),
-      excessAgeYears: Math.max(0, ageInDays / 365 - PLAUSIBLE_AGE_YEARS),
+      excessAgeYears: Math.max(0, ageInDays / 365 - MAX_PLAUSIBLE_AGE_YEARS),
     };
-    return {
-      date,
-      cells,
-      features,
-      score: (occurrences[0]?.score ?? 0) + scoreFeatures(features, DATE_WEIGHTS),
-    };
+    const score = (occurrences[0]?.score ?? 0) + scoreFeatures(features, DATE_WEIGHTS);
+    return { date, cells, features, score };
   });
 
-  const [best] = addProbabilities([...scoredDates, { date: null, score: NO_DATE_SCORE }]);
-  if (!best?.date) return { value: null, confidence: 0 };
+  const [best] = addProbabilities(scoredDates, NO_DATE_SCORE);
+  if (!best || best.score < NO_DATE_SCORE) {
+    return { value: null, confidence: 0, sourceCells: listDateLikeCells(document) };
+  }
+  const isContradicted =
+    best.cells.length === 0 && candidates.some(({ cell }) => isClearlyRead(cell));
   const readConfidence = best.features.isStructured ? 1 : estimateReadConfidence(best.cells);
   return {
     value: best.date,
-    confidence: best.features.isFuture ? 0 : best.probability * readConfidence,
+    confidence:
+      best.probability *
+      (isContradicted || best.features.isFuture ? CONTRADICTED_CONFIDENCE : readConfidence),
     sourceCells: best.cells,
   };
+}
+
+function listDateLikeCells({ rows }: TaggedDocument): Cell[] {
+  return rows.flatMap(({ cells }) => cells.filter(({ text }) => resemblesDate(text))).slice(0, 3);
 }

@@ -1,9 +1,9 @@
+import { estimateDateOrders } from "./estimateDateOrders";
 import type { Keyword } from "../../data/languages/language";
 import { DATE_LABEL_WEIGHTS, DATE_WEIGHTS } from "../../data/weights";
 import { type Cell, getHorizontalExtent, isOverlapping } from "../layout/row";
 import { scoreFeatures } from "../scoring";
 import type { TaggedDate, TaggedDocument, TaggedRow } from "../tag/taggedDocument";
-import { estimateDateOrders } from "./estimateDateOrders";
 
 /** One reading of one printed date. */
 export interface DateCandidate {
@@ -20,10 +20,11 @@ const MAX_FIELD_LENGTH = 50;
 export function proposeDates(document: TaggedDocument): DateCandidate[] {
   const { rows } = document;
   const orderProbabilities = estimateDateOrders(document);
+  const ledgerEntryCount = rows.filter(isLedgerEntry).length;
   const firstDatedRow = rows.find(({ dates }) => dates.length > 0);
 
   return rows.flatMap((row) =>
-    row.dates.flatMap((taggedDate) => {
+    [...row.dates, ...row.alternativeDates].flatMap((taggedDate) => {
       const { readings, hasFixedOrder, isLoose, start } = taggedDate;
       const cell = row.cells.find(({ end }) => start < end);
       if (!cell) return [];
@@ -40,10 +41,11 @@ export function proposeDates(document: TaggedDocument): DateCandidate[] {
           isLoose,
           hasTime: row.times.length > 0,
           isFirst: row === firstDatedRow,
-          isOnPriceRow: row.prices.length > 0 && row.times.length === 0,
+          isLedgerEntry: isLedgerEntry(row) && ledgerEntryCount > 1,
           isInRange: row.dates.filter((other) => isOverlapping(other, cell)).length > 1,
           isInSentence: cell.text.length > MAX_FIELD_LENGTH && row.times.length === 0,
           readConfidence: cell.minConfidence,
+          isAlternativeReading: !row.dates.includes(taggedDate),
         };
         return { date, cell, score: scoreFeatures(features, DATE_WEIGHTS) };
       });
@@ -65,4 +67,8 @@ function findLabel(rows: TaggedRow[], row: TaggedRow, date: TaggedDate): Keyword
     const extent = getHorizontalExtent(above, label);
     return extent.left < right && left < extent.right;
   })?.keyword;
+}
+
+function isLedgerEntry({ dates, prices }: TaggedRow): boolean {
+  return dates.length > 0 && prices.length > 0;
 }

@@ -1,6 +1,6 @@
-import type { Box, Page } from "../../evidence";
 import { findResidualSlope } from "./findResidualSlope";
 import type { PositionedLine } from "./row";
+import type { Box, Page } from "../../evidence";
 
 /** Bounds on the work for one page. A dense A4 table has about 1,000 lines. */
 const MAX_LINE_COUNT = 2000;

@@ -1,6 +1,6 @@
-import type { Page } from "../../evidence";
 import { deskewPage } from "./deskewPage";
 import { type Cell, CELL_SEPARATOR, type PositionedLine, type Row } from "./row";
+import type { Page } from "../../evidence";
 
 /** Largest vertical offset between two lines of one row, as a fraction of their mean height. */
 const MAX_VERTICAL_OFFSET = 0.55;

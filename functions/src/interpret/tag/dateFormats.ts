@@ -33,7 +33,9 @@ const FIELD = String.raw`(\d\d?)`;
 const PADDED_FIELD = String.raw`(\d\d)`;
 const ORDINAL = "(?:st|nd|rd|th|er|o|°)?";
 const GAP = String.raw`[\s.,/'"-]{0,3}(?:(?:del?|of)\s?)?`;
-const ANY_SEPARATOR = "[ .,/-]{1,2}";
+const ANY_SEPARATOR = String.raw`[\s.,/-]{1,3}`;
+/** A field that may touch a preceding code, but is not the second digit of another field. */
+const TOUCHING_FIELD = String.raw`(\d\d|(?<!(?<!\d)\d)\d)`;
 /** A slash is misread as 1 or 7. */
 const MISREAD_SLASH = "[/17]";
 
@@ -65,7 +67,7 @@ function createNumericFormats(fields: string[], orders: DateOrder[]): DateFormat
       [
         START,
         `(?<!\\d${separator})`,
-        fields.join(`\\s?${separator}\\s?`),
+        fields.join(` ?${separator} ?`),
         `(?!${separator}\\d+(?![\\d:]))`,
       ],
       orders,
@@ -80,7 +82,7 @@ function createNamedFormats(year: string): DateFormat[] {
       DAY_FIRST,
     ),
     createFormat(
-      [MONTH_NAME, GAP, FIELD, ORDINAL, year === SHORT_YEAR ? "(?!\\d)" : "", GAP, year],
+      [MONTH_NAME, GAP, FIELD, ORDINAL, year === SHORT_YEAR ? "(?![.,]?\\d)" : "", GAP, year],
       MONTH_FIRST,
     ),
   ];
@@ -95,10 +97,10 @@ export const DATE_FORMATS: DateFormat[] = [
   ...createNumericFormats([FIELD, FIELD, SHORT_YEAR], ANY_ORDER),
   ...createNamedFormats(SHORT_YEAR),
   createLooseFormat(
-    ["([0-3]?\\d)", ANY_SEPARATOR, PADDED_FIELD, ANY_SEPARATOR, FULL_YEAR],
+    [TOUCHING_FIELD, ANY_SEPARATOR, PADDED_FIELD, ANY_SEPARATOR, FULL_YEAR],
     YEAR_LAST,
   ),
-  createLooseFormat(["(\\d)/", FIELD, "/", FULL_YEAR], YEAR_LAST),
+  createLooseFormat(["(?<=\\d\\d)(\\d)/", FIELD, "/", FULL_YEAR], YEAR_LAST),
   createLooseFormat(
     [START, PADDED_FIELD, `(?=\\d{0,3}[./-])[./17-]?`, PADDED_FIELD, "[./17-]?", FULL_YEAR],
     YEAR_LAST,
@@ -107,10 +109,11 @@ export const DATE_FORMATS: DateFormat[] = [
     [START, FULL_YEAR, `(?=\\d{0,3}[./-])[./17-]`, PADDED_FIELD, "[./17-]", PADDED_FIELD],
     YEAR_FIRST,
   ),
-  createLooseFormat([PADDED_FIELD, "/", PADDED_FIELD, "/", PADDED_FIELD], ANY_ORDER),
+  createLooseFormat([PADDED_FIELD, "/", PADDED_FIELD, "/(?!20[0-3]\\d)", PADDED_FIELD], ANY_ORDER),
   createLooseFormat(
     [START, PADDED_FIELD, `(?=\\d{0,3}/)`, MISREAD_SLASH, PADDED_FIELD, MISREAD_SLASH, SHORT_YEAR],
     YEAR_LAST,
   ),
   createLooseFormat(["(?<!\\w)", FULL_YEAR, PADDED_FIELD, PADDED_FIELD, END], YEAR_FIRST),
+  createLooseFormat(["(?<!\\w)", PADDED_FIELD, PADDED_FIELD, FULL_YEAR, END], YEAR_LAST),
 ];

@@ -1,7 +1,7 @@
+import type { TaggedCurrencySign } from "./taggedDocument";
 import { CURRENCIES_BY_SIGN, PRINTED_CURRENCY_CODES } from "../../data/currencySigns";
 import { splitPhraseList } from "../../data/phraseList";
 import { getMatchSpan } from "../text/spans";
-import type { TaggedCurrencySign } from "./taggedDocument";
 
 const CURRENCIES_BY_TEXT = new Map([
   ...Object.entries(CURRENCIES_BY_SIGN),

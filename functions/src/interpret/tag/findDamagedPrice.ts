@@ -1,9 +1,9 @@
-import { getHorizontalExtent, type Row } from "../layout/row";
-import { getMatchSpan, maskSpans } from "../text/spans";
 import type { PriceFormat } from "./priceFormat";
 import { listAlternativeValues } from "./tagAmounts";
 import type { TaggedAmount } from "./taggedDocument";
 import type { Tokens } from "./tokenizeText";
+import { getHorizontalExtent, type Row } from "../layout/row";
+import { getMatchSpan, maskSpans } from "../text/spans";
 
 /** Digits at the end of a row with a misread or missing separator: 43:82, 185 38, 40.4, 1200. */
 const DAMAGED_PRICE_PATTERN =
@@ -27,6 +27,7 @@ export function findDamagedPrice(row: Row & Tokens, format: PriceFormat): Tagged
     ...getHorizontalExtent(row, number),
     cell,
     isMonetary: false,
+    isPerUnit: false,
     currencies: [],
     alternativeValues: [
       ...new Set([

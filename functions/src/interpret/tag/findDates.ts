@@ -1,8 +1,8 @@
+import { DATE_FORMATS, MONTH_BY_NAME } from "./dateFormats";
+import type { TaggedDate } from "./taggedDocument";
 import type { DateOrder } from "../../data/regions/region";
 import { isOverlapping } from "../layout/row";
-import { DATE_FORMATS, MONTH_BY_NAME } from "./dateFormats";
 import { getMatchSpan } from "../text/spans";
-import type { TaggedDate } from "./taggedDocument";
 
 const MIN_YEAR = 1990;
 const MAX_YEAR = 2059;
@@ -25,6 +25,11 @@ export function findDates(foldedText: string): TaggedDate[] {
     }
   }
   return dates.sort((first, second) => first.start - second.start);
+}
+
+/** True for text that may be a date with a misread character, or that holds a time. */
+export function resemblesDate(text: string): boolean {
+  return /\w[/.-]\w{1,3}[/.-]\d\d|\d\/\d|\b20[0-5]\d\b|\d:\d\d/.test(text);
 }
 
 const FIELD_INDEXES: Record<DateOrder, [year: number, month: number, day: number]> = {

@@ -1,3 +1,5 @@
+import type { TaggedKeyword } from "./taggedDocument";
+import type { LanguageShares } from "./voteOnLanguage";
 import type { Keyword, LanguageCode } from "../../data/languages/language";
 import { LANGUAGES } from "../../data/languages/languages";
 import { splitPhraseList } from "../../data/phraseList";
@@ -5,8 +7,6 @@ import { isOverlapping } from "../layout/row";
 import { createFuzzyMatcher } from "../text/fuzzyMatcher";
 import { createPhraseMatcher, type PhraseMatch } from "../text/phraseMatcher";
 import { maskSpans } from "../text/spans";
-import type { TaggedKeyword } from "./taggedDocument";
-import type { LanguageShares } from "./voteOnLanguage";
 
 export type KeywordMatch = PhraseMatch<{ keyword: Keyword; language: LanguageCode }>;
 

@@ -1,7 +1,7 @@
+import type { PriceFormat } from "./priceFormat";
 import { MAX_AMOUNT } from "../../../../contract/extraction";
 import type { Span } from "../layout/row";
 import { getMatchSpan } from "../text/spans";
-import type { PriceFormat } from "./priceFormat";
 
 export interface PrintedNumber extends Span {
   /** Signed, in major units. */
@@ -16,7 +16,7 @@ const NUMBER_PATTERN = new RegExp(
     // 1 234,56
     /[1-9]\d{0,2}(?: \d{3})+,\d\d(?!\d)/,
     // 8€00, and 80 .91 with a space that OCR inserted
-    /\d+(?:€|\s[.,]\s?|[.,]\s[.,]?|[.,]{2})\d\d(?![.,]?\d)/,
+    /\d+(?:€| [.,] ?|[.,]\s[.,]?|[.,]{2})\d\d(?![.,]?\d)/,
     // ,12
     /(?<![a-z\d.,])[.,]\d\d(?![.,]?\d)/,
     /\d+(?:[.,]\d+)?/,
@@ -26,7 +26,10 @@ const NUMBER_PATTERN = new RegExp(
   "g",
 );
 
-const MINUS_BEFORE_PATTERN = /(?<![\w-])-(?: ?(?:[$€£]|r\$|rm) ?)?$|(?:[$€£]|rm|^|\t) ?- ?$/;
+/** The number of characters on each side of a number that can hold its sign. */
+const SIGN_RANGE = 8;
+const MINUS_BEFORE_PATTERN =
+  /(?<![\w-])-(?:[a-z$€£]{1,3} ?| [$€£])?$|(?:[$€£]|\t[a-z]{2,3})-$|(?:^|\t)- $/;
 const MINUS_AFTER_PATTERN = /^(?: ?[€£])?-(?![\d-])/;
 
 export function findNumbers(text: string, format: PriceFormat): PrintedNumber[] {
@@ -35,14 +38,14 @@ export function findNumbers(text: string, format: PriceFormat): PrintedNumber[] 
     const fractionDigitCount = countFractionDigits(match[0], format);
     const magnitude = Number(`${match[0].replace(/\D/g, "")}e-${fractionDigitCount}`);
     if (magnitude > MAX_AMOUNT) return [];
-    const value = magnitude > 0 && hasMinusSign(text, span) ? -magnitude : magnitude;
+    const value = magnitude > 0 && isNegative(text, span) ? -magnitude : magnitude;
     return [{ ...span, value, fractionDigitCount }];
   });
 }
 
 function countFractionDigits(numberText: string, format: PriceFormat): number {
   const [, integerPart = "", separator, lastDigits = ""] =
-    /^(.*)([.,€]) ?(\d+)$/.exec(numberText) ?? [];
+    /^(.*)([.,€])\s?(\d+)$/.exec(numberText) ?? [];
   if (lastDigits.length !== 3 || !/^[1-9]\d{0,2}(\D|$)/.test(integerPart)) return lastDigits.length;
   const earlierSeparator = /\D/.exec(integerPart)?.[0];
   const isDecimal = earlierSeparator
@@ -51,9 +54,10 @@ function countFractionDigits(numberText: string, format: PriceFormat): number {
   return isDecimal ? 3 : 0;
 }
 
-function hasMinusSign(text: string, { start, end }: Span): boolean {
-  return (
-    text.includes("-") &&
-    (MINUS_BEFORE_PATTERN.test(text.slice(0, start)) || MINUS_AFTER_PATTERN.test(text.slice(end)))
-  );
+function isNegative(text: string, { start, end }: Span): boolean {
+  const before = text.slice(Math.max(0, start - SIGN_RANGE), start);
+  const after = text.slice(end, end + SIGN_RANGE);
+  const isInParentheses =
+    /(?:^|\t)\(\$?$/.test(before) && /^\)(?:$|\t)/.test(after) && text[end - 3] === ".";
+  return MINUS_BEFORE_PATTERN.test(before) || MINUS_AFTER_PATTERN.test(after) || isInParentheses;
 }

@@ -1,5 +1,5 @@
-import { getCurrencyExponent } from "../../../../contract/currency";
 import type { Tokens } from "./tokenizeText";
+import { getCurrencyExponent } from "../../../../contract/currency";
 
 /** How a document prints its prices. */
 export interface PriceFormat {

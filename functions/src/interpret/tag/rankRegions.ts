@@ -1,14 +1,13 @@
 import currencyByCountry from "country-to-currency";
 
-import { splitPhraseList } from "../../data/phraseList";
-import type { Region } from "../../data/regions/region";
+import { DEFAULT_DATE_ORDERS, type Region } from "../../data/regions/region";
 import { REGIONS } from "../../data/regions/regions";
 import { COUNTRY_WEIGHTS } from "../../data/weights";
-import { addProbabilities, scoreFeatures } from "../scoring";
-import { createPhraseMatcher } from "../text/phraseMatcher";
-import type { LanguageShares } from "./voteOnLanguage";
+import { addProbabilities, type Features, scoreFeatures } from "../scoring";
+import { findRegionClues, type RegionClues } from "./findRegionClues";
 import type { PriceFormat } from "./priceFormat";
 import type { Tokens } from "./tokenizeText";
+import type { LanguageShares } from "./voteOnLanguage";
 
 export interface CountryHints {
   /** The device's region. */
@@ -23,19 +22,14 @@ export interface RankedRegion {
   probability: number;
 }
 
-const CURRENCY_BY_COUNTRY = new Map<string, string>(Object.entries(currencyByCountry));
-const CALLING_CODE_PATTERN = /(?:\+ ?\(?|(?:tel|fon|phone)\W*00)(\d{2,3})[\d ().-]{7}/g;
-const DOMAIN_PATTERN = /(?:(?:www\.|@|\/\/)[a-z\d.-]{2,60}|\.com?)\.([a-z]{2})(?![a-z\d]|\.[a-z])/g;
-/** Further clues of one kind add little: a menu may name many foreign places. */
-const MAX_CLUE_COUNT = 3;
+type CountryFeatures = Features<keyof typeof COUNTRY_WEIGHTS>;
 
-const matchRegionWords = createPhraseMatcher(
-  REGIONS.flatMap((region) =>
-    (["terms", "places"] as const).flatMap((kind) =>
-      splitPhraseList(region[kind] ?? "").map((phrase) => [phrase, { region, kind }] as const),
-    ),
-  ),
-);
+const CURRENCY_BY_COUNTRY = new Map<string, string>(Object.entries(currencyByCountry));
+/** Further words of one kind add little: a menu may name many foreign places. */
+const MAX_WORD_COUNT = 3;
+/** Limits the penalty for a foreign language, as hotels and online services write English. */
+const MIN_LANGUAGE_SHARE = 0.4;
+const UNLISTED_REGION: Omit<Region, "code"> = { prior: 2, languages: ["en"] };
 
 /** Returns every region with the probability that the document is from it, highest first. */
 export function rankRegions(
@@ -44,68 +38,71 @@ export function rankRegions(
   priceFormat: PriceFormat,
   hints: CountryHints,
 ): RankedRegion[] {
-  const text = rows.map(({ foldedText }) => foldedText).join("\n");
-  const words = [
-    ...new Set(
-      rows
-        .flatMap(({ foldedText }) => matchRegionWords(foldedText))
-        .flatMap(({ values, isWholeWord, start, end }) =>
-          isWholeWord || end - start > 5 ? values : [],
-        ),
-    ),
-  ];
-  const callingCodes = [...text.matchAll(CALLING_CODE_PATTERN)].map((match) => match[1] ?? "");
-  const domains = new Set([...text.matchAll(DOMAIN_PATTERN)].map((match) => match[1]));
-  const percents = new Set(rows.flatMap(({ rates }) => rates.map(({ percent }) => percent)));
-  const signs = rows.flatMap(({ currencySigns }) => currencySigns);
-  const countPatterns = (patterns: RegExp[] = []) =>
-    patterns.filter((pattern) => pattern.test(text)).length;
-
-  const candidates = listRegions(hints).map((region) => {
-    const currency = CURRENCY_BY_COUNTRY.get(region.code) ?? null;
-    const countWords = (kind: "terms" | "places") =>
-      Math.min(
-        MAX_CLUE_COUNT,
-        words.filter((word) => word.region === region && word.kind === kind).length,
-      );
-    const signCount = signs.filter(
-      ({ currencies }) => currency !== null && currencies.includes(currency),
-    ).length;
-    const languageShare = Math.max(
-      0.4,
-      ...region.languages.map((code) => languageShares.get(code) ?? 0),
-    );
-    const features = {
-      prior: region.prior,
-      isDeclared: region.code === hints.declaredCountry,
-      isDeviceRegion: region.code === hints.region,
-      languageMismatch: 1 - languageShare,
-      decimalSeparatorMismatch:
-        Boolean(region.decimalSeparator && priceFormat.decimalSeparator) &&
-        region.decimalSeparator !== priceFormat.decimalSeparator,
-      priceFormatMismatch:
-        Boolean(region.hasIntegerPrices) !== (priceFormat.fractionDigitCount === 0),
-      termCount: countWords("terms"),
-      placeCount: countWords("places"),
-      uniquePatternCount: countPatterns(region.uniquePatterns),
-      sharedPatternCount: countPatterns(region.sharedPatterns),
-      hasCallingCode: callingCodes.some((digits) => digits.startsWith(String(region.callingCode))),
-      hasDomain: domains.has(region.domain ?? region.code.toLowerCase()),
-      hasTaxRate: region.taxRates?.some((percent) => percents.has(percent)),
-      currencySignMatch: signCount / (signs.length + 0.5),
-    };
-    return { region, currency, score: scoreFeatures(features, COUNTRY_WEIGHTS) };
-  });
-  return addProbabilities(candidates);
+  const clues = findRegionClues(rows);
+  return addProbabilities(
+    listRegions(hints).map((region) => {
+      const currency = CURRENCY_BY_COUNTRY.get(region.code) ?? null;
+      const features = {
+        prior: region.prior,
+        isDeclared: region.code === hints.declaredCountry,
+        isDeviceRegion: region.code === hints.region,
+        ...compareConventions(region, languageShares, priceFormat),
+        ...matchClues(region, currency, clues),
+      };
+      return { region, currency, score: scoreFeatures(features, COUNTRY_WEIGHTS) };
+    }),
+  );
 }
 
 /** A hinted country without an entry in `REGIONS` takes part with default conventions. */
 function listRegions({ region, declaredCountry }: CountryHints): Region[] {
-  const unlistedCodes = [...new Set([region, declaredCountry])].filter(
-    (code): code is string => code !== null && !REGIONS.some((listed) => listed.code === code),
+  const unlistedRegions = [...new Set([region, declaredCountry])]
+    .filter((code) => code !== null)
+    .filter((code) => REGIONS.every((listed) => listed.code !== code))
+    .map((code) => ({ ...UNLISTED_REGION, code }));
+  return [...REGIONS, ...unlistedRegions];
+}
+
+function compareConventions(
+  region: Region,
+  languageShares: LanguageShares,
+  { decimalSeparator, fractionDigitCount }: PriceFormat,
+): CountryFeatures {
+  const shares = region.languages.map((code) => languageShares.get(code) ?? 0);
+  return {
+    languageMismatch: 1 - Math.max(MIN_LANGUAGE_SHARE, ...shares),
+    decimalSeparatorMismatch:
+      decimalSeparator !== null &&
+      decimalSeparator !== (region.decimalSeparator ?? decimalSeparator),
+    priceFormatMismatch: (region.hasIntegerPrices ?? false) !== (fractionDigitCount === 0),
+  };
+}
+
+function matchClues(region: Region, currency: string | null, clues: RegionClues): CountryFeatures {
+  const countWords = (kind: "terms" | "places") =>
+    Math.min(
+      MAX_WORD_COUNT,
+      clues.words.filter((word) => word.region === region && word.kind === kind).length,
+    );
+  const countPatterns = (patterns: RegExp[] = []) =>
+    patterns.filter((pattern) => pattern.test(clues.text)).length;
+  const ownSigns = clues.signs.filter(
+    ({ currencies }) => currency !== null && currencies.includes(currency),
   );
-  return [
-    ...REGIONS,
-    ...unlistedCodes.map((code): Region => ({ code, prior: 2, languages: ["en"] })),
-  ];
+  return {
+    termCount: countWords("terms"),
+    placeCount: countWords("places"),
+    uniquePatternCount: countPatterns(region.uniquePatterns),
+    sharedPatternCount: countPatterns(region.sharedPatterns),
+    hasCallingCode: clues.phonePrefixes.some((prefix) =>
+      prefix.startsWith(String(region.callingCode)),
+    ),
+    hasDomain: clues.domains.includes(region.domain ?? region.code.toLowerCase()),
+    hasTaxRate: region.taxRates?.some((percent) => clues.percents.includes(percent)),
+    // The added half keeps one misread sign from counting as much as many.
+    ownCurrencyShare: ownSigns.length / (clues.signs.length + 0.5),
+    logDateOrderProbability: clues.dateOrder
+      ? Math.log((region.dateOrders ?? DEFAULT_DATE_ORDERS)[clues.dateOrder])
+      : 0,
+  };
 }

@@ -1,6 +1,6 @@
+import type { TaggedKeyword } from "./taggedDocument";
 import { AMOUNT_ROLE_RULES, type AmountRole } from "../../data/amountRoles";
 import type { Keyword } from "../../data/languages/language";
-import type { TaggedKeyword } from "./taggedDocument";
 
 /** Combines the keywords of one label: "total" + "excluding" + "tax" is the net amount. */
 export function resolveRole(keywords: TaggedKeyword[]): AmountRole | null {
@@ -16,4 +16,8 @@ function containsSequence(keywords: TaggedKeyword[], sequence: Keyword[][]): boo
     if (sequence[matchedCount]?.includes(keyword)) matchedCount += 1;
   }
   return matchedCount === sequence.length;
+}
+
+export function hasKeyword(row: { keywords: TaggedKeyword[] }, ...expected: Keyword[]): boolean {
+  return row.keywords.some(({ keyword }) => expected.includes(keyword));
 }

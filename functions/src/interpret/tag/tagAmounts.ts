@@ -1,11 +1,12 @@
-import { type Cell, getHorizontalExtent, type Row } from "../layout/row";
 import { findNumbers, type PrintedNumber } from "./findNumbers";
 import type { PriceFormat } from "./priceFormat";
 import type { TaggedAmount, TaggedCurrencySign } from "./taggedDocument";
 import { tokenizeText, type Tokens } from "./tokenizeText";
+import { type Cell, getHorizontalExtent, type Row } from "../layout/row";
 
 /** An ungrouped integer with a leading zero or over six digits. */
 const CODE_PATTERN = /^(?:0\d+|\d{7,})$/;
+const PER_UNIT_PATTERN = /^ ?[^\d\s]{0,3} ?\/ ?[a-z]/;
 
 export function tagAmounts(row: Row & Tokens, format: PriceFormat): TaggedAmount[] {
   return findNumbers(row.maskedText, format).flatMap((number) => {
@@ -16,6 +17,7 @@ export function tagAmounts(row: Row & Tokens, format: PriceFormat): TaggedAmount
       ...getHorizontalExtent(row, number),
       cell,
       isMonetary: isMonetary(number, row, format),
+      isPerUnit: PER_UNIT_PATTERN.test(row.maskedText.slice(number.end)),
       currencies: findAdjacentSign(number, row)?.currencies ?? [],
       alternativeValues: listAlternativeValues(number, cell, format),
     };
@@ -43,8 +45,9 @@ function findAdjacentSign(
 ): TaggedCurrencySign | undefined {
   return currencySigns.find(({ start, end }) =>
     end <= number.start
-      ? /^[\s.:]?-?$/.test(maskedText.slice(end, number.start))
-      : start - number.end <= 1 && !/^ ?\d/.test(maskedText.slice(Math.max(end, number.end))),
+      ? /^[\s.:*)]*-?$/.test(maskedText.slice(end, number.start))
+      : start - number.end <= 1 &&
+        (number.fractionDigitCount > 0 || !/^\s?\d/.test(maskedText.slice(end))),
   );
 }
 

@@ -1,14 +1,15 @@
-import type { AmountRole } from "../../data/amountRoles";
-import type { Row } from "../layout/row";
 import { findDamagedPrice } from "./findDamagedPrice";
 import { matchKeywords, selectKeywords } from "./findKeywords";
+import { markSuggestedTips } from "./markSuggestedTips";
 import { detectPriceFormat, type PriceFormat } from "./priceFormat";
 import { type CountryHints, rankRegions } from "./rankRegions";
-import { resolveRole } from "./resolveRole";
+import { hasKeyword, resolveRole } from "./resolveRole";
 import { tagAmounts } from "./tagAmounts";
 import type { TaggedDocument, TaggedKeyword, TaggedRow } from "./taggedDocument";
 import { tokenizeText, type Tokens } from "./tokenizeText";
 import { voteOnLanguage } from "./voteOnLanguage";
+import type { AmountRole } from "../../data/amountRoles";
+import type { Row } from "../layout/row";
 
 const MIN_COUNTRY_PROBABILITY = 0.5;
 /** A price is expected after these labels, however badly it was read. */
@@ -30,11 +31,12 @@ export function tagDocument(rows: Row[], hints: CountryHints): TaggedDocument {
   const languageShares = voteOnLanguage(matchesByRow.flat());
   const priceFormat = detectPriceFormat(tokenizedRows);
   const regions = rankRegions(tokenizedRows, languageShares, priceFormat, hints);
+  const taggedRows = tokenizedRows.map((row, index) =>
+    tagRow(row, selectKeywords(matchesByRow[index] ?? [], languageShares), priceFormat),
+  );
 
   return {
-    rows: tokenizedRows.map((row, index) =>
-      tagRow(row, selectKeywords(matchesByRow[index] ?? [], languageShares), priceFormat),
-    ),
+    rows: markSuggestedTips(taggedRows),
     language: [...languageShares].find(([, share]) => share === 1)?.[0] ?? "en",
     country:
       regions.find(({ probability }) => probability > MIN_COUNTRY_PROBABILITY)?.region.code ?? null,
@@ -48,9 +50,23 @@ function tagRow(row: Row & Tokens, keywords: TaggedKeyword[], priceFormat: Price
   const amounts = tagAmounts(row, priceFormat);
   const prices = amounts.filter(({ isMonetary }) => isMonetary);
   const lacksPrice =
-    prices.length === 0 &&
-    PRICED_ROLES.has(role) &&
-    keywords.every(({ keyword }) => keyword !== "count");
+    prices.length === 0 && PRICED_ROLES.has(role) && !hasKeyword({ keywords }, "count");
   const damagedPrice = lacksPrice ? findDamagedPrice(row, priceFormat) : null;
-  return { ...row, keywords, role, amounts, prices: damagedPrice ? [damagedPrice] : prices };
+  const alternativeDates = row.cells.flatMap(({ alternatives, start, end }) =>
+    alternatives.flatMap(({ text }) =>
+      tokenizeText(text).dates.map((date) => ({
+        ...date,
+        start: Math.min(start + date.start, end - 1),
+        end: Math.min(start + date.end, end),
+      })),
+    ),
+  );
+  return {
+    ...row,
+    keywords,
+    role,
+    amounts,
+    alternativeDates,
+    prices: damagedPrice ? [damagedPrice] : prices,
+  };
 }

@@ -1,9 +1,9 @@
+import type { PriceFormat } from "./priceFormat";
+import type { RankedRegion } from "./rankRegions";
 import type { AmountRole } from "../../data/amountRoles";
 import type { Keyword, LanguageCode } from "../../data/languages/language";
 import type { DateOrder } from "../../data/regions/region";
 import type { Cell, Row, Span } from "../layout/row";
-import type { PriceFormat } from "./priceFormat";
-import type { RankedRegion } from "./rankRegions";
 
 export interface TaggedDocument {
   rows: TaggedRow[];
@@ -26,6 +26,8 @@ export interface TaggedRow extends Row {
   /** The monetary `amounts`, or a guess at a misread price after a label that needs one. */
   prices: TaggedAmount[];
   dates: TaggedDate[];
+  /** The dates in the other readings of each cell.  Their spans are approximate. */
+  alternativeDates: TaggedDate[];
   times: Span[];
   rates: TaggedRate[];
   currencySigns: TaggedCurrencySign[];
@@ -43,6 +45,8 @@ export interface TaggedAmount extends Span {
   fractionDigitCount: number;
   /** True when it is formatted as this document's prices are; false for counts and codes. */
   isMonetary: boolean;
+  /** True before a unit, as in "7,50 €/kg". */
+  isPerUnit: boolean;
   /** What the adjacent currency sign can stand for; empty without one. */
   currencies: string[];
   /** Other values that the same characters may have, such as those of a second reading. */

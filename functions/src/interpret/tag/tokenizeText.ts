@@ -1,9 +1,9 @@
-import type { Span } from "../layout/row";
-import { foldText } from "../text/foldText";
-import { getMatchSpan, maskSpans } from "../text/spans";
 import { findCurrencySigns } from "./findCurrencySigns";
 import { findDates } from "./findDates";
 import type { TaggedCurrencySign, TaggedDate, TaggedRate } from "./taggedDocument";
+import type { Span } from "../layout/row";
+import { foldText } from "../text/foldText";
+import { getMatchSpan, maskSpans } from "../text/spans";
 
 /** The tags that do not depend on the rest of the document. */
 export interface Tokens {
@@ -20,8 +20,9 @@ export interface Tokens {
 
 const TIME_PATTERN =
   /(?<!\d)(?:[01]?\d|2[0-3])(?:: ?|h)[0-5]\d(?:: ?[0-5]\d)?(?![.,]?\d)(?: ?[ap]m)?/g;
-const RATE_PATTERN = /(?<![\d.,])(\d\d?(?:[.,] ?\d{1,5})?)[ )]?%/g;
-const MISREAD_ZERO_PATTERN = /(?<=\d[.,/]?o?)o(?=o?(?:[^a-z]|$))|(?<![a-z])o(?=[.,/]?\d)/g;
+const RATE_PATTERN = /(?<!\d[.,]?)(\d\d?(?:[.,] ?\d{1,5})?)[ )]?%/g;
+const MISREAD_ZERO_PATTERN =
+  /(?<=\d[.,/]?o?)o(?=o?(?:[^a-z]|$))|(?<![a-z])o(?=[.,/]?\d)|(?<![a-z]{3}|n)o(?=[.,]\d\d$)/g;
 const MISREAD_ONE_PATTERN = /(?<=\d[.,/]?)[il](?=[.,/]?\d)/g;
 
 export function tokenizeText(text: string): Tokens {

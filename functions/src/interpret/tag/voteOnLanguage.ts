@@ -1,6 +1,6 @@
+import type { KeywordMatch } from "./findKeywords";
 import type { LanguageCode } from "../../data/languages/language";
 import { LANGUAGES } from "../../data/languages/languages";
-import type { KeywordMatch } from "./findKeywords";
 
 /** Each language's votes as a fraction of the leading language's votes. */
 export type LanguageShares = Map<LanguageCode, number>;

@@ -1,5 +1,5 @@
-import type { Span } from "../layout/row";
 import { foldText } from "./foldText";
+import type { Span } from "../layout/row";
 
 /** The letters of a text without separators, and the index of each in that text. */
 export interface LetterSequence {

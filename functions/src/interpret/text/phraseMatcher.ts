@@ -1,5 +1,4 @@
 import { groupBy } from "../groupBy";
-import type { Span } from "../layout/row";
 import {
   extractLetters,
   getTextSpan,
@@ -8,6 +7,7 @@ import {
   type LetterSequence,
   type PhraseEntries,
 } from "./letterSequence";
+import type { Span } from "../layout/row";
 
 export interface PhraseMatch<Value> extends Span {
   /** The values of all phrases with this spelling. */

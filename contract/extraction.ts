@@ -16,7 +16,8 @@ export const PART_NAMES = {
 } as const;
 
 /** Limit on the sum of all `file` parts. */
-export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+export const MAX_UPLOAD_MEGABYTES = 10;
+export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
 export const MAX_PDF_PAGES = 5;
 export const MAX_IMAGE_SLICES = 5;
 /** The app downscales each uploaded image or slice to this long edge, in pixels. */

@@ -1,0 +1,29 @@
+import { z } from "zod";
+
+import { idSchema, timestampSchema } from "./fieldSchemas";
+import { type Language, languageSchema } from "./locale";
+
+export const settingsSchema = z.object({
+  installId: idSchema,
+  language: languageSchema,
+  lockEnabled: z.boolean(),
+  expenseLayout: z.enum(["list", "grid"]),
+  lastBackupAt: timestampSchema.nullable(),
+  /** What the photo picker was last opened for. Android may restart the app behind the picker. */
+  photoPickPurpose: z.enum(["receipt", "logo"]),
+  /** Set during a restore or reset, so that the next launch can remove what a crash left behind. */
+  isCleanupPending: z.boolean(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export function createDefaultSettings(installId: string, language: Language): Settings {
+  return {
+    installId,
+    language,
+    lockEnabled: false,
+    expenseLayout: "list",
+    lastBackupAt: null,
+    photoPickPurpose: "receipt",
+    isCleanupPending: false,
+  };
+}

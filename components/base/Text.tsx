@@ -1,0 +1,43 @@
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+
+import type { ColorName } from "@/src/theme/colors";
+import { useTheme } from "@/src/theme/theme";
+import { TEXT_STYLES, type TextVariant } from "@/src/theme/typography";
+
+export const MAX_FONT_SCALE = 2;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: "center" | "right";
+  /** Gives all digits the same width, for amounts. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = "body",
+  color = "text",
+  align,
+  isTabular,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles[variant],
+        { color: colors[color], textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  tabular: { fontVariant: ["tabular-nums"] },
+});

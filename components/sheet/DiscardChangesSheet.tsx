@@ -1,0 +1,20 @@
+import type { LeaveGuard } from "@/src/hooks/useLeaveGuard";
+import { useText } from "@/src/hooks/useText";
+
+import { ConfirmSheet } from "./ConfirmSheet";
+
+/** Asks before a form with unsaved changes is left. */
+export function DiscardChangesSheet({ guard }: { guard: LeaveGuard }) {
+  const { t } = useText();
+  if (!guard.isConfirming) return null;
+  return (
+    <ConfirmSheet
+      title={t("common.discardChanges.title")}
+      message={t("common.discardChanges.message")}
+      confirmLabel={t("common.discardChanges.confirm")}
+      cancelLabel={t("common.discardChanges.cancel")}
+      onConfirm={guard.confirmLeave}
+      onClose={guard.cancelLeave}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from "react-native";
+
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ScrollScreen } from "@/components/layout/ScrollScreen";
+import { useText } from "@/src/hooks/useText";
+
+import { ScanProgress } from "./ScanProgress";
+
+/** Replaces a capture screen while picked files become drafts. */
+export function ImportProgress({
+  doneCount,
+  totalCount,
+}: {
+  doneCount: number;
+  totalCount: number;
+}) {
+  const { t } = useText();
+  return (
+    <ScrollScreen header={<ScreenHeader leading="close" title={t("scan.capture.title")} />}>
+      <View style={styles.centered}>
+        <ScanProgress
+          title={t("scan.capture.importing", { count: totalCount, position: doneCount + 1 })}
+          fraction={totalCount > 1 ? doneCount / totalCount : undefined}
+        />
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { flexGrow: 1, justifyContent: "center" },
+});

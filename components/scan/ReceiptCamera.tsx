@@ -1,0 +1,167 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { CameraView } from "expo-camera";
+import { impactAsync } from "expo-haptics";
+import { StatusBar } from "expo-status-bar";
+import { useRef, useState } from "react";
+import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { Chip } from "@/components/base/Chip";
+import { IconButton } from "@/components/base/IconButton";
+import { Text } from "@/components/base/Text";
+import { TextButton } from "@/components/base/TextButton";
+import type { DraftExpense } from "@/src/domain/expenses/expense";
+import { useAsyncTask } from "@/src/hooks/useAsyncTask";
+import { useOpenReview } from "@/src/hooks/useOpenReview";
+import { useScanActions } from "@/src/hooks/useScanActions";
+import { useText } from "@/src/hooks/useText";
+import { PAGE_GUTTER, pressedStyle, radius, spacing } from "@/src/theme/metrics";
+import { createThemedStyles, useTheme } from "@/src/theme/theme";
+
+import { CameraGuides } from "./CameraGuides";
+
+interface ReceiptCameraProps {
+  onPickPhotos: () => void;
+  onUnavailable: () => void;
+}
+
+export function ReceiptCamera({ onPickPhotos, onUnavailable }: ReceiptCameraProps) {
+  const styles = useStyles();
+  const { t } = useText();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { captureReceipt } = useScanActions();
+  const openReview = useOpenReview();
+  const cameraRef = useRef<CameraView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isBatchMode, setIsBatchMode] = useState(false);
+  const [drafts, setDrafts] = useState<DraftExpense[]>([]);
+
+  const photoTask = useAsyncTask(async () => {
+    if (!cameraRef.current) return;
+    void impactAsync();
+    const { uri } = await cameraRef.current.takePictureAsync({ quality: 0.9 });
+    const capturedDrafts = [...drafts, await captureReceipt(uri, "camera")];
+    if (isBatchMode) setDrafts(capturedDrafts);
+    else openReview(capturedDrafts);
+  }, "scan.camera.failed");
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <View style={styles.bar}>
+        <IconButton
+          variant="onDark"
+          icon="close"
+          label={t("common.close")}
+          onPress={navigation.goBack}
+        />
+        <Chip
+          role="checkbox"
+          label={t("scan.camera.batchMode")}
+          isSelected={isBatchMode}
+          onPress={() => setIsBatchMode(!isBatchMode)}
+        />
+      </View>
+
+      <View style={styles.preview}>
+        {isFocused && (
+          <CameraView
+            ref={cameraRef}
+            enableTorch={isTorchOn}
+            onCameraReady={() => setIsReady(true)}
+            onMountError={onUnavailable}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <CameraGuides />
+      </View>
+
+      <View aria-live="polite" style={styles.status}>
+        {drafts.length > 0 ? (
+          <TextButton
+            color="onFeature"
+            icon="checkmark-circle"
+            label={t("scan.camera.review", { count: drafts.length })}
+            onPress={() => openReview(drafts)}
+          />
+        ) : (
+          <Text variant="small" color="onFeatureMuted" align="center">
+            {t("scan.camera.hint")}
+          </Text>
+        )}
+      </View>
+
+      <View style={[styles.bar, styles.controls]}>
+        <IconButton
+          variant="onDark"
+          icon="images-outline"
+          label={t("scan.capture.photos")}
+          onPress={onPickPhotos}
+        />
+        <ShutterButton isReady={isReady} isBusy={photoTask.isRunning} onPress={photoTask.run} />
+        <IconButton
+          variant="onDark"
+          icon={isTorchOn ? "flash" : "flash-outline"}
+          label={t(isTorchOn ? "scan.camera.torchOff" : "scan.camera.torchOn")}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      </View>
+    </SafeAreaView>
+  );
+}
+
+interface ShutterButtonProps {
+  isReady: boolean;
+  isBusy: boolean;
+  onPress: () => void;
+}
+
+function ShutterButton({ isReady, isBusy, onPress }: ShutterButtonProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useText();
+  const isDisabled = !isReady || isBusy;
+  return (
+    <Pressable
+      role="button"
+      aria-label={t("scan.camera.shutter")}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.shutterRing, pressed && pressedStyle]}
+    >
+      <View style={styles.shutter}>
+        {isDisabled && <ActivityIndicator aria-hidden color={colors.cameraBackground} />}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.cameraBackground },
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingHorizontal: PAGE_GUTTER,
+    paddingVertical: spacing.xs,
+  },
+  preview: { flex: 1 },
+  status: { minHeight: 52, justifyContent: "center", paddingHorizontal: PAGE_GUTTER },
+  controls: { justifyContent: "space-around", paddingBottom: spacing.xl },
+  shutterRing: {
+    width: 72,
+    height: 72,
+    padding: 3,
+    borderWidth: 3,
+    borderColor: colors.onFeature,
+    borderRadius: radius.full,
+  },
+  shutter: {
+    flex: 1,
+    justifyContent: "center",
+    borderRadius: radius.full,
+    backgroundColor: colors.onFeature,
+  },
+}));

@@ -1,0 +1,39 @@
+import { Button } from "@/components/base/Button";
+import { isBeingScanned } from "@/src/domain/expenses/drafts";
+import type { DraftExpense } from "@/src/domain/expenses/expense";
+import { useAsyncTask } from "@/src/hooks/useAsyncTask";
+import { useQuotaGate } from "@/src/hooks/useQuota";
+import { useScanActions } from "@/src/hooks/useScanActions";
+import { useText } from "@/src/hooks/useText";
+
+interface ScanActionsProps {
+  draft: DraftExpense;
+  onManualEntry?: () => void;
+}
+
+/** Retry and Enter manually, for a draft that has not been read. */
+export function ScanActions({ draft, onManualEntry }: ScanActionsProps) {
+  const { t } = useText();
+  const { cancelScan, retryScan } = useScanActions();
+  const runWithinQuota = useQuotaGate("scans");
+  const retryTask = useAsyncTask(() => retryScan(draft.id));
+  const manualEntryTask = useAsyncTask(() => cancelScan(draft.id).then(onManualEntry));
+  const canRetry = draft.scan.state !== "rejected" && !isBeingScanned(draft);
+
+  return (
+    <>
+      {canRetry && (
+        <Button
+          icon="refresh"
+          label={t("common.retry")}
+          onPress={() => runWithinQuota(retryTask.run)}
+        />
+      )}
+      <Button
+        variant={draft.scan.state === "rejected" ? "primary" : "secondary"}
+        label={t("scan.enterManually")}
+        onPress={manualEntryTask.run}
+      />
+    </>
+  );
+}

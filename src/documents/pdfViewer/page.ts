@@ -1,0 +1,72 @@
+// Runs inside the HTML view. scripts/buildAssets.ts bundles it with pdf.js.
+import "core-js/actual/iterator";
+import { getDocumentProxy, registerImageDecoders } from "unpdf";
+
+import { planThumbnail } from "@/src/domain/imageGeometry";
+import { PDF_ELEMENT_ID, type PdfViewerMessage } from "@/src/domain/pdfViewerProtocol";
+
+declare const ReactNativeWebView: { postMessage(message: string): void };
+
+type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
+
+/** Enough for an A4 page to stay sharp when zoomed, and a bound for pages of any shape. */
+const PAGE_PIXEL_COUNT = 3_500_000;
+const PREVIEW_PIXEL_COUNT = 1_200_000;
+const MAX_RENDERED_PAGES = 40;
+
+async function renderPage(pdf: PdfDocument, pageNumber: number, pixelCount: number) {
+  const page = await pdf.getPage(pageNumber);
+  const { width, height } = page.getViewport({ scale: 1 });
+  const viewport = page.getViewport({ scale: Math.sqrt(pixelCount / (width * height)) });
+  const canvas = createCanvas(viewport);
+  await page.render({ canvas, viewport }).promise;
+  return canvas;
+}
+
+function createCanvas({ width, height }: { width: number; height: number }) {
+  return Object.assign(document.createElement("canvas"), { width, height });
+}
+
+function createThumbnail(pageCanvas: HTMLCanvasElement): string {
+  const { height, outputSize } = planThumbnail(pageCanvas);
+  const canvas = createCanvas(outputSize);
+  canvas
+    .getContext("2d")
+    ?.drawImage(pageCanvas, 0, 0, pageCanvas.width, height, 0, 0, canvas.width, canvas.height);
+  return canvas.toDataURL("image/jpeg", 0.8).replace(/^.*,/, "");
+}
+
+// iOS limits the total memory of live canvases, so each page is kept as a compressed image.
+function appendPageImage(canvas: HTMLCanvasElement): void {
+  document.body.append(
+    Object.assign(new Image(), { src: canvas.toDataURL("image/jpeg", 0.92), alt: "" }),
+  );
+  canvas.width = 0;
+}
+
+async function renderDocument(): Promise<PdfViewerMessage> {
+  const element = document.getElementById(PDF_ELEMENT_ID);
+  const mode = element?.dataset.mode;
+  const bytes = Uint8Array.from(atob(element?.textContent ?? ""), (character) =>
+    character.charCodeAt(0),
+  );
+  registerImageDecoders();
+  const pdf = await getDocumentProxy(bytes);
+
+  if (mode === "document") {
+    const pageCount = Math.min(pdf.numPages, MAX_RENDERED_PAGES);
+    for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
+      appendPageImage(await renderPage(pdf, pageNumber, PAGE_PIXEL_COUNT));
+    }
+    return { type: "rendered" };
+  }
+
+  const firstPage = await renderPage(pdf, 1, PREVIEW_PIXEL_COUNT);
+  if (mode === "thumbnail") return { type: "thumbnail", jpegBase64: createThumbnail(firstPage) };
+  appendPageImage(firstPage);
+  return { type: "rendered" };
+}
+
+void renderDocument()
+  .catch((): PdfViewerMessage => ({ type: "failed" }))
+  .then((message) => ReactNativeWebView.postMessage(JSON.stringify(message)));

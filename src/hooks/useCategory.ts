@@ -1,0 +1,7 @@
+import { type Category, getCategory } from "@/src/domain/category";
+
+import { useStore } from "./useStore";
+
+export function useCategory(categoryId: string): Category {
+  return useStore((state) => getCategory(state.categories, categoryId));
+}

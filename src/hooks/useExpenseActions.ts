@@ -1,0 +1,10 @@
+import { deleteExpenses } from "@/src/actions/expenses/deleteExpenses";
+import { saveDraft, saveExpense } from "@/src/actions/expenses/saveExpense";
+
+import { useActions } from "./useActions";
+
+const ACTIONS = { deleteExpenses, saveDraft, saveExpense };
+
+export function useExpenseActions() {
+  return useActions(ACTIONS);
+}

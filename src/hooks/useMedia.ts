@@ -1,0 +1,16 @@
+import { loadPdfViewerHtml } from "@/src/actions/loadPdfViewerHtml";
+import type { PdfViewerMode } from "@/src/domain/pdfViewerProtocol";
+
+import { useAsyncValue } from "./useAsyncValue";
+import { useSession } from "./useSession";
+
+/** Returns undefined while loading, and null when there is no file. */
+export function useMediaUri(fileUri: string | null): string | null | undefined {
+  return useAsyncValue(fileUri, useSession().services.media.get);
+}
+
+/** Returns undefined while loading, and null when the PDF is missing or too large to show. */
+export function usePdfViewerHtml(fileUri: string, mode: PdfViewerMode): string | null | undefined {
+  const session = useSession();
+  return useAsyncValue(fileUri, () => loadPdfViewerHtml(session, fileUri, mode));
+}

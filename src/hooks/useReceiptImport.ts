@@ -1,0 +1,38 @@
+import { useState } from "react";
+
+import type { DraftExpense } from "@/src/domain/expenses/expense";
+
+import { useAsyncTask } from "./useAsyncTask";
+import { useOpenReview } from "./useOpenReview";
+import { useScanActions } from "./useScanActions";
+import { useServices } from "./useSession";
+
+export const MAX_PHOTOS_PER_PICK = 100;
+
+/** Picks photos or PDFs, makes a draft of each and opens Review. */
+export function useReceiptImport() {
+  const { pickers } = useServices();
+  const { captureReceipt, pickPhotos } = useScanActions();
+  const openReview = useOpenReview();
+  const [progress, setProgress] = useState<{ doneCount: number; totalCount: number } | null>(null);
+
+  async function importReceipts(source: "photo" | "pdf") {
+    const uris =
+      source === "pdf"
+        ? await pickers.pickPdfs()
+        : await pickPhotos("receipt", MAX_PHOTOS_PER_PICK);
+    const drafts: DraftExpense[] = [];
+    // One at a time, as each photo is decoded at full size.
+    for (const uri of uris) {
+      setProgress({ doneCount: drafts.length, totalCount: uris.length });
+      drafts.push(await captureReceipt(uri, source));
+    }
+    openReview(drafts);
+  }
+
+  const importTask = useAsyncTask(
+    (source: "photo" | "pdf") => importReceipts(source).finally(() => setProgress(null)),
+    "scan.capture.failed",
+  );
+  return { startImport: importTask.run, progress };
+}

@@ -1,0 +1,18 @@
+import { useEffect } from "react";
+
+import { useOnForeground } from "./useOnForeground";
+import { useIsPro } from "./useQuota";
+import { useSession } from "./useSession";
+
+/** Runs the scan queue at launch, on foreground, on reconnect and after a purchase. */
+export function useScanQueueTriggers(): void {
+  const { scanQueue, services } = useSession();
+  const isPro = useIsPro();
+
+  useOnForeground(scanQueue.run);
+  useEffect(() => services.subscribeToReconnect(scanQueue.run), [scanQueue, services]);
+  useEffect(() => {
+    void scanQueue.run();
+    return scanQueue.cancelScheduledRun;
+  }, [isPro, scanQueue]);
+}

@@ -1,0 +1,10 @@
+import { useStore as useZustandStore } from "zustand";
+
+import type { StoreState } from "@/src/store/state";
+
+import { useSession } from "./useSession";
+
+/** `select` must return a primitive or an existing object; derive new objects outside of it. */
+export function useStore<Selection>(select: (state: StoreState) => Selection): Selection {
+  return useZustandStore(useSession().store, select);
+}

@@ -1,0 +1,26 @@
+import type { HtmlViewProps } from "@/src/services/interfaces/htmlView";
+import { useEffect, useRef } from "react";
+
+const BRIDGE_SCRIPT = `<script>window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, "*") };</script>`;
+
+export function BrowserHtmlView({ html, label, onMessage }: HtmlViewProps) {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+
+  useEffect(() => {
+    function handleMessage({ source, data }: MessageEvent<string>) {
+      if (source === frameRef.current?.contentWindow) onMessage(data);
+    }
+    window.addEventListener("message", handleMessage);
+    return () => window.removeEventListener("message", handleMessage);
+  }, [onMessage]);
+
+  return (
+    <iframe
+      ref={frameRef}
+      title={label}
+      sandbox="allow-scripts"
+      srcDoc={html + BRIDGE_SCRIPT}
+      style={{ flex: 1, width: "100%", minHeight: 0, border: 0 }}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import "@expo/metro-runtime";
+
+import { App } from "@/app/App";
+import { createDeviceServices } from "@/src/services/device/deviceServices";
+import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
+
+import { EXTRACTION_URL } from "./addresses";
+import { createBrowserServices } from "./browser/browserServices";
+import { EmptyAdSlot } from "./EmptyAdSlot";
+import { localBilling } from "./localBilling";
+import { DevWorkbench, shouldShowWorkbench } from "./workbench/DevWorkbench";
+
+const isBrowser = Platform.OS === "web";
+const createPlatformServices = isBrowser ? createBrowserServices : createDeviceServices;
+const services = {
+  ...createPlatformServices(EXTRACTION_URL),
+  billing: localBilling,
+  AdSlot: EmptyAdSlot,
+};
+const Root = isBrowser && shouldShowWorkbench() ? DevWorkbench : App;
+
+registerRootComponent(() => <Root services={services} />);

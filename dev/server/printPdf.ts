@@ -1,0 +1,24 @@
+import type { PageSetup } from "@/src/services/interfaces/printer";
+import { type Browser, chromium } from "playwright-core";
+
+import { getChromiumOptions } from "./chromium";
+
+const POINTS_PER_INCH = 72;
+
+let sharedBrowser: Promise<Browser> | undefined;
+
+/** Prints `html` as expo-print would, with scripts and the network off. */
+export async function printPdf(html: string, { width, height }: PageSetup): Promise<Buffer> {
+  sharedBrowser ??= chromium.launch(getChromiumOptions());
+  const page = await (await sharedBrowser).newPage({ javaScriptEnabled: false, offline: true });
+  try {
+    await page.setContent(html);
+    return await page.pdf({
+      width: `${width / POINTS_PER_INCH}in`,
+      height: `${height / POINTS_PER_INCH}in`,
+      printBackground: true,
+    });
+  } finally {
+    await page.close();
+  }
+}

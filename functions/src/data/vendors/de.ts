@@ -24,8 +24,10 @@ export const de: VendorTerms = {
   street: `
     allee, chaussee, damm, gasse, platz, postfach, ring, str, strabe, strasse, straße, ufer, weg`,
   contact: `
-    amtsgericht, fon, geschäftsführer, hrb, inh, inhaber, mwst nr, sitz der gesellschaft, st nr,
+    fon, inh, inhaber, mwst nr, st nr,
     steuer nr, steuernummer, tel nr, telefax, telefon, uid, uid nr, ust id, ust id nr`,
+  imprint: `
+    amtsgericht, geschäftsführer, handelsregister, hrb, registergericht, sitz der gesellschaft`,
   descriptor: `
     betrieb, filiale, gruppe, handel, haus, laden, markt, vertrieb, zentrum`,
   particles: `

@@ -17,7 +17,7 @@ export const en: VendorTerms = {
     recipient, service address, ship to, shipped to, shipping address, sold to, technical contact`,
   boilerplate: `
     account, amount, approved, auth, bill, cardholder copy, carry out, cash bill, cash sale,
-    cashier, check, chk, confirmation, copy, credit note, customer copy, customer receipt, date,
+    cashier, check, chk, code, confirmation, copy, credit note, customer copy, customer receipt, date,
     day pass, description, details, dine in, duplicate, eat in, guest check, guest copy, id, invoice,
     item, itinerary, manager, member, merchant copy, number, official receipt, opening hours,
     operator, order, original, page, paid, passenger receipt, payment, qty, receipt, reference,
@@ -34,8 +34,10 @@ export const en: VendorTerms = {
     route, square, st, ste, street, suite, taman, unit, way`,
   contact: `
     abn, co no, co reg, company no, company reg, ein, email, fax, gst id, gst no, gst reg, ph,
-    phone, reg no, registered in, registered office, registration no, roc, tax id, tel, telephone,
+    phone, reg no, registration no, roc, tax id, tel, telephone,
     tin, vat id, vat no, vat number, vat reg, website`,
+  imprint: `
+    incorporated in, registered address, registered in, registered office`,
   descriptor: `
     center, centre, company, enterprise, enterprises, group, holdings, house, international,
     marketing, outlet, retail, services, shop, solutions, store, stores, studio, supercenter,

@@ -14,7 +14,7 @@ export const es: VendorTerms = {
     artículo, billete, boleta, caja, cajero, camarero, cantidad, comprobante, consumidor final,
     copia, copia cliente, descripción, documento, electrónica, factura, factura simplificada,
     fecha, folio, giro, hora, horario, importe, mesa, mesero, nota de venta, página, pago, pedido,
-    precio, producto, recibo, régimen, responsable inscripto, sucursal, tique, tiquete`,
+    precio, producto, recibo, régimen, responsable inscripto, sii, sucursal, tique, tiquete`,
   prose: `
     bienvenido, bienvenidos, desde, es, gracias, nuestra, nuestro, para, por, su, sus, usted,
     vuelva`,
@@ -22,7 +22,9 @@ export const es: VendorTerms = {
     avda, avenida, calle, calzada, carrer, carrera, carretera, col, colonia, cra, ctra, km, local,
     paseo, passeig, piso, plaza, polígono, pza, rambla, ronda`,
   contact: `
-    cif, cuit, nif, nit, registro mercantil, rfc, ruc, rut, teléfono, telf, tfno, tlf`,
+    cif, cuit, nif, nit, rfc, ruc, rut, teléfono, telf, tfno, tlf`,
+  imprint: `
+    domicilio social, registro mercantil`,
   descriptor: `
     almacén, almacenes, casa, comercial, comercializadora, distribuidora, empresa, grupo,
     operadora, servicios, tienda, tiendas`,

@@ -21,7 +21,9 @@ export const fr: VendorTerms = {
     av, bd, boul, bp, cedex, centre commercial, chemin, cours, faubourg, impasse, promenade, quai,
     rue, zac, zi`,
   contact: `
-    ape, au capital, courriel, n tva, naf, rcs, siège social, siren, siret, téléphone, tva intra`,
+    ape, courriel, n tva, naf, siren, siret, téléphone, tva intra`,
+  imprint: `
+    au capital, rcs, siège social`,
   descriptor: `
     atelier, boutique, chez, établissements, groupe, magasin, maison, société`,
   particles: `

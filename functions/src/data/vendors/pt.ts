@@ -22,7 +22,9 @@ export const pt: VendorTerms = {
     alameda, andar, bairro, calçada, cep, estrada, largo, lote, praça, rod, rodovia, rua,
     travessa`,
   contact: `
-    capital social, cnpj, contribuinte, fone, inscrição estadual, nipc, telefone, telemóvel`,
+    cnpj, contribuinte, fone, inscrição estadual, nipc, telefone, telemóvel`,
+  imprint: `
+    capital social, conservatória, sede`,
   descriptor: `
     comércio, companhia, indústria, loja, lojas, serviços, sociedade`,
   particles: `

@@ -14,6 +14,8 @@ export const TERM_KINDS = [
   "street",
   /** Labels a phone number, a tax number or a company registration. */
   "contact",
+  /** Occurs in the legal notice about the issuing company: "registered office". */
+  "imprint",
   /** Describes a business without naming it or implying a category: "trading", "shop". */
   "descriptor",
 ] as const;

@@ -5,18 +5,22 @@ export const VENDOR_WEIGHTS = {
   logHeight: 1.5,
   precedesAddress: 1.5,
   precedesContact: 0.7,
+  precedesImprint: 1.7,
   precedesRegistrationNumber: 3,
   sharesLineWithAddress: 1,
   followsAddress: -1.5,
+  followsReturnAddress: -2,
   isIntroduced: 3.5,
   isInCustomerBlock: -5,
   isJoined: 0.5,
   isFromDomain: -1.5,
+  isBrandMention: 1.5,
 
   isBrand: 2,
   containsBrand: 1.3,
   matchesDomain: 2.5,
   isRepeated: 1.2,
+
   hasLegalForm: 3,
   hasBusinessTerm: 1.2,
 
@@ -32,10 +36,12 @@ export const VENDOR_WEIGHTS = {
   nonLetterShare: -5,
   isShort: -2,
   excessWordCount: -0.8,
-  startsInLowerCase: -0.7,
+  lowerCaseWordCount: -0.6,
   misreadProbability: -8,
 };
 export type VendorFeature = keyof typeof VENDOR_WEIGHTS;
 
-/** The score of the hypothesis that the document does not show its vendor. */
-export const NO_VENDOR_SCORE = -1.5;
+/** A document whose best candidate scores lower is taken not to show its vendor. */
+export const MIN_VENDOR_SCORE = -1.5;
+/** The score at which a candidate without rivals is as likely wrong as right. */
+export const EVEN_ODDS_SCORE = 1;

@@ -7,9 +7,9 @@ import { CATEGORY_WEIGHTS } from "../../data/categories/weights";
 import type { LanguageCode } from "../../data/languages/language";
 import { sumAmounts } from "../arithmetic";
 import { scoreFeatures, sortByScore } from "../scoring";
+import { type CategoryTerm, matchCategoryTerms } from "./matchCategoryTerms";
 import type { TaggedDocument, TaggedRow } from "../tag/taggedDocument";
 import type { Vendor } from "../vendor/findVendor";
-import { type CategoryTerm, matchCategoryTerms } from "./matchCategoryTerms";
 
 const DEFAULT_CATEGORY = "Other";
 const HEADER_ROW_COUNT = 6;

@@ -25,7 +25,9 @@ export function assignDescriptions(rows: ClassifiedRow[], column: PriceColumn): 
   const startsWithCodes = [...column.keys()].every(({ row }) =>
     LEADING_CODE_PATTERN.test(row.text),
   );
-  const startsWithDescription = [...above.values()].some((row) => row === rows[0]);
+  const startsWithDescription = [...above.values()].some(
+    (row) => row === rows[0] && row.row.index > 0,
+  );
   return startsWithCodes && !startsWithDescription ? below : above;
 }
 

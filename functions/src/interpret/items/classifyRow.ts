@@ -1,15 +1,15 @@
+import { findCount } from "./findQuantity";
+import { MULTIPLICATION_PATTERN, PER_UNIT_PATTERN } from "./itemPatterns";
+import { parseDescription } from "./parseDescription";
 import type { AmountRole } from "../../data/amountRoles";
 import { COLUMN_HEADINGS } from "../../data/items/itemTerms";
 import { splitPhraseList } from "../../data/phraseList";
 import { CELL_SEPARATOR, isOverlapping } from "../layout/row";
 import type { TaggedAmount, TaggedRow } from "../tag/taggedDocument";
 import { foldText } from "../text/foldText";
+import { countLetters, getLetterCoverage } from "../text/letterCoverage";
 import { createPhraseMatcher } from "../text/phraseMatcher";
 import { getMatchSpan } from "../text/spans";
-import { countLetters, getLetterCoverage } from "../text/letterCoverage";
-import { findCount } from "./findQuantity";
-import { MULTIPLICATION_PATTERN, PER_UNIT_PATTERN } from "./itemPatterns";
-import { parseDescription } from "./parseDescription";
 
 export type RowKind =
   /** Column headings. */
@@ -46,9 +46,9 @@ const ADJUSTMENT_ROLES: (AmountRole | null)[] = ["discount", "fee", "amount", "u
 const COUNTED_ROLES = [...TOTAL_ROLES, "tax", "net", "count", "tip"];
 
 /** Below this share of the letters, a keyword is part of an item's name: "birthday card". */
-const MIN_LABEL_COVERAGE = 0.6;
-/** The keywords of totals, taxes and discounts are rare in the names of items. */
-const MIN_DISTINCT_LABEL_COVERAGE = 0.15;
+const MIN_LABEL_COVERAGE = 0.5;
+/** The keywords of totals, taxes and discounts rarely start or end the name of an item. */
+const MIN_DISTINCT_LABEL_COVERAGE = 0.2;
 const DISTINCT_ROLES = [
   ...TOTAL_ROLES,
   "tax",
@@ -112,14 +112,15 @@ function isLabel(row: TaggedRow, description: string): boolean {
   const { role, keywords, text } = row;
   if (role === null || description === "") return false;
   if (findCount(row) !== null && !COUNTED_ROLES.includes(role)) return false;
-  const labelText = keywords
-    .map(({ start, end }) => text.slice(start, end))
-    .filter((keyword) => description.includes(keyword.replaceAll(CELL_SEPARATOR, " ")))
-    .join("");
-  const minCoverage = DISTINCT_ROLES.includes(role)
-    ? MIN_DISTINCT_LABEL_COVERAGE
-    : MIN_LABEL_COVERAGE;
-  return countLetters(labelText) > minCoverage * countLetters(description);
+  const labelWords = keywords
+    .map(({ start, end }) => text.slice(start, end).replaceAll(CELL_SEPARATOR, " "))
+    .filter((word) => description.includes(word));
+  const isAtEdge = labelWords.some((word) =>
+    description.split(word).some((rest) => countLetters(rest) === 0),
+  );
+  const minCoverage =
+    isAtEdge && DISTINCT_ROLES.includes(role) ? MIN_DISTINCT_LABEL_COVERAGE : MIN_LABEL_COVERAGE;
+  return countLetters(labelWords.join("")) > minCoverage * countLetters(description);
 }
 
 function isUnitPrice(amount: TaggedAmount, { text }: TaggedRow): boolean {

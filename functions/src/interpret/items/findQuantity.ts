@@ -1,6 +1,6 @@
 import { isSameAmount } from "../arithmetic";
-import type { TaggedAmount, TaggedRow } from "../tag/taggedDocument";
 import { LEADING_COUNT_PATTERN, MEASURE_PATTERN } from "./itemPatterns";
+import type { TaggedAmount, TaggedRow } from "../tag/taggedDocument";
 
 export interface Factors {
   quantity: number;

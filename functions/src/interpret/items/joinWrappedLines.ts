@@ -13,19 +13,19 @@ export function joinWrappedLines(
   below: ClassifiedRow | undefined,
 ): string {
   const lines = [row];
-  if (
-    above?.kind === "text" &&
-    startsItem(above) &&
-    !startsItem(row) &&
-    row.row.cells[0]?.text.startsWith(row.description)
-  )
-    lines.unshift(above);
+  if (above?.kind === "text" && isSecondLine(row, above)) lines.unshift(above);
   if (below?.kind === "text" && !startsItem(below) && isContinuation(below, row)) lines.push(below);
   return lines.map(({ description }) => description).join(" ");
 }
 
 function startsItem({ row }: ClassifiedRow): boolean {
   return LEADING_COUNT_PATTERN.test(row.text) || LEADING_CODE_PATTERN.test(row.text);
+}
+
+/** True where `row` lacks the count or the capital letter with which `upper` starts the item. */
+function isSecondLine({ row, kind, description }: ClassifiedRow, upper: ClassifiedRow): boolean {
+  if (!row.text.startsWith(description)) return false;
+  return startsItem(upper) || (kind === "text" && /^\p{Ll}/u.test(description));
 }
 
 /** True where `lower` starts under the description and its first word did not fit behind it. */

@@ -1,7 +1,3 @@
-import { CELL_SEPARATOR } from "../layout/row";
-import type { TaggedRow } from "../tag/taggedDocument";
-import { maskSpans } from "../text/spans";
-import { countLetters } from "../text/letterCoverage";
 import {
   LEADING_CODE_PATTERN,
   LEADING_COUNT_PATTERN,
@@ -9,6 +5,10 @@ import {
   MULTIPLICATION_PATTERN,
   PER_UNIT_PATTERN,
 } from "./itemPatterns";
+import { CELL_SEPARATOR } from "../layout/row";
+import type { TaggedRow } from "../tag/taggedDocument";
+import { countLetters } from "../text/letterCoverage";
+import { maskSpans } from "../text/spans";
 
 /** Bullets, and a tax class in parentheses. */
 const PREFIX_PATTERN = /^[^\p{L}\d([]*(?:\(?[A-Z]\) ?)?/u;
@@ -16,6 +16,8 @@ const PREFIX_PATTERN = /^[^\p{L}\d([]*(?:\(?[A-Z]\) ?)?/u;
 const SUFFIX_PATTERN =
   /(?: \d{8,}(?: ?[A-Z]{1,2})?| (?:[@aà] ?)?[$€£]?[1-9]\d*[.,]\d\d)?(?:[ _$€£*:=@(-]|\.{2,})*$/;
 const CODE_PATTERN = /^[A-Z]{0,4}[-_#]?\d{3,}\S{0,3}$/;
+/** "KB-20X", which describes the item only where nothing else does. */
+const ARTICLE_NUMBER_PATTERN = /^(?=.*\d)[A-Z][A-Z\d/_-]+$/;
 /** A cell after the description that starts a column of figures or tax classes. */
 const FIGURE_CELL_PATTERN = /^[\W_]*\d|^[A-Z]{1,2}$/;
 
@@ -31,8 +33,10 @@ export function parseDescription(row: TaggedRow, end: number): string {
     .slice(0, end)
     .split(CELL_SEPARATOR);
   const minLetterCount = row.amounts.length > 2 ? MIN_LETTER_COUNT_AMONG_FIGURES : MIN_LETTER_COUNT;
-  const startIndex = cells.findIndex((cell) => countDescriptiveLetters(cell) >= minLetterCount);
-  if (startIndex < 0) return "";
+  const wordCells = cells.filter((cell) => countDescriptiveLetters(cell) >= minLetterCount);
+  const firstCell = wordCells.find((cell) => !ARTICLE_NUMBER_PATTERN.test(cell)) ?? wordCells[0];
+  if (firstCell === undefined) return "";
+  const startIndex = cells.indexOf(firstCell);
   const endIndex = cells.findIndex(
     (cell, index) => index > startIndex && FIGURE_CELL_PATTERN.test(cell),
   );

@@ -2,11 +2,11 @@ import type { ExtractedLineItem } from "../../../../contract/extraction";
 import { TABLE_WEIGHTS } from "../../data/items/weights";
 import { sumAmounts } from "../arithmetic";
 import { type Features, scoreFeatures, sortByScore } from "../scoring";
-import type { TaggedDocument } from "../tag/taggedDocument";
 import { classifyRow } from "./classifyRow";
 import { type Block, findBlocks } from "./findBlocks";
 import { findPriceColumns } from "./findPriceColumns";
 import { readItems, type TableEntry } from "./readItems";
+import type { TaggedDocument } from "../tag/taggedDocument";
 
 export interface ItemTable {
   items: ExtractedLineItem[];

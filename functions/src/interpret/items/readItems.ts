@@ -15,7 +15,10 @@ export interface TableEntry {
 
 /** Reads one item for each non-zero price of `column` that has a description. */
 export function readItems(blockRows: ClassifiedRow[], column: PriceColumn): TableEntry[] {
-  const rows = removeTrailingSum(blockRows, column);
+  const sumRow = findTrailingSum(blockRows, column);
+  // Without a label the sum would claim another row's description.
+  const rows =
+    sumRow?.description === "" ? blockRows.slice(0, blockRows.indexOf(sumRow)) : blockRows;
   const descriptionRows = assignDescriptions(rows, column);
   const pairedRows = new Set([...column.keys(), ...descriptionRows.values()]);
   const unpairedRowsByIndex = new Map(
@@ -26,7 +29,7 @@ export function readItems(blockRows: ClassifiedRow[], column: PriceColumn): Tabl
     const price = column.get(priceRow);
     const descriptionRow = descriptionRows.get(priceRow);
     if (!price || !descriptionRow) return [];
-    const isAdjustment = priceRow.kind === "adjustment";
+    const isAdjustment = priceRow.kind === "adjustment" || priceRow === sumRow;
     const amount = isAdjustment && priceRow.row.role === "discount" ? -Math.abs(price) : price;
 
     const rowIndexes = [priceRow.row.index, descriptionRow.row.index];
@@ -47,12 +50,10 @@ export function readItems(blockRows: ClassifiedRow[], column: PriceColumn): Tabl
   });
 }
 
-/** Removes a last row that holds the sum of the others under a missing or unknown label. */
-function removeTrailingSum(rows: ClassifiedRow[], column: PriceColumn): ClassifiedRow[] {
+/** Finds a last row that holds the sum of the others under a missing or unknown label. */
+function findTrailingSum(rows: ClassifiedRow[], column: PriceColumn): ClassifiedRow | undefined {
   const itemRows = rows.filter((row) => row.kind === "item" && column.get(row));
-  const lastRow = itemRows.pop();
-  // A second item may cost the same as the first.
-  if (!lastRow || (itemRows.length === 1 && lastRow.description !== "")) return rows;
-  const sum = sumAmounts(itemRows.map((row) => column.get(row) ?? 0));
-  return isSameAmount(sum, column.get(lastRow) ?? 0) ? rows.slice(0, rows.indexOf(lastRow)) : rows;
+  const prices = itemRows.map((row) => column.get(row) ?? 0);
+  const lastPrice = prices.pop() ?? 0;
+  return isSameAmount(sumAmounts(prices), lastPrice) ? itemRows.at(-1) : undefined;
 }

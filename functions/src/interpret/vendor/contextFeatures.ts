@@ -2,14 +2,17 @@ import { REGISTRATION_NUMBER_PATTERN } from "../../data/vendors/legalForms";
 import type { VendorFeature } from "../../data/vendors/weights";
 import type { Features } from "../scoring";
 import { findBrand } from "./brandIndex";
-import { filterTerms, hasTerm } from "./matchTerms";
+import { filterTerms, hasTerm, type MatchKind } from "./matchTerms";
 import { containsName, createNameKey, isSameName } from "./nameKey";
 import { isGeneric, type NameCandidate } from "./proposeNames";
 import { listNeighbors, type Segment } from "./segments";
 
 /** In text heights. Larger text is as often a ticket's headline or an order number as a logo. */
 const MAX_LOGO_HEIGHT = 2.5;
+
 const BLOCK_LINE_COUNT = 4;
+/** The one-line sender above a letter's recipient: a name, a street and a town. */
+const RETURN_ADDRESS_PATTERN = /^\D+[•·|,-]\D+\d.*[•·|,-].*\d{4}/;
 
 /** Returns where a candidate was printed, and what surrounds it. */
 export function getPositionFeatures({
@@ -19,20 +22,26 @@ export function getPositionFeatures({
   source,
 }: NameCandidate): Features<VendorFeature> {
   const linesBelow = listNeighbors(lastSegment, "below", BLOCK_LINE_COUNT);
+  const blockHasTerm = (kind: MatchKind) =>
+    [lastSegment, ...linesBelow].some(({ terms }) => hasTerm(terms, kind));
   return {
     logRowIndex: Math.log(1 + segment.row.index),
     logHeight: Math.log(Math.min(Math.max(segment.height, lastSegment.height, 1), MAX_LOGO_HEIGHT)),
     sharesLineWithAddress: remainder !== "" && lastSegment.isAddress,
     precedesAddress: linesBelow.slice(0, 2).some(({ isAddress }) => isAddress),
-    precedesContact: linesBelow.some(({ terms }) => hasTerm(terms, "contact")),
+    precedesContact: blockHasTerm("contact"),
+    precedesImprint: blockHasTerm("imprint"),
     precedesRegistrationNumber: [remainder, linesBelow[0]?.text ?? ""].some((text) =>
       REGISTRATION_NUMBER_PATTERN.test(text),
     ),
     followsAddress: listNeighbors(segment, "above", 2).some(({ isAddress }) => isAddress),
+    followsReturnAddress:
+      segment.above?.isAddress && RETURN_ADDRESS_PATTERN.test(segment.above.text),
     isInCustomerBlock: isInCustomerBlock(segment),
     isIntroduced: source === "introduction",
     isJoined: source === "joinedLines",
     isFromDomain: source === "domain",
+    isBrandMention: source === "brandMention",
   };
 }
 
@@ -58,7 +67,12 @@ export function getIdentityFeatures(
 }
 
 export function isInCustomerBlock(segment: Segment): boolean {
-  return [segment, ...listNeighbors(segment, "above", BLOCK_LINE_COUNT)].some(({ terms }) =>
-    filterTerms(terms, "customerLabel").some(({ start }) => start === 0),
+  const labelSegments = [
+    segment,
+    segment.label,
+    ...listNeighbors(segment, "above", BLOCK_LINE_COUNT),
+  ];
+  return labelSegments.some(
+    (other) => other && filterTerms(other.terms, "customerLabel").some(({ start }) => start === 0),
   );
 }

@@ -1,8 +1,8 @@
+import type { BrandMatch } from "./brandIndex";
 import type { LanguageCode } from "../../data/languages/language";
 import { splitPhraseList } from "../../data/phraseList";
 import { VENDOR_TERMS_BY_LANGUAGE } from "../../data/vendors/languages";
 import { foldText } from "../text/foldText";
-import type { BrandMatch } from "./brandIndex";
 
 const PARTICLES = new Set(
   Object.values(VENDOR_TERMS_BY_LANGUAGE).flatMap(({ particles }) => splitPhraseList(particles)),
@@ -16,7 +16,8 @@ const SPELLINGS_BY_LANGUAGE = new Map(
 );
 
 /** A word without vowels, or single letters joined by punctuation: "BBQ", "B&Q", "J.R.". */
-const INITIALISM_PATTERN = /^(?!ST\.?$|MRS?\.?$|DR\.?$)[^AEIOUYÀ-Ý]+$|^(?:\p{Lu}[.&/])+\p{Lu}?$/u;
+const INITIALISM_PATTERN =
+  /^(?!ST\.?$|MRS?\.?$|DR\.?$)[^AEIOUYÀ-Ý\p{Ll}]+$|^(?:\p{Lu}[.&/])+\p{Lu}?$/u;
 /** The first letter of a word, also after a hyphen, an elision ("L'Étoile") or "Mc". */
 const INITIAL_LETTER_PATTERN = /(?<=^|[-(./&]|^\p{L}'|^mc)\p{L}/gu;
 
@@ -26,15 +27,23 @@ export function isParticle(word: string): boolean {
 
 /** Restores the case and accents of `name`. Mixed case is the vendor's own, and is kept. */
 export function formatName(name: string, brand: BrandMatch | null, language: LanguageCode): string {
-  const isSingleCase = name === name.toUpperCase() || name === name.toLowerCase();
+  // OCR misreads the case of single letters, so one in lower case does not make a mixed case.
+  const isSingleCase = !/\p{Ll}.*\p{Ll}/u.test(name) || name === name.toLowerCase();
+  const spellings = SPELLINGS_BY_LANGUAGE.get(language);
+  const words = (isSingleCase ? convertToTitleCase(name) : name)
+    .replace(/\p{Lu}\p{Ll}+/gu, (word) =>
+      capitalizeWord(spellings?.get(word.toLowerCase()) ?? word),
+    )
+    .split(" ");
+  if (brand) words.splice(brand.startIndex, brand.endIndex - brand.startIndex, brand.name);
+  return words.join(" ");
+}
+
+function convertToTitleCase(name: string): string {
   const words = name.split(" ").map((word, index, { length }) => {
-    const accentedWord = SPELLINGS_BY_LANGUAGE.get(language)?.get(word.toLowerCase());
-    if (accentedWord) return capitalizeWord(accentedWord);
-    if (!isSingleCase) return word;
     if (index > 0 && index < length - 1 && isParticle(word)) return word.toLowerCase();
     return INITIALISM_PATTERN.test(word) ? word : capitalizeWord(word);
   });
-  if (brand) words.splice(brand.startIndex, brand.endIndex - brand.startIndex, brand.name);
   return words.join(" ");
 }
 

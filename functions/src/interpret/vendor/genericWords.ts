@@ -1,7 +1,7 @@
+import { createNameKey } from "./nameKey";
 import { CATEGORY_TERMS_BY_LANGUAGE } from "../../data/categories/languages";
 import { splitPhraseList } from "../../data/phraseList";
 import { VENDOR_TERMS_BY_LANGUAGE } from "../../data/vendors/languages";
-import { createNameKey } from "./nameKey";
 
 /** Kinds of business in every language: "bakery", "hôtel". */
 export const BUSINESS_TERMS = Object.values(CATEGORY_TERMS_BY_LANGUAGE)

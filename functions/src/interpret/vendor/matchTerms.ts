@@ -1,12 +1,12 @@
+import { BUSINESS_TERMS } from "./genericWords";
 import { type PhraseList, splitPhraseList } from "../../data/phraseList";
 import { REGIONS } from "../../data/regions/regions";
 import { VENDOR_TERMS_BY_LANGUAGE } from "../../data/vendors/languages";
 import { PAYMENT_PROVIDERS } from "../../data/vendors/thirdParties";
 import { TERM_KINDS, type TermKind } from "../../data/vendors/vendorTerms";
 import { foldText } from "../text/foldText";
-import { createPhraseMatcher, type PhraseMatch } from "../text/phraseMatcher";
-import { BUSINESS_TERMS } from "./genericWords";
 import { getLetterCoverage } from "../text/letterCoverage";
+import { createPhraseMatcher, type PhraseMatch } from "../text/phraseMatcher";
 
 export type MatchKind = TermKind | "business" | "paymentProvider" | "place";
 export type TermMatch = PhraseMatch<MatchKind>;

@@ -1,14 +1,15 @@
-import { maskSpans } from "../text/spans";
-import { getBrand } from "./brandIndex";
+import { groupBy } from "../groupBy";
+import { findBrand, getBrand } from "./brandIndex";
 import { isParticle } from "./formatName";
-import { countLetters } from "../text/letterCoverage";
 import { filterTerms, hasTerm, matchTerms, type TermMatch } from "./matchTerms";
 import { createNameKey } from "./nameKey";
 import type { Segment } from "./segments";
 import { type TrimmedName, trimName } from "./trimName";
+import { countLetters } from "../text/letterCoverage";
+import { maskSpans } from "../text/spans";
 
 export interface NameCandidate extends TrimmedName {
-  source: "line" | "joinedLines" | "introduction" | "domain";
+  source: "line" | "joinedLines" | "introduction" | "domain" | "brandMention";
   key: string;
   terms: TermMatch[];
   /** Where the name starts and ends; the same segment unless two lines were joined. */
@@ -16,15 +17,16 @@ export interface NameCandidate extends TrimmedName {
   lastSegment: Segment;
 }
 
+const HEADER_ROW_COUNT = 5;
 const WEB_ADDRESS_PATTERN = /ww\.|@|:\/\/|\.\w+\//i;
 
-export function proposeNames(segments: Segment[]): NameCandidate[] {
+export function proposeNames(segments: Segment[], country: string | null): NameCandidate[] {
   const lines = segments.map((segment) => createCandidate("line", segment.text, segment));
   const lineBySegment = new Map(lines.map((line) => [line.segment, line]));
 
   const joinedLines = lines.flatMap((upper) => {
     const lower = upper.segment.below && lineBySegment.get(upper.segment.below);
-    if (!lower || !isWrappedName(upper, lower)) return [];
+    if (!lower || !isWrappedName(upper, lower, segments)) return [];
     const text = `${upper.text} ${lower.segment.text}`;
     return createCandidate("joinedLines", text, upper.segment, lower.segment);
   });
@@ -32,7 +34,10 @@ export function proposeNames(segments: Segment[]): NameCandidate[] {
     segment.domain ? createCandidate("domain", segment.domain.replaceAll("-", " "), segment) : [],
   );
 
-  return [...lines, ...joinedLines, ...segments.flatMap(proposeIntroducedName), ...domains].filter(
+  const introducedNames = segments.flatMap(proposeIntroducedName);
+  const brands = proposeMentionedBrands(segments, country);
+
+  return [...lines, ...joinedLines, ...introducedNames, ...domains, ...brands].filter(
     ({ text, key }) => key.length > 1 && countLetters(text) > 0 && !WEB_ADDRESS_PATTERN.test(text),
   );
 }
@@ -43,20 +48,32 @@ export function isGeneric({ text, terms }: NameCandidate): boolean {
   return otherText.split(/[^\p{L}\d]+/u).every((word) => word === "" || isParticle(word));
 }
 
-/** True where one of two consecutive lines is incomplete without the other. */
-function isWrappedName(upper: NameCandidate, lower: NameCandidate): boolean {
-  if (upper.legalForm || upper.remainder || lower.segment.isAddress) return false;
+/** True where one of two consecutive lines is incomplete, or their concatenation is known. */
+function isWrappedName(upper: NameCandidate, lower: NameCandidate, segments: Segment[]): boolean {
+  if (upper.key === "" || upper.legalForm || upper.remainder || lower.segment.isAddress)
+    return false;
   if (lower.key === "") return lower.legalForm !== null;
   const lastWord = upper.text.split(" ").at(-1) ?? "";
+  const joinedKey = upper.key + lower.key;
+
   const isConnected =
     isParticle(lastWord) || lastWord === "&" || lower.segment.text.startsWith("&");
-  const isBusinessType = isGeneric(upper) && hasTerm(upper.terms, "business");
-  return (
-    isConnected ||
-    isBusinessType ||
-    isGeneric(lower) ||
-    getBrand(upper.key + lower.key, null) !== null
-  );
+  const hasGenericLine = (isGeneric(upper) && hasTerm(upper.terms, "business")) || isGeneric(lower);
+  const isKnown =
+    getBrand(joinedKey, null) !== null || segments.some(({ key }) => key.includes(joinedKey));
+  return isConnected || hasGenericLine || isKnown;
+}
+
+/** Proposes the brands that several lines without a price mention, as loyalty notices do. */
+function proposeMentionedBrands(segments: Segment[], country: string | null): NameCandidate[] {
+  const mentions = segments
+    .filter(({ row }) => row.prices.length === 0 && row.role === null)
+    .map((segment) => ({ segment, brand: findBrand(segment.text, country) }));
+  return [...groupBy(mentions, ({ brand }) => brand?.name)].flatMap(([name, [first, second]]) => {
+    // A brand in the header is already proposed as part of its line.
+    if (!name || !first || !second || first.segment.row.index < HEADER_ROW_COUNT) return [];
+    return createCandidate("brandMention", name, first.segment);
+  });
 }
 
 /** Proposes what follows "Welcome to" or "Seller:", on the same line or else on the next. */

@@ -1,8 +1,8 @@
-import type { Bounds, Cell } from "../layout/row";
-import type { TaggedRow } from "../tag/taggedDocument";
 import { hasTerm, matchTerms, type TermMatch } from "./matchTerms";
 import { createNameKey } from "./nameKey";
 import { findDomain } from "./webDomain";
+import type { Bounds, Cell } from "../layout/row";
+import type { TaggedRow } from "../tag/taggedDocument";
 
 /** Adjacent cells of one row, linked to the segments of the same text block. */
 export interface Segment extends Bounds {
@@ -15,6 +15,8 @@ export interface Segment extends Bounds {
   /** The main label of a web or email address: "example" for www.example.co.uk. */
   domain: string | null;
   isAddress: boolean;
+  /** The segment to the left, where it ends in a colon. */
+  label?: Segment;
   above?: Segment;
   below?: Segment;
 }
@@ -57,6 +59,8 @@ export function createSegments(rows: TaggedRow[]): Segment[] {
   for (const [index, segment] of segments.entries()) {
     segment.below = segments.slice(index + 1).find((other) => isDirectlyBelow(other, segment));
     if (segment.below) segment.below.above = segment;
+    const previous = segments[index - 1];
+    if (previous?.row === segment.row && previous.text.endsWith(":")) segment.label = previous;
   }
   return segments;
 }

@@ -1,9 +1,10 @@
 import type { VendorFeature } from "../../data/vendors/weights";
 import type { Features } from "../scoring";
-import { countLetters, getLetterCoverage } from "../text/letterCoverage";
+import { isParticle } from "./formatName";
 import { filterTerms, getTermCoverage, hasTerm } from "./matchTerms";
 import { isGeneric, type NameCandidate } from "./proposeNames";
 import { isAddress } from "./segments";
+import { countLetters, getLetterCoverage } from "../text/letterCoverage";
 
 const MAX_SHORT_KEY_LENGTH = 3;
 const MAX_USUAL_WORD_COUNT = 5;
@@ -12,10 +13,12 @@ const MAX_USUAL_WORD_COUNT = 5;
 export function getShapeFeatures(candidate: NameCandidate): Features<VendorFeature> {
   const { text, key, terms, legalForm, segment, lastSegment, source } = candidate;
   const { row } = segment;
+  const words = text.split(" ");
   const labelShare = getTermCoverage(
     candidate,
     "boilerplate",
     "contact",
+    "imprint",
     "customerLabel",
     "sellerLabel",
     "introduction",
@@ -27,7 +30,8 @@ export function getShapeFeatures(candidate: NameCandidate): Features<VendorFeatu
       (isAddress(text, terms) || (segment.isAddress && hasTerm(terms, "street"))),
     isPlace: /\D$/.test(text) && getTermCoverage(candidate, "place") === 1,
     isPaymentProvider: hasTerm(terms, "paymentProvider"),
-    boilerplateShare: legalForm === null || source === "joinedLines" ? labelShare : 0,
+    // Superlinear, because one such word also occurs in names: "Chef's Table".
+    boilerplateShare: legalForm === null || source === "joinedLines" ? labelShare ** 1.5 : 0,
     amountLabelShare: row.role === null ? 0 : getLetterCoverage(row.text, row.keywords),
     proseTermCount: filterTerms(terms, "prose", "introduction").length,
     isFieldValue: text.includes(":") || segment.text.includes(`${text}:`),
@@ -36,8 +40,8 @@ export function getShapeFeatures(candidate: NameCandidate): Features<VendorFeatu
       row.prices.some(({ fractionDigitCount }) => fractionDigitCount > 0),
     nonLetterShare: 1 - countLetters(text) / text.replace(/[ &'.-]/g, "").length,
     isShort: key.length <= MAX_SHORT_KEY_LENGTH,
-    excessWordCount: Math.max(0, text.split(" ").length - MAX_USUAL_WORD_COUNT),
-    startsInLowerCase: /^\p{Ll}/u.test(text),
+    excessWordCount: Math.max(0, words.length - MAX_USUAL_WORD_COUNT),
+    lowerCaseWordCount: words.filter((word) => /^\p{Ll}/u.test(word) && !isParticle(word)).length,
     misreadProbability: 1 - Math.min(segment.confidence, lastSegment.confidence),
   };
 }

@@ -21,20 +21,18 @@ const NAME_END_PATTERN = new RegExp(
     .join("|"),
   "i",
 );
+/** A long number with its label, as Brazilian receipts print before the name. */
+const LEADING_NUMBER_PATTERN = /^[A-Z]{3,4}:? ?\d[\d./-]{12,} (?=\p{L}{3})/u;
 const LEADING_DECORATION_PATTERN = /^[^\p{L}\d]+/u;
 const TRAILING_DECORATION_PATTERN = /[^\p{L}\d)&]+$/u;
 
+/** Shorter text before a house number belongs to the address: "No. 12", "Shop 4". */
+const MIN_NAME_LENGTH = 6;
+
 /** Separates the name at the start of `line` from decoration and from the details after it. */
 export function trimName(line: string): TrimmedName {
-  const text = line.replace(LEADING_DECORATION_PATTERN, "");
-  const contactStarts = filterTerms(matchTerms(text), "contact")
-    .filter(({ end }) => /[\d:]/.test(text.slice(end)))
-    .map(({ start }) => start);
-  const detailsStart = Math.min(
-    NAME_END_PATTERN.exec(text)?.index ?? text.length,
-    ...contactStarts,
-  );
-
+  const text = line.replace(LEADING_NUMBER_PATTERN, "").replace(LEADING_DECORATION_PATTERN, "");
+  const detailsStart = findDetailsStart(text);
   const legalForm = findLegalForm(text);
   const endsInLegalForm = legalForm && !/\w/.test(text.slice(detailsStart, legalForm.start));
   const nameEnd = endsInLegalForm ? legalForm.start : detailsStart;
@@ -43,4 +41,23 @@ export function trimName(line: string): TrimmedName {
     legalForm: endsInLegalForm ? legalForm.spelling : null,
     remainder: text.slice(endsInLegalForm ? legalForm.end : detailsStart),
   };
+}
+
+function findDetailsStart(text: string): number {
+  const separatorStart = NAME_END_PATTERN.exec(text)?.index ?? text.length;
+  if (!/[\d:]/.test(text)) return separatorStart;
+
+  const terms = matchTerms(text);
+  const [contact] = filterTerms(terms, "contact").filter(({ end }) =>
+    /[\d:]/.test(text.slice(end)),
+  );
+  const [street] = filterTerms(terms, "street");
+  const numberStart = text.search(/ \d/);
+  const hasHouseNumber =
+    street !== undefined && numberStart >= MIN_NAME_LENGTH && numberStart < street.start;
+  return Math.min(
+    separatorStart,
+    contact?.start ?? Infinity,
+    hasHouseNumber ? numberStart : Infinity,
+  );
 }

@@ -33,16 +33,16 @@ export function readItems(blockRows: ClassifiedRow[], column: PriceColumn): Tabl
     const amount = isAdjustment && priceRow.row.role === "discount" ? -Math.abs(price) : price;
 
     const rowIndexes = [priceRow.row.index, descriptionRow.row.index];
-    const above = unpairedRowsByIndex.get(Math.min(...rowIndexes) - 1);
-    const below = unpairedRowsByIndex.get(Math.max(...rowIndexes) + 1);
-    const nearbyRows = [...new Set([priceRow, descriptionRow, below, above])].flatMap(
+    const above = [1, 2].map((offset) => unpairedRowsByIndex.get(Math.min(...rowIndexes) - offset));
+    const below = [1, 2].map((offset) => unpairedRowsByIndex.get(Math.max(...rowIndexes) + offset));
+    const nearbyRows = [...new Set([priceRow, descriptionRow, ...below, ...above])].flatMap(
       (nearby) => nearby?.row ?? [],
     );
     const printedFactors =
       nearbyRows.map((row) => findPrintedFactors([row], amount)).find(Boolean) ??
       findPrintedFactors(nearbyRows, amount);
     const item = {
-      description: joinWrappedLines(descriptionRow, above, below),
+      description: joinWrappedLines(descriptionRow, above[0], below[0]),
       ...(printedFactors ?? deriveFactors(amount, findCount(descriptionRow.row) ?? 1)),
       amount,
     };

@@ -1,3 +1,4 @@
+import { RETURN_ADDRESS_PATTERN } from "../../data/vendors/addressPatterns";
 import { REGISTRATION_NUMBER_PATTERN } from "../../data/vendors/legalForms";
 import type { VendorFeature } from "../../data/vendors/weights";
 import type { Features } from "../scoring";
@@ -11,8 +12,6 @@ import { listNeighbors, type Segment } from "./segments";
 const MAX_LOGO_HEIGHT = 2.5;
 
 const BLOCK_LINE_COUNT = 4;
-/** The one-line sender above a letter's recipient: a name, a street and a town. */
-const RETURN_ADDRESS_PATTERN = /^\D+[•·|,-]\D+\d.*[•·|,-].*\d{4}/;
 
 /** Returns where a candidate was printed, and what surrounds it. */
 export function getPositionFeatures({

@@ -1,3 +1,4 @@
+import { ADDRESS_PATTERNS } from "../../data/vendors/addressPatterns";
 import { hasTerm, matchTerms, type TermMatch } from "./matchTerms";
 import { createNameKey } from "./nameKey";
 import { findDomain } from "./webDomain";
@@ -29,20 +30,6 @@ const MAX_SEGMENT_COUNT = 200;
 /** Distances as multiples of the text height. */
 const MAX_WORD_GAP = 1.5;
 const MAX_LINE_GAP = 2;
-
-const POSTCODE_PATTERN = new RegExp(
-  [
-    // 75004 Paris, CH-6005 Luzern, 1249-109 Lisboa
-    /(?:^|[,-] ?)\d{5} ?\p{L}{3}|^(?:[A-Z]{1,2}-)\d{4} ?\p{L}{3}|\b\d{4,5}-\d{3}(?![\d-])/u,
-    // Austin, TX 78701
-    /\b[A-Z]{2},? ?\d{5}(?!\d)/,
-    // EH3 8DN, V7T 1B6
-    /\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d]\b/,
-  ]
-    .map(({ source }) => source)
-    .join("|"),
-  "u",
-);
 
 export function createSegments(rows: TaggedRow[]): Segment[] {
   const searchedRows = new Set([
@@ -76,7 +63,10 @@ export function listNeighbors(
 }
 
 export function isAddress(text: string, terms: TermMatch[]): boolean {
-  return (hasTerm(terms, "street") && /\d/.test(text)) || POSTCODE_PATTERN.test(text);
+  return (
+    /\d/.test(text) &&
+    (hasTerm(terms, "street") || ADDRESS_PATTERNS.some((pattern) => pattern.test(text)))
+  );
 }
 
 function groupCells(cells: Cell[]): Cell[][] {

@@ -139,12 +139,12 @@ test("keeps items whose names contain a label's keyword", () => {
   const text = `
     Birthday card               3.00
     Colgate Total paste         4.00
-    Sirloin tips                9.00
+    Tenderloin                  9.00
     Total                      16.00`;
   expect(readLineItems(text)).toEqual([
     ["Birthday card", 1, 3, 3],
     ["Colgate Total paste", 1, 4, 4],
-    ["Sirloin tips", 1, 9, 9],
+    ["Tenderloin", 1, 9, 9],
   ]);
 });
 

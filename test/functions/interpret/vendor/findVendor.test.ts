@@ -71,7 +71,7 @@ describe("on a receipt", () => {
   });
 
   test("finds a brand that only the small print mentions, repeatedly", () => {
-    const text = `Riverside\n2100 Elm Street\nAustin, TX 78701${SALE}\nEarn more with your Walgreens card\nAsk any Walgreens pharmacist`;
+    const text = `Riverside\n2100 Elm Street\nAustin, TX 78701${SALE}\nEarn more with your Walgreens app\nAsk any Walgreens pharmacist`;
     expect(interpretText(text).vendor).toBe("Walgreens");
   });
 

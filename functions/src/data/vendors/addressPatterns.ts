@@ -1,0 +1,20 @@
+/** Formats that make a line an address even without a known word for "street". */
+export const ADDRESS_PATTERNS = [
+  // 75004 Paris
+  /(?:^|[,•·|-] ?)\d{5} ?\p{L}{3}/u,
+  // CH-6005 Luzern, 4500 Huy
+  /^[A-Z]{1,2}-\d{4} ?\p{L}{3}|^\d{4} \p{L}{3,}$/u,
+  // 1249-109 Lisboa, 30140-140
+  /\b\d{4,5}-\d{3}(?![\d-])/,
+  // Austin, TX 78701
+  /\b[A-Z]{2},? ?\d{5}(?!\d)/,
+  // EH3 8DN, V7T 1B6
+  /\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d]\b/,
+  // Amselweg 4, Hauptstr. 12
+  /\p{L}(?:weg|str\.?) ?\d/iu,
+  // C/ Mayor 3
+  /^C\/\D+\d/,
+];
+
+/** The one-line sender above a letter's recipient: a name, a street and a town. */
+export const RETURN_ADDRESS_PATTERN = /^\D+[•·|,-]\D+\d[^•·|,]*[•·|,-]\D*\d{4}/;

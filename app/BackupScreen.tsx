@@ -1,5 +1,45 @@
-import { Screen } from "@/components/layout/Screen";
+import { BackupStatusCard } from "@/components/backup/BackupStatusCard";
+import { RecordCountTable } from "@/components/backup/RecordCountTable";
+import { RestoreRow } from "@/components/backup/RestoreRow";
+import { Button } from "@/components/base/Button";
+import { Notice } from "@/components/content/Notice";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ScrollScreen } from "@/components/layout/ScrollScreen";
+import { ListCard } from "@/components/list/ListCard";
+import { ProgressSheet } from "@/components/sheet/ProgressSheet";
+import { countRecords } from "@/src/domain/backup/userRecords";
+import { useUserRecords } from "@/src/hooks/useBackupStatus";
+import { useCreateBackup } from "@/src/hooks/useCreateBackup";
+import { useText } from "@/src/hooks/useText";
 
 export function BackupScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useText();
+  const records = useUserRecords();
+  const { startBackup, isRunning, progress } = useCreateBackup();
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={t("backup.title")} />}
+      footer={
+        <Button
+          icon="share-outline"
+          label={t("backup.create.action")}
+          isBusy={isRunning}
+          onPress={startBackup}
+        />
+      }
+    >
+      <BackupStatusCard />
+      <RecordCountTable current={countRecords(records)} />
+      <Notice
+        icon="shield-checkmark-outline"
+        title={t("backup.create.adviceTitle")}
+        message={t("backup.create.advice")}
+      />
+      <ListCard>
+        <RestoreRow />
+      </ListCard>
+      {progress && <ProgressSheet title={t("backup.create.progress")} progress={progress} />}
+    </ScrollScreen>
+  );
 }

@@ -1,9 +1,12 @@
+import { runPendingCleanup } from "./backup/runPendingCleanup";
 import { removeSharedFiles } from "./files";
 import { recoverPickedPhotos } from "./photoPicker";
 import type { ScanContext } from "./scan/scanQueue";
 
 /** Finishes what the previous run of the app left undone. */
 export async function runLaunchTasks(context: ScanContext): Promise<void> {
+  // Recovered photos are in the cache, which the cleanup empties.
   await recoverPickedPhotos(context);
+  await runPendingCleanup(context);
   await removeSharedFiles(context);
 }

@@ -9,6 +9,8 @@ export const settingsSchema = z.object({
   lockEnabled: z.boolean(),
   expenseLayout: z.enum(["list", "grid"]),
   lastBackupAt: timestampSchema.nullable(),
+  /** The last few exports that were counted. Sharing one of them again is free. */
+  countedExportKeys: z.array(z.string()),
   /** What the photo picker was last opened for. Android may restart the app behind the picker. */
   photoPickPurpose: z.enum(["receipt", "logo"]),
   /** Set during a restore or reset, so that the next launch can remove what a crash left behind. */
@@ -23,6 +25,7 @@ export function createDefaultSettings(installId: string, language: Language): Se
     lockEnabled: false,
     expenseLayout: "list",
     lastBackupAt: null,
+    countedExportKeys: [],
     photoPickPurpose: "receipt",
     isCleanupPending: false,
   };

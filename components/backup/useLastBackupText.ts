@@ -1,0 +1,10 @@
+import { useBackupStatus } from "@/src/hooks/useBackupStatus";
+import { useText } from "@/src/hooks/useText";
+
+/** For example "Last backup: Apr 15, 2026". */
+export function useLastBackupText(): string {
+  const { t, formatDay } = useText();
+  const { lastBackupDay } = useBackupStatus();
+  if (lastBackupDay === null) return t("backup.noBackup");
+  return t("backup.lastBackupOn", { date: formatDay(lastBackupDay) });
+}

@@ -1,8 +1,10 @@
 import { DefaultTheme } from "@react-navigation/native";
 
 import { Toasts } from "@/components/layout/Toasts";
+import { LockGate } from "@/components/lock/LockGate";
 import { PdfThumbnailRenderer } from "@/components/scan/PdfThumbnailRenderer";
 import { useClockUpdates } from "@/src/hooks/useClock";
+import { useEntitlementRefresh } from "@/src/hooks/useEntitlementRefresh";
 import { useLaunchTasks } from "@/src/hooks/useLaunchTasks";
 import { useScanQueueTriggers } from "@/src/hooks/useScanQueueTriggers";
 import { useServices } from "@/src/hooks/useSession";
@@ -26,19 +28,22 @@ export function AppShell() {
 
   return (
     <LocalizerContext value={createLocalizer(language, regionalFormat)}>
-      <Navigation
-        theme={navigationTheme}
-        linking={LINKING_OPTIONS}
-        documentTitle={{ enabled: false }}
-      />
-      <Toasts />
-      <BackgroundTasks />
+      <LockGate>
+        <Navigation
+          theme={navigationTheme}
+          linking={LINKING_OPTIONS}
+          documentTitle={{ enabled: false }}
+        />
+        <Toasts />
+        <BackgroundTasks />
+      </LockGate>
     </LocalizerContext>
   );
 }
 
 function BackgroundTasks() {
   useClockUpdates();
+  useEntitlementRefresh();
   useLaunchTasks();
   useScanQueueTriggers();
   return <PdfThumbnailRenderer />;

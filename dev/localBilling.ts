@@ -1,16 +1,19 @@
-import { type Plan, purchaseProofSchema } from "@/contract/subscription";
-import { createFreeEntitlement, type Entitlement } from "@/src/domain/entitlement";
-import type { Billing, PlanOffer } from "@/src/services/interfaces/billing";
 import axios from "axios";
 import { addMonths } from "date-fns";
+import { toast } from "sonner-native";
+
+import { type Plan, purchaseProofSchema } from "@/contract/subscription";
+import { createFreeEntitlement, type Entitlement } from "@/src/domain/entitlement";
+import type { PlanPrices } from "@/src/domain/planPrices";
+import type { Billing } from "@/src/services/interfaces/billing";
 
 import { DEV_SERVER_URL } from "./addresses";
 import { readDevOptions, updateDevOptions } from "./devOptions";
 
-const OFFERS: PlanOffer[] = [
-  { plan: "monthly", displayPrice: "$4.99", price: 4.99 },
-  { plan: "yearly", displayPrice: "$39.99", price: 39.99 },
-];
+const PRICES: PlanPrices = {
+  monthly: { displayPrice: "$4.99", price: 4.99 },
+  yearly: { displayPrice: "$39.99", price: 39.99 },
+};
 
 async function connectToStore() {
   const options = await readDevOptions();
@@ -39,9 +42,12 @@ async function queryEntitlement(): Promise<Entitlement> {
 
 /** A store whose answers are fixed by the dev options. */
 export const localBilling: Billing = {
-  getPlans: () => connectToStore().then(() => OFFERS),
+  getPlans: () => connectToStore().then(() => PRICES),
   restore: queryEntitlement,
   currentEntitlement: queryEntitlement,
+  finishPurchases: async () => undefined,
+  subscribeToUpdates: () => () => undefined,
+  openSubscriptionSettings: async () => void toast("Change the subscription in the dev panel."),
 
   async purchase(plan) {
     const { storeOutcome } = await readDevOptions();

@@ -13,6 +13,7 @@ import { BrowserDateInput } from "./BrowserDateInput";
 import { BrowserHtmlView } from "./BrowserHtmlView";
 import { createBrowserFileSystem } from "./fileSystem";
 import { browserPrinter } from "./printer";
+import { setBrowserScreenPrivacy } from "./screenPrivacy";
 import { browserSharing } from "./sharing";
 import { createBrowserStorage } from "./storage";
 
@@ -37,6 +38,7 @@ export function createBrowserServices(extractionUrl: string): PlatformServices {
     printer: browserPrinter,
     sharing: browserSharing,
     biometrics: browserBiometrics,
+    setScreenPrivacy: setBrowserScreenPrivacy,
     HtmlView: BrowserHtmlView,
     datePicker: { type: "inline", View: BrowserDateInput },
     getNow: () => new Date(),

@@ -16,6 +16,8 @@ export type Category = z.infer<typeof categorySchema>;
 
 export const OTHER_CATEGORY_ID = "Other" satisfies BuiltInCategory;
 
+export const MAX_CATEGORY_COUNT = 100;
+
 export const COLOR_BY_CATEGORY = {
   Meals: "#89400E",
   Travel: "#34939B",
@@ -35,6 +37,24 @@ export function createBuiltInCategories(): Category[] {
   return BUILT_IN_CATEGORIES.map(createBuiltInCategory);
 }
 
+/** Returns an unnamed category in the colour that `categories` uses least. */
+export function createCustomCategory(id: string, categories: readonly Category[]): Category {
+  const countUses = (color: string) => categories.filter((other) => other.color === color).length;
+  const color = Object.values(COLOR_BY_CATEGORY).reduce((leastUsed, candidate) =>
+    countUses(candidate) < countUses(leastUsed) ? candidate : leastUsed,
+  );
+  return { id, name: "", color, builtIn: false };
+}
+
+/** Replaces the entry with the same id, or inserts `category` so that Other stays last. */
+export function upsertCategory(categories: readonly Category[], category: Category): Category[] {
+  if (categories.some(({ id }) => id === category.id)) {
+    return categories.map((existing) => (existing.id === category.id ? category : existing));
+  }
+  const other = getCategory(categories, OTHER_CATEGORY_ID);
+  return [...categories.filter((existing) => existing !== other), category, other];
+}
+
 export function getBuiltInId({ id }: Category): BuiltInCategory | undefined {
   return BUILT_IN_CATEGORIES.find((builtInId) => builtInId === id);
 }
@@ -46,4 +66,10 @@ export function getCategory(categories: readonly Category[], categoryId: string)
     categories.find(({ id }) => id === OTHER_CATEGORY_ID);
   if (!category) throw new Error(`categories has no entry with id "${OTHER_CATEGORY_ID}"`);
   return category;
+}
+
+export function countByCategoryId(expenses: Iterable<{ categoryId: string }>): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { categoryId } of expenses) counts.set(categoryId, (counts.get(categoryId) ?? 0) + 1);
+  return counts;
 }

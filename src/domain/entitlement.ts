@@ -9,6 +9,8 @@ export const entitlementSchema = z.object({
   tier: z.enum(["free", "pro"]),
   plan: z.enum(PLANS).nullable(),
   expiresAt: timestampSchema.nullable(),
+  /** True when the store gave no expiry, so `expiresAt` only limits how long this is trusted. */
+  isLease: z.boolean().optional(),
   lastVerifiedAt: timestampSchema,
   proof: purchaseProofSchema.nullable(),
 });

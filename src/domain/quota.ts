@@ -1,10 +1,12 @@
 import { z } from "zod";
 
-import { getLocalDay, getMonthKey } from "./dates";
+import { getLocalDay, getMonthKey, getMonthRange, shiftMonth } from "./dates";
 import { type Entitlement, isProActive } from "./entitlement";
 
-export const FREE_MONTHLY_LIMITS = { scans: 5, exports: 3, invoices: 3 } as const;
-export type QuotaKind = keyof typeof FREE_MONTHLY_LIMITS;
+export const QUOTA_KINDS = ["scans", "exports", "invoices"] as const;
+export type QuotaKind = (typeof QUOTA_KINDS)[number];
+
+export const FREE_MONTHLY_LIMITS: Record<QuotaKind, number> = { scans: 5, exports: 3, invoices: 3 };
 
 export const usageCounterSchema = z.object({
   monthKey: z.string(),
@@ -29,6 +31,10 @@ export function getCurrentUsage(usage: readonly UsageCounter[], now: Date): Usag
 export function getRemainingQuota(state: QuotaState, kind: QuotaKind, now: Date): number {
   if (isProActive(state.entitlement, now)) return Infinity;
   return Math.max(0, FREE_MONTHLY_LIMITS[kind] - getCurrentUsage(state.usage, now)[kind]);
+}
+
+export function getQuotaResetDay(today: string): string {
+  return getMonthRange(shiftMonth(getMonthKey(today), 1)).from;
 }
 
 export function incrementUsage(

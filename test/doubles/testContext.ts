@@ -9,6 +9,22 @@ import { createMemoryFileSystem } from "./memoryFileSystem";
 import { createMemoryStorage } from "./memoryStorage";
 import { createSharpImageProcessor } from "./sharpImageProcessor";
 
+/** A store whose account holds `entitlement`. */
+function createTestBilling(entitlement = createFreeEntitlement(TEST_NOW)) {
+  return {
+    getPlans: jest.fn(async () => ({
+      monthly: { displayPrice: "$4.99", price: 4.99 },
+      yearly: { displayPrice: "$39.99", price: 39.99 },
+    })),
+    purchase: jest.fn(async () => ({ status: "cancelled" })),
+    restore: jest.fn(async () => entitlement),
+    currentEntitlement: jest.fn(async () => entitlement),
+    finishPurchases: jest.fn(async () => undefined),
+    subscribeToUpdates: jest.fn(() => () => undefined),
+    openSubscriptionSettings: jest.fn(async () => undefined),
+  };
+}
+
 /** `Services` in memory. Whatever leaves the app is a Jest mock. */
 export function createTestServices(overrides = {}) {
   const fileSystem = overrides.fileSystem ?? createMemoryFileSystem();
@@ -35,12 +51,8 @@ export function createTestServices(overrides = {}) {
       getDeviceSecurity: jest.fn(async () => "biometrics"),
       authenticate: jest.fn(async () => true),
     },
-    billing: {
-      getPlans: jest.fn(async () => []),
-      purchase: jest.fn(async () => ({ status: "cancelled" })),
-      restore: jest.fn(async () => createFreeEntitlement(TEST_NOW)),
-      currentEntitlement: jest.fn(async () => createFreeEntitlement(TEST_NOW)),
-    },
+    setScreenPrivacy: jest.fn(async () => undefined),
+    billing: createTestBilling(),
     AdSlot: () => null,
     HtmlView: () => null,
     datePicker: { type: "dialog", open: jest.fn() },
@@ -64,7 +76,8 @@ export async function launchApp(services) {
 
 /** Returns an `ActionContext` whose store holds `state`. See `mergeState` for its form. */
 export async function createTestContext(state = {}, serviceOverrides = {}) {
-  const context = await launchApp(createTestServices(serviceOverrides));
+  const billing = createTestBilling(state.entitlement);
+  const context = await launchApp(createTestServices({ billing, ...serviceOverrides }));
   await context.store.replaceState((initialState) => mergeState(initialState, state));
   await context.store.removeOldGenerations();
   return context;

@@ -1,1 +1,65 @@
-export const settings = {};
+import type { settings as english } from "@/src/i18n/en/settings";
+
+export const settings: typeof english = {
+  title: "Ajustes",
+  plan: {
+    overline: "Tu plan",
+    free: "Gratis",
+    scans: "Escaneos",
+    exports: "Exportaciones",
+    invoices: "Facturas",
+    remaining: "Restantes: %{remaining} de %{limit}",
+    activeUntil: "%{plan} · activo hasta el %{date}",
+    active: "%{plan} · la tienda muestra la fecha de renovación",
+    upgrade: "Pásate a Pro",
+    upgradeHelp: "Sin límites ni anuncios",
+  },
+  general: "General",
+  language: "Idioma",
+  defaultCurrency: "Moneda predeterminada",
+  business: "Negocio",
+  profile: "Perfil del negocio",
+  profileHelp: "Tus datos en las facturas",
+  clients: "Clientes",
+  clientCount: {
+    one: "%{count} cliente",
+    other: "%{count} clientes",
+  },
+  data: "Tus datos",
+  privacyNote:
+    "Tus registros se quedan en este dispositivo y en sus copias de seguridad. Los escaneos se envían solo para leerlos.",
+  lock: {
+    title: "Bloqueo de la app",
+    biometrics: "Pide tu rostro o huella al abrir y tras un minuto fuera",
+    passcode: "Sin biometría, se abre con tu código",
+    none: "Este teléfono no tiene bloqueo de pantalla, así que Plumslip se abre sin preguntar.",
+    unavailable: "Configura antes el rostro o la huella en los ajustes del teléfono",
+    changePrompt: "Confirma que eres tú",
+    unchanged: "Sin confirmar: el bloqueo no ha cambiado.",
+    locked: "Tus registros están bloqueados.",
+    unlock: "Desbloquear",
+    unlockPrompt: "Desbloquear Plumslip",
+    passcodeHint: "También puedes desbloquear con el código del teléfono.",
+  },
+  categories: {
+    title: "Categorías",
+    count: {
+      one: "%{count} categoría",
+      other: "%{count} categorías",
+    },
+    add: "Añadir categoría",
+    edit: "Editar categoría",
+    name: "Nombre",
+    saved: "Categoría guardada",
+    limit: "El límite es de %{limit} categorías. Elimina una para añadir otra.",
+    fallbackHelp: "Esta categoría no se puede eliminar. Recibe los gastos de las eliminadas.",
+    delete: "Eliminar categoría",
+    deleteTitle: "¿Eliminar «%{name}»?",
+    deleteEmpty: "No hay gastos en esta categoría.",
+    deleteMessage: {
+      one: "%{count} gasto pasará a «%{fallback}».",
+      other: "%{count} gastos pasarán a «%{fallback}».",
+    },
+    deleted: "Categoría eliminada",
+  },
+};

@@ -1,1 +1,65 @@
-export const settings = {};
+import type { settings as english } from "@/src/i18n/en/settings";
+
+export const settings: typeof english = {
+  title: "Configurações",
+  plan: {
+    overline: "Seu plano",
+    free: "Grátis",
+    scans: "Leituras",
+    exports: "Exportações",
+    invoices: "Faturas",
+    remaining: "Restantes: %{remaining} de %{limit}",
+    activeUntil: "%{plan} · ativo até %{date}",
+    active: "%{plan} · a loja mostra a data de renovação",
+    upgrade: "Mudar para o Pro",
+    upgradeHelp: "Sem limites nem anúncios",
+  },
+  general: "Geral",
+  language: "Idioma",
+  defaultCurrency: "Moeda padrão",
+  business: "Empresa",
+  profile: "Perfil da empresa",
+  profileHelp: "Seus dados nas faturas",
+  clients: "Clientes",
+  clientCount: {
+    one: "%{count} cliente",
+    other: "%{count} clientes",
+  },
+  data: "Seus dados",
+  privacyNote:
+    "Seus registros ficam neste aparelho e nos backups dele. Os recibos são enviados apenas para leitura.",
+  lock: {
+    title: "Bloqueio do app",
+    biometrics: "Pede seu rosto ou digital ao abrir e após um minuto fora",
+    passcode: "Sem biometria, abre com o seu código",
+    none: "Este celular não tem bloqueio de tela, então o Plumslip abre sem pedir nada.",
+    unavailable: "Cadastre antes o rosto ou a digital nas configurações do celular",
+    changePrompt: "Confirme que é você",
+    unchanged: "Sem confirmação, o bloqueio não foi alterado.",
+    locked: "Seus registros estão bloqueados.",
+    unlock: "Desbloquear",
+    unlockPrompt: "Desbloquear o Plumslip",
+    passcodeHint: "Você também pode usar o código do celular.",
+  },
+  categories: {
+    title: "Categorias",
+    count: {
+      one: "%{count} categoria",
+      other: "%{count} categorias",
+    },
+    add: "Adicionar categoria",
+    edit: "Editar categoria",
+    name: "Nome",
+    saved: "Categoria salva",
+    limit: "O limite é de %{limit} categorias. Exclua uma para adicionar outra.",
+    fallbackHelp: "Esta categoria não pode ser excluída. Ela recebe as despesas das excluídas.",
+    delete: "Excluir categoria",
+    deleteTitle: "Excluir “%{name}”?",
+    deleteEmpty: "Não há despesas nesta categoria.",
+    deleteMessage: {
+      one: "%{count} despesa irá para “%{fallback}”.",
+      other: "%{count} despesas irão para “%{fallback}”.",
+    },
+    deleted: "Categoria excluída",
+  },
+};

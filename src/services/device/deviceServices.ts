@@ -15,6 +15,7 @@ import { createMediaStore } from "./mediaStore";
 import { subscribeToReconnect } from "./network";
 import { devicePickers } from "./pickers";
 import { devicePrinter } from "./printer";
+import { setScreenPrivacy } from "./screenPrivacy";
 import { deviceSharing } from "./sharing";
 
 export function createDeviceServices(extractionUrl: string): PlatformServices {
@@ -33,6 +34,7 @@ export function createDeviceServices(extractionUrl: string): PlatformServices {
     printer: devicePrinter,
     sharing: deviceSharing,
     biometrics: deviceBiometrics,
+    setScreenPrivacy,
     HtmlView: DeviceHtmlView,
     datePicker: deviceDatePicker,
     getNow: () => new Date(),

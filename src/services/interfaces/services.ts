@@ -25,6 +25,8 @@ export interface Services {
   printer: Printer;
   sharing: Sharing;
   biometrics: Biometrics;
+  /** While enabled, the system's app switcher shows none of the app's content. */
+  setScreenPrivacy: (isEnabled: boolean) => Promise<void>;
   billing: Billing;
   AdSlot: AdSlot;
   HtmlView: HtmlView;

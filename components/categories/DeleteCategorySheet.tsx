@@ -1,0 +1,45 @@
+import { toast } from "sonner-native";
+
+import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
+import { type Category, OTHER_CATEGORY_ID } from "@/src/domain/category";
+import { useCategory } from "@/src/hooks/useCategory";
+import { useSettingsActions } from "@/src/hooks/useSettingsActions";
+import { useText } from "@/src/hooks/useText";
+
+interface DeleteCategorySheetProps {
+  category: Category;
+  expenseCount: number;
+  onDeleted: () => void;
+  onClose: () => void;
+}
+
+export function DeleteCategorySheet({
+  category,
+  expenseCount,
+  onDeleted,
+  onClose,
+}: DeleteCategorySheetProps) {
+  const { t, getCategoryName } = useText();
+  const { deleteCategory } = useSettingsActions();
+  const fallback = getCategoryName(useCategory(OTHER_CATEGORY_ID));
+
+  async function confirmDeletion() {
+    await deleteCategory(category.id);
+    toast.success(t("settings.categories.deleted"));
+    onDeleted();
+  }
+
+  return (
+    <ConfirmSheet
+      title={t("settings.categories.deleteTitle", { name: getCategoryName(category) })}
+      message={
+        expenseCount > 0
+          ? t("settings.categories.deleteMessage", { count: expenseCount, fallback })
+          : t("settings.categories.deleteEmpty")
+      }
+      confirmLabel={t("common.delete")}
+      onConfirm={confirmDeletion}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { Text } from "@/components/base/Text";
+import { FeatureCard } from "@/components/content/FeatureCard";
+import { FREE_MONTHLY_LIMITS, type QuotaKind } from "@/src/domain/quota";
+import { useText } from "@/src/hooks/useText";
+
+import { QuotaResetNote } from "./QuotaResetNote";
+
+/** Names the quota that is used up. Without a `reason`, it states the free limits. */
+export function PaywallReasonCard({ reason }: { reason?: QuotaKind }) {
+  const { t } = useText();
+  if (reason) {
+    return (
+      <FeatureCard overline={t("paywall.limit.overline")}>
+        <Text variant="title" color="onFeature">
+          {t(`paywall.limit.${reason}`, { limit: FREE_MONTHLY_LIMITS[reason] })}
+        </Text>
+        <QuotaResetNote />
+      </FeatureCard>
+    );
+  }
+  return (
+    <FeatureCard overline={t("paywall.pitch.overline")}>
+      <Text variant="title" color="onFeature">
+        {t("paywall.pitch.title")}
+      </Text>
+      <Text variant="small" color="onFeatureMuted">
+        {t("paywall.pitch.message", FREE_MONTHLY_LIMITS)}
+      </Text>
+    </FeatureCard>
+  );
+}

@@ -1,0 +1,19 @@
+import { useEffect, useState } from "react";
+
+import type { DeviceSecurity } from "@/src/services/interfaces/biometrics";
+
+import { useOnForeground } from "./useOnForeground";
+import { useServices } from "./useSession";
+
+/** Returns undefined while loading. Follows changes made in the system's settings. */
+export function useDeviceSecurity(): DeviceSecurity | undefined {
+  const { biometrics } = useServices();
+  const [security, setSecurity] = useState<DeviceSecurity>();
+
+  useEffect(() => {
+    biometrics.getDeviceSecurity().then(setSecurity, console.error);
+  }, [biometrics]);
+  useOnForeground(() => biometrics.getDeviceSecurity().then(setSecurity, console.error));
+
+  return security;
+}

@@ -1,0 +1,20 @@
+import { useEffect } from "react";
+
+import { refreshEntitlement } from "@/src/actions/subscription";
+
+import { useOnForeground } from "./useOnForeground";
+import { type Session, useSession } from "./useSession";
+
+function startRefresh(session: Session): void {
+  refreshEntitlement(session).catch(console.error);
+}
+
+/** Queries the app store at launch, on foreground and after each store event. */
+export function useEntitlementRefresh(): void {
+  const session = useSession();
+  useOnForeground(() => startRefresh(session));
+  useEffect(() => {
+    startRefresh(session);
+    return session.services.billing.subscribeToUpdates(() => startRefresh(session));
+  }, [session]);
+}

@@ -1,0 +1,60 @@
+import { useState } from "react";
+import { toast } from "sonner-native";
+
+import type { Plan } from "@/contract/subscription";
+import {
+  purchasePlan,
+  type PurchaseStatus,
+  restorePurchase,
+  type RestoreStatus,
+} from "@/src/actions/subscription";
+
+import { useActions } from "./useActions";
+import { useAsyncTask } from "./useAsyncTask";
+import { useAsyncValue } from "./useAsyncValue";
+import { useServices } from "./useSession";
+import { useText } from "./useText";
+
+const ACTIONS = { purchasePlan, restorePurchase };
+
+const TOAST_TYPE_BY_STATUS = {
+  purchased: "success",
+  restored: "success",
+  cancelled: "info",
+  pending: "info",
+  notFound: "info",
+  failed: "error",
+  unreachable: "error",
+} as const;
+
+/** `prices` is undefined while loading, and null when the store is unreachable. */
+export function usePlanPrices() {
+  const { billing } = useServices();
+  const [attemptCount, setAttemptCount] = useState(1);
+  return {
+    prices: useAsyncValue(String(attemptCount), () => billing.getPlans()),
+    reloadPrices: () => setAttemptCount(attemptCount + 1),
+  };
+}
+
+/** Each task reports its outcome in a toast. */
+export function useSubscriptionTasks() {
+  const { t } = useText();
+  const { billing } = useServices();
+  const actions = useActions(ACTIONS);
+
+  function showStatus(status: PurchaseStatus | RestoreStatus) {
+    toast[TOAST_TYPE_BY_STATUS[status]](t(`paywall.outcome.${status}`));
+  }
+
+  const purchaseTask = useAsyncTask((plan: Plan) => actions.purchasePlan(plan).then(showStatus));
+  const restoreTask = useAsyncTask(async () => {
+    const status = await actions.restorePurchase();
+    if (status !== "cancelled") showStatus(status);
+  });
+  const manageTask = useAsyncTask(
+    (plan: Plan) => billing.openSubscriptionSettings(plan),
+    "paywall.outcome.unreachable",
+  );
+  return { purchaseTask, restoreTask, manageTask };
+}

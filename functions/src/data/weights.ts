@@ -43,7 +43,9 @@ export const DATE_WEIGHTS = {
   label: 1,
   logOrderShare: 1,
   logFormatProbability: 0.5,
-  isLoose: -1.5,
+  isLoose: -2,
+  isRepaired: -3,
+  followsInvoiceTitle: 0.8,
   hasTime: 2,
   isFirst: 1,
   isLedgerEntry: -4,
@@ -75,7 +77,7 @@ export const TOTAL_LABEL_WEIGHTS: Record<AmountRole, number> = {
   net: 1,
   cash: 1,
   count: 0,
-  rounding: 0,
+  rounding: 0.5,
   unitPrice: -1,
   tax: 0,
   fee: 0,
@@ -94,6 +96,7 @@ export const TOTAL_WEIGHTS = {
   logRowCount: 0.8,
   isAlsoPayment: 1,
   isLargest: 1,
+  isLastTotal: 0.5,
   isBelowItemPrice: -1,
   isUnlabeledBesideTotal: -2,
   isTall: 0.7,
@@ -109,7 +112,7 @@ export const TOTAL_WEIGHTS = {
   isForeignCurrency: -4,
   isZero: -8,
   isDamaged: -2.5,
-  isAlternativeReading: -0.5,
+  isAlternativeReading: -0.3,
   isUnprinted: -3.5,
   derivationCount: 3.3,
   resemblesTotal: 5,
@@ -125,6 +128,7 @@ export const TAX_LINE_WEIGHTS = {
   hasInlineLabel: 3.5,
   hasDistantLabel: 2.5,
   hasAmbiguousLabel: 2,
+  hasMisreadLabel: 0.55,
   isOnTaxRow: 1.5,
   matchesRowRate: 3,
   matchesRegionalRate: 0.6,
@@ -134,7 +138,7 @@ export const TAX_LINE_WEIGHTS = {
   hasRate: 0.5,
   isLargestOnRow: -2.5,
   isRate: -3,
-  isLevyBesideVat: -4,
+  isLocalTaxBesideVat: -4,
 };
 
 export const TAX_WEIGHTS = {
@@ -151,13 +155,13 @@ export const TAX_WEIGHTS = {
 };
 
 export const SUM_WEIGHTS = {
-  netIsLabeled: 3.5,
+  netIsLabeled: 4.5,
   netIsPrinted: 2.5,
-  matchesSeveralRates: 3.5,
+  matchesSeveralRates: 4.5,
   matchesPrintedRate: 2,
   matchesRegionalRate: 1,
   omitsTaxLine: -1,
-  omitsVerifiedTaxLine: -2.5,
+  omitsVerifiedTaxLine: -2,
   leavesNetUnexplained: -1,
   isTaxTooHigh: -8,
 };

@@ -8,7 +8,7 @@ const NORTH_AMERICAN_PHONE =
 export const AMERICAS: Region[] = [
   {
     code: "US",
-    prior: 3.5,
+    prior: 3.8,
     languages: ["en"],
     dateOrders: { dayFirst: 0.005, monthFirst: 0.993, yearFirst: 0.002 },
     decimalSeparator: ".",

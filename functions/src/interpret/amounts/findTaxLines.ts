@@ -4,7 +4,6 @@ import { type Features, scoreFeatures, sortByScore } from "../scoring";
 import type { AmountContext } from "./amountContext";
 import type { LabeledAmount } from "./labelAmounts";
 import { isTaxBetween, isTaxOfGross, isTaxOfNet } from "./taxArithmetic";
-import { hasKeyword } from "../tag/resolveRole";
 
 /** One printed tax amount: the whole tax, or the part at one rate. */
 export interface TaxLine {
@@ -54,14 +53,15 @@ function scoreTaxLine(
   const value = Math.abs(amount.value);
   const others = listMagnitudes(rowAmounts.filter(({ start }) => start !== amount.start));
   const listNeighbors = (offsets: number[]) =>
-    listMagnitudes(offsets.flatMap((offset) => index.amountsByRow[row.index + offset] ?? []));
+    offsets.flatMap((offset) => index.amountsByRow[row.index + offset] ?? []);
+  const sumsBelow = listNeighbors([1, 2]).filter((other) => other.role || !other.row.hasWords);
 
   // Tables often print the rate without a percent sign.
   const rowRates = [
     ...row.rates.map(({ percent }) => percent),
     ...regionalRates.filter(
       (percent) =>
-        (row.role === "tax" || !row.hasWords) &&
+        (row.role === "tax" || row.resemblesTax || !row.hasWords) &&
         row.amounts.some((other) => other.start !== amount.start && other.value === percent),
     ),
   ];
@@ -84,7 +84,8 @@ function scoreTaxLine(
     matchesRegionalRate: rowRate === undefined && regionalRate !== undefined,
     completesRowSum: isTaxBetween(value, others, others),
     completesColumnSum:
-      others.length <= 1 && isTaxBetween(value, listNeighbors([-1, -2]), listNeighbors([1, 2])),
+      others.length <= 1 &&
+      isTaxBetween(value, listMagnitudes(listNeighbors([-1, -2])), listMagnitudes(sumsBelow)),
     isLargestOnRow: others.some((other) => other > 0) && others.every((other) => other < value),
     isRate: regionalRates.includes(value) && others.length > 0 && rowRates.length === 0,
   };
@@ -105,6 +106,7 @@ function describeLabel(
     hasInlineLabel: role === "tax" && isLabelInline,
     hasDistantLabel: role === "tax" && !isLabelInline,
     hasAmbiguousLabel: role === "taxOrGross",
+    hasMisreadLabel: row.resemblesTax,
     isOnTaxRow: row.role === "tax" && !isLabelInline,
     isBesideTaxRow:
       role !== "tax" && [-1, 1].some((offset) => taxRowIndexes.has(row.index + offset)),

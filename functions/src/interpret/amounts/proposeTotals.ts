@@ -50,6 +50,10 @@ export function proposeTotals(context: AmountContext, taxes: number[]): TotalCan
       ({ role, row, end }) => role === null && row.hasWords && end === row.prices.at(-1)?.end,
     ),
   );
+  const lastTotal = filterByRole(index.amounts, TOTAL_ROLES).findLast(
+    ({ value, row, isMonetary, isAlternative }) =>
+      value !== 0 && isMonetary && !isAlternative && row.prices.length === 1,
+  );
   const hasLabeledTotal = printedTotals.some(({ value, isMonetary }) => isMonetary && value !== 0);
   const values = new Set([
     ...statedTotals,
@@ -60,6 +64,7 @@ export function proposeTotals(context: AmountContext, taxes: number[]): TotalCan
   const describePrinted = (value: number): TotalFeatures => ({
     ...describeOccurrences(index.getOccurrences(value), context),
     isLargest: value === largestValue,
+    isLastTotal: index.getOccurrences(value).some(({ row }) => row === lastTotal?.row),
     isBelowItemPrice: value < largestItemPrice,
     isUnlabeledBesideTotal:
       hasLabeledTotal &&
@@ -80,7 +85,10 @@ export function proposeTotals(context: AmountContext, taxes: number[]): TotalCan
       relations.amountPlusSuggestedTip.includes(value) && !index.hasRole(value, PAYMENT_ROLES),
   });
   const describeUnprinted = (value: number): TotalFeatures => {
-    const similarTotals = printedTotals.filter((amount) => isMisreadingOf(amount, value, context));
+    const similarTotals = printedTotals.filter(
+      (amount) =>
+        index.getOccurrences(amount.value).length === 1 && isMisreadingOf(amount, value, context),
+    );
     return {
       isUnprinted: true,
       derivationCount: derivations.filter((derived) => derived.includes(value)).length,

@@ -1,4 +1,4 @@
-import { type AmountIndex, filterByRole } from "./amountIndex";
+import type { AmountIndex } from "./amountIndex";
 import type { AmountRole } from "../../data/amountRoles";
 import { NET_ROLES, PAYMENT_ROLES, TOTAL_ROLES } from "../../data/amountRoles";
 import { sumAmounts } from "../arithmetic";
@@ -37,10 +37,7 @@ export function relateTotals(index: AmountIndex, taxes: number[]): TotalRelation
 
   return {
     netPlusTax: addPairs([...index.listValues(NET_ROLES), ...listUnlabeledNets(index)], taxes),
-    paymentMinusChange: addPairs(
-      index.listValues([...PAYMENT_ROLES, "total"]),
-      negate(index.listValues(["change"])),
-    ),
+    paymentMinusChange: listNetPayments(index),
     amountPlusTip: addPairs(totals, index.listValues(["tip"])),
     amountPlusSuggestedTip: addPairs(totals, index.listValues(["suggestion"])),
     totalMinusPayment: addPairs(labeledTotals, negate(index.listValues(PAYMENT_ROLES))),
@@ -86,4 +83,12 @@ function addPairs(firstValues: number[], secondValues: number[]): number[] {
 function listUnlabeledNets({ amounts }: AmountIndex): number[] {
   const previous = amounts[amounts.findIndex(({ role }) => role === "tax") - 1];
   return previous?.role === null ? [previous.value] : [];
+}
+
+/** The sum tendered may also be labeled as a total. */
+function listNetPayments(index: AmountIndex): number[] {
+  const changes = index.listValues(["change"]);
+  const payments = index.listValues(PAYMENT_ROLES).filter((value) => value > 0);
+  if (changes.includes(0)) return payments.length === 1 ? payments : [];
+  return addPairs([...payments, ...index.listValues(["total"])], negate(changes));
 }

@@ -35,7 +35,8 @@ export function answerDate(
       excessAgeYears: Math.max(0, ageInDays / 365 - MAX_PLAUSIBLE_AGE_YEARS),
     };
     const score = (occurrences[0]?.score ?? 0) + scoreFeatures(features, DATE_WEIGHTS);
-    return { date, cells, features, score };
+    const isRepaired = occurrences.every((occurrence) => occurrence.isRepaired);
+    return { date, cells, isRepaired, features, score };
   });
 
   const [best] = addProbabilities(scoredDates, NO_DATE_SCORE);
@@ -44,12 +45,13 @@ export function answerDate(
   }
   const isContradicted =
     best.cells.length === 0 && candidates.some(({ cell }) => isClearlyRead(cell));
+  const isImplausible = best.features.isFuture || (best.isRepaired && !best.features.isStructured);
   const readConfidence = best.features.isStructured ? 1 : estimateReadConfidence(best.cells);
   return {
     value: best.date,
     confidence:
       best.probability *
-      (isContradicted || best.features.isFuture ? CONTRADICTED_CONFIDENCE : readConfidence),
+      (isContradicted || isImplausible ? CONTRADICTED_CONFIDENCE : readConfidence),
     sourceCells: best.cells,
   };
 }

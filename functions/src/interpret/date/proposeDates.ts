@@ -3,12 +3,14 @@ import type { Keyword } from "../../data/languages/language";
 import { DATE_LABEL_WEIGHTS, DATE_WEIGHTS } from "../../data/weights";
 import { type Cell, getHorizontalExtent, isOverlapping } from "../layout/row";
 import { scoreFeatures } from "../scoring";
+import { hasKeyword } from "../tag/resolveRole";
 import type { TaggedDate, TaggedDocument, TaggedRow } from "../tag/taggedDocument";
 
 /** One reading of one printed date. */
 export interface DateCandidate {
   date: string;
   cell: Cell;
+  isRepaired: boolean;
   score: number;
 }
 
@@ -25,7 +27,7 @@ export function proposeDates(document: TaggedDocument): DateCandidate[] {
 
   return rows.flatMap((row) =>
     [...row.dates, ...row.alternativeDates].flatMap((taggedDate) => {
-      const { readings, hasFixedOrder, isLoose, start } = taggedDate;
+      const { readings, hasFixedOrder, quality, start } = taggedDate;
       const cell = row.cells.find(({ end }) => start < end);
       if (!cell) return [];
       const label = findLabel(rows, row, taggedDate);
@@ -38,8 +40,10 @@ export function proposeDates(document: TaggedDocument): DateCandidate[] {
           label: label && DATE_LABEL_WEIGHTS[label],
           logOrderShare: Math.log(orderProbabilities[order] / formatProbability),
           logFormatProbability: hasFixedOrder ? 0 : Math.log(formatProbability),
-          isLoose,
+          isLoose: quality === "loose",
+          isRepaired: quality === "repaired",
           hasTime: row.times.length > 0,
+          followsInvoiceTitle: label !== "dueDate" && hasKeyword(row, "invoice", "creditNote"),
           isFirst: row === firstDatedRow,
           isLedgerEntry: isLedgerEntry(row) && ledgerEntryCount > 1,
           isInRange: row.dates.filter((other) => isOverlapping(other, cell)).length > 1,
@@ -47,7 +51,12 @@ export function proposeDates(document: TaggedDocument): DateCandidate[] {
           readConfidence: cell.minConfidence,
           isAlternativeReading: !row.dates.includes(taggedDate),
         };
-        return { date, cell, score: scoreFeatures(features, DATE_WEIGHTS) };
+        return {
+          date,
+          cell,
+          isRepaired: features.isRepaired,
+          score: scoreFeatures(features, DATE_WEIGHTS),
+        };
       });
     }),
   );

@@ -1,10 +1,7 @@
 import { findResidualSlope } from "./findResidualSlope";
+import { normalizeLines } from "./normalizeLines";
 import type { PositionedLine } from "./row";
 import type { Box, Page } from "../../evidence";
-
-/** Bounds on the work for one page. A dense A4 table has about 1,000 lines. */
-const MAX_LINE_COUNT = 2000;
-const MAX_LINE_LENGTH = 300;
 
 /** Lines on each side, in vertical order, that vote on the local slope. */
 const SLOPE_NEIGHBOR_COUNT = 12;
@@ -16,10 +13,7 @@ const SLOPE_RANGE = { horizontal: 8, vertical: 3 };
  * line is sheared by the slope of its neighbors, since curled paper has no single angle.
  */
 export function deskewPage(page: Page, pageIndex: number): PositionedLine[] {
-  const lines = page.lines
-    .slice(0, MAX_LINE_COUNT)
-    .map((line, lineIndex) => ({ ...line, lineIndex, text: normalizeText(line.text) }))
-    .filter(({ text }) => text !== "");
+  const lines = normalizeLines(page.lines);
   const boxes = lines.map(({ box }) => box);
   const textHeight = getMedian(boxes.map(({ height }) => height)) || 1;
   const pageAngle = getMeanAngle(boxes, () => 1);
@@ -37,11 +31,11 @@ export function deskewPage(page: Page, pageIndex: number): PositionedLine[] {
     page.source === "ocr" ? findResidualSlope(shearedLines.map(({ box }) => box)) : 0;
 
   return shearedLines
-    .map(({ text, confidence, minConfidence, alternatives = [], box, lineIndex }) => ({
+    .map(({ text, confidence, minConfidence, alternatives, box, lineIndex }) => ({
       text,
       confidence,
       minConfidence,
-      alternatives: alternatives.map((other) => ({ ...other, text: normalizeText(other.text) })),
+      alternatives,
       reference: { pageIndex, lineIndex },
       left: box.centerX - box.width / 2,
       right: box.centerX + box.width / 2,
@@ -49,11 +43,6 @@ export function deskewPage(page: Page, pageIndex: number): PositionedLine[] {
       height: box.height,
     }))
     .sort((first, second) => first.centerY - second.centerY);
-}
-
-/** NFKC replaces ligatures and the full-width punctuation that the recognizer sometimes emits. */
-function normalizeText(text: string): string {
-  return text.slice(0, MAX_LINE_LENGTH).normalize("NFKC").replace(/\s+/g, " ").trim();
 }
 
 function transformBox(box: Box, pageAngle: number, textHeight: number): Box {

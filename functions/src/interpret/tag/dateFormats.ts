@@ -1,3 +1,4 @@
+import type { DateQuality } from "./taggedDocument";
 import { LANGUAGES } from "../../data/languages/languages";
 import { splitPhraseList } from "../../data/phraseList";
 import type { DateOrder } from "../../data/regions/region";
@@ -7,8 +8,7 @@ export interface DateFormat {
   /** Captures the three fields. */
   pattern: RegExp;
   orders: DateOrder[];
-  /** True where codes and other numbers often match too. */
-  isLoose: boolean;
+  quality: DateQuality;
 }
 
 /** Month numbers by name, including the spellings in which OCR took a letter for a digit. */
@@ -30,14 +30,17 @@ export const MONTH_BY_NAME = new Map(
 const MONTH_NAMES = [...MONTH_BY_NAME.keys()].sort((first, second) => second.length - first.length);
 const MONTH_NAME = `(${MONTH_NAMES.join("|")})`;
 const FIELD = String.raw`(\d\d?)`;
-const PADDED_FIELD = String.raw`(\d\d)`;
+const PAIR = String.raw`(\d\d)`;
 const ORDINAL = "(?:st|nd|rd|th|er|o|°)?";
 const GAP = String.raw`[\s.,/'"-]{0,3}(?:(?:del?|of)\s?)?`;
 const ANY_SEPARATOR = String.raw`[\s.,/-]{1,3}`;
 /** A field that may touch a preceding code, but is not the second digit of another field. */
 const TOUCHING_FIELD = String.raw`(\d\d|(?<!(?<!\d)\d)\d)`;
 /** A slash is misread as 1 or 7. */
-const MISREAD_SLASH = "[/17]";
+const SLASH = "[./17-]";
+const HAS_SEPARATOR = String.raw`(?=\d{0,3}[./-])`;
+const WORD_START = String.raw`(?<!\w)`;
+const BEFORE_TIME = String.raw`(?=\W{0,3}\d\d?:\d\d)`;
 
 // OCR drops the space between a date and a time, on either side.
 const START = String.raw`(?:(?<!\d|\d:)|(?<=\d:\d\d))`;
@@ -52,12 +55,12 @@ const YEAR_FIRST: DateOrder[] = ["yearFirst"];
 const YEAR_LAST: DateOrder[] = ["dayFirst", "monthFirst"];
 const ANY_ORDER: DateOrder[] = [...YEAR_LAST, "yearFirst"];
 
-function createFormat(parts: string[], orders: DateOrder[]): DateFormat {
-  return { pattern: new RegExp(parts.join(""), "g"), orders, isLoose: false };
-}
-
-function createLooseFormat(parts: string[], orders: DateOrder[]): DateFormat {
-  return { ...createFormat(parts, orders), isLoose: true };
+function createFormat(
+  parts: string[],
+  orders: DateOrder[],
+  quality: DateQuality = "strict",
+): DateFormat {
+  return { pattern: new RegExp(parts.join(""), "g"), orders, quality };
 }
 
 /** Three fields with one kind of separator, and no fourth as in a phone number. */
@@ -96,24 +99,30 @@ export const DATE_FORMATS: DateFormat[] = [
   createFormat([START, FULL_YEAR, GAP, MONTH_NAME, GAP, FIELD, END], YEAR_FIRST),
   ...createNumericFormats([FIELD, FIELD, SHORT_YEAR], ANY_ORDER),
   ...createNamedFormats(SHORT_YEAR),
-  createLooseFormat(
-    [TOUCHING_FIELD, ANY_SEPARATOR, PADDED_FIELD, ANY_SEPARATOR, FULL_YEAR],
+  // 23,09. 2026 and 0013/30/2026
+  createFormat([TOUCHING_FIELD, ANY_SEPARATOR, PAIR, ANY_SEPARATOR, FULL_YEAR], YEAR_LAST, "loose"),
+  createFormat(["(?<=\\d\\d)(\\d)/", FIELD, "/", FULL_YEAR], YEAR_LAST, "loose"),
+  // 23709/2026, 2309.2026, 2026709/23 and 23/09726
+  createFormat(
+    [START, PAIR, HAS_SEPARATOR, `${SLASH}?`, PAIR, `${SLASH}?`, FULL_YEAR],
     YEAR_LAST,
+    "loose",
   ),
-  createLooseFormat(["(?<=\\d\\d)(\\d)/", FIELD, "/", FULL_YEAR], YEAR_LAST),
-  createLooseFormat(
-    [START, PADDED_FIELD, `(?=\\d{0,3}[./-])[./17-]?`, PADDED_FIELD, "[./17-]?", FULL_YEAR],
-    YEAR_LAST,
+  createFormat([START, FULL_YEAR, HAS_SEPARATOR, SLASH, PAIR, SLASH, PAIR], YEAR_FIRST, "loose"),
+  createFormat([START, PAIR, "(?=\\d{0,3}/)[/17]", PAIR, "[/17]", SHORT_YEAR], YEAR_LAST, "loose"),
+  // 23,09,26 14:33
+  createFormat(
+    [START, PAIR, ANY_SEPARATOR, PAIR, ANY_SEPARATOR, PAIR, BEFORE_TIME],
+    ANY_ORDER,
+    "loose",
   ),
-  createLooseFormat(
-    [START, FULL_YEAR, `(?=\\d{0,3}[./-])[./17-]`, PADDED_FIELD, "[./17-]", PADDED_FIELD],
-    YEAR_FIRST,
-  ),
-  createLooseFormat([PADDED_FIELD, "/", PADDED_FIELD, "/(?!20[0-3]\\d)", PADDED_FIELD], ANY_ORDER),
-  createLooseFormat(
-    [START, PADDED_FIELD, `(?=\\d{0,3}/)`, MISREAD_SLASH, PADDED_FIELD, MISREAD_SLASH, SHORT_YEAR],
-    YEAR_LAST,
-  ),
-  createLooseFormat(["(?<!\\w)", FULL_YEAR, PADDED_FIELD, PADDED_FIELD, END], YEAR_FIRST),
-  createLooseFormat(["(?<!\\w)", PADDED_FIELD, PADDED_FIELD, FULL_YEAR, END], YEAR_LAST),
+  // 20260923 and 23092026
+  createFormat([WORD_START, FULL_YEAR, PAIR, PAIR, END], YEAR_FIRST, "loose"),
+  createFormat([WORD_START, PAIR, PAIR, FULL_YEAR, END], YEAR_LAST, "loose"),
+  // 23/89/2826, where a slashed zero was read as 8, and 16-RUG-2026
+  createFormat([START, PAIR, "[./-]", PAIR, "[./-](2[08][0-2]\\d)"], YEAR_LAST, "repaired"),
+  createFormat([START, PAIR, "/", PAIR, "/", SHORT_YEAR], YEAR_LAST, "repaired"),
+  createFormat([START, PAIR, "[ ./-]?([a-z]{3})[ ./-]?", FULL_YEAR], DAY_FIRST, "repaired"),
+  // 471123/09/261433, between other numbers
+  createFormat([PAIR, "/", PAIR, "/(?!20\\d\\d)", PAIR], ANY_ORDER, "loose"),
 ];

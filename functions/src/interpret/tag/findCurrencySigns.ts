@@ -1,6 +1,7 @@
 import type { TaggedCurrencySign } from "./taggedDocument";
 import { CURRENCIES_BY_SIGN, PRINTED_CURRENCY_CODES } from "../../data/currencySigns";
 import { splitPhraseList } from "../../data/phraseList";
+import { findMatches } from "../text/findMatches";
 import { getMatchSpan } from "../text/spans";
 
 const CURRENCIES_BY_TEXT = new Map([
@@ -30,7 +31,7 @@ const PRICE_AFTER_PATTERN = /^(?:[.:]?\s*-?\d+[.,]\d\d|\))/;
 const PRICE_BEFORE_PATTERN = /\d[.,]\d\d $/;
 
 export function findCurrencySigns(text: string): TaggedCurrencySign[] {
-  return [...text.matchAll(SIGN_PATTERN)].flatMap((match) => {
+  return findMatches(text, SIGN_PATTERN).flatMap((match) => {
     const span = getMatchSpan(match);
     const isCurrency =
       !ABBREVIATION_PATTERN.test(match[0]) ||

@@ -1,7 +1,10 @@
+import { distance } from "fastest-levenshtein";
+
 import { DATE_FORMATS, MONTH_BY_NAME } from "./dateFormats";
 import type { TaggedDate } from "./taggedDocument";
 import type { DateOrder } from "../../data/regions/region";
 import { isOverlapping } from "../layout/row";
+import { findMatches } from "../text/findMatches";
 import { getMatchSpan } from "../text/spans";
 
 const MIN_YEAR = 1990;
@@ -12,15 +15,16 @@ const MIN_DATE_PATTERN = /\d\D*\d\D*\d/;
 export function findDates(foldedText: string): TaggedDate[] {
   if (!MIN_DATE_PATTERN.test(foldedText)) return [];
   const dates: TaggedDate[] = [];
-  for (const { pattern, orders, isLoose = false } of DATE_FORMATS) {
-    for (const match of foldedText.matchAll(pattern)) {
+  for (const { pattern, orders, quality } of DATE_FORMATS) {
+    for (const match of findMatches(foldedText, pattern)) {
       const span = getMatchSpan(match);
+      const fields = quality === "repaired" ? match.slice(1).map(repairField) : match.slice(1);
       const readings = orders.flatMap((order) => {
-        const date = parseFields(match.slice(1), order);
+        const date = parseFields(fields, order);
         return date === null ? [] : [{ date, order }];
       });
       if (readings.length > 0 && !dates.some((other) => isOverlapping(other, span))) {
-        dates.push({ ...span, readings, isLoose, hasFixedOrder: orders.length === 1 });
+        dates.push({ ...span, readings, quality, hasFixedOrder: orders.length === 1 });
       }
     }
   }
@@ -56,4 +60,13 @@ function parseFields(fields: string[], order: DateOrder): string | null {
 
 function expandYear(twoDigitYear: number): number {
   return twoDigitYear + (1900 + twoDigitYear >= MIN_YEAR ? 1900 : 2000);
+}
+
+/** Turns an 8 that can only be a zero into one, and a misspelled month into the only similar one. */
+function repairField(field: string): string {
+  if (/\d/.test(field)) return field.replace(/^8|(?<=^2)8(?=\d\d)/, "0");
+  const months = new Set(
+    [...MONTH_BY_NAME].filter(([name]) => distance(name, field) === 1).map(([, month]) => month),
+  );
+  return months.size === 1 ? [...months].join() : field;
 }

@@ -43,16 +43,23 @@ const matchFuzzily = createFuzzyMatcher(
   ),
 );
 
+const matchTaxFuzzily = createFuzzyMatcher(ENTRIES.filter(([, { keyword }]) => keyword === "tax"));
+
 /** Finds the phrases of all languages, since the document's language is voted on from them. */
 export function matchKeywords(foldedText: string): KeywordMatch[] {
   let matches = matchExactly(foldedText);
   for (const fuzzyMatch of /\d[.,] ?\d\d/.test(foldedText) ? matchFuzzily(foldedText) : []) {
     const unmatchedText = maskSpans(foldedText, matches).slice(fuzzyMatch.start, fuzzyMatch.end);
-    if (/[a-z]{3}/.test(unmatchedText)) {
+    if (/[a-z]{2}/.test(unmatchedText)) {
       matches = [...matches.filter((match) => !isOverlapping(match, fuzzyMatch)), fuzzyMatch];
     }
   }
   return matches.sort((first, second) => first.start - second.start);
+}
+
+/** Tax labels are too short to accept with a misread letter, unless a sum confirms the tax. */
+export function resemblesTaxLabel(foldedText: string): boolean {
+  return matchTaxFuzzily(foldedText).some(({ start, end }) => end - start >= 3);
 }
 
 /** Keeps the matches that fit the document's languages. English labels appear in every country. */

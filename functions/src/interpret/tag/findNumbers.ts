@@ -1,6 +1,7 @@
 import type { PriceFormat } from "./priceFormat";
 import { MAX_AMOUNT } from "../../../../contract/extraction";
 import type { Span } from "../layout/row";
+import { findMatches } from "../text/findMatches";
 import { getMatchSpan } from "../text/spans";
 
 export interface PrintedNumber extends Span {
@@ -12,7 +13,7 @@ export interface PrintedNumber extends Span {
 const NUMBER_PATTERN = new RegExp(
   [
     // 1,234.56  1.234,56  1'234.56  1,23,456.00  60.900
-    /[1-9]\d{0,2}(?:(?:,\d\d)*(?:,\d{3})+(?:\.\d{1,3})?|(?:\.\d{3})+(?:,\d{1,3}|\.\d\d)?|(?:'\d{3})+(?:[.,]\d\d)?)(?!\d)/,
+    /[1-9]\d{0,2}(?:(?:,\d\d)*(?:,\d{3})+(?:\.\d{1,3}|,\d\d)?|(?:\.\d{3})+(?:,\d{1,3}|\.\d\d)?|(?:'\d{3})+(?:[.,]\d\d)?)(?!\d)/,
     // 1 234,56
     /[1-9]\d{0,2}(?: \d{3})+,\d\d(?!\d)/,
     // 8€00, and 80 .91 with a space that OCR inserted
@@ -33,7 +34,7 @@ const MINUS_BEFORE_PATTERN =
 const MINUS_AFTER_PATTERN = /^(?: ?[€£])?-(?![\d-])/;
 
 export function findNumbers(text: string, format: PriceFormat): PrintedNumber[] {
-  return [...text.matchAll(NUMBER_PATTERN)].flatMap((match) => {
+  return findMatches(text, NUMBER_PATTERN).flatMap((match) => {
     const span = getMatchSpan(match);
     const fractionDigitCount = countFractionDigits(match[0], format);
     const magnitude = Number(`${match[0].replace(/\D/g, "")}e-${fractionDigitCount}`);

@@ -6,7 +6,7 @@ export function findProvenDateOrder(rows: { dates: TaggedDate[] }[]): DateOrder 
   const orders = new Set(
     rows
       .flatMap(({ dates }) =>
-        dates.filter(({ hasFixedOrder, isLoose }) => !hasFixedOrder && !isLoose),
+        dates.filter(({ hasFixedOrder, quality }) => !hasFixedOrder && quality === "strict"),
       )
       .map(({ readings }) => readings.filter(({ order }) => order !== "yearFirst"))
       .flatMap((readings) => (readings.length === 1 ? readings.map(({ order }) => order) : [])),

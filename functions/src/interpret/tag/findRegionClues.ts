@@ -4,6 +4,7 @@ import type { Tokens } from "./tokenizeText";
 import { splitPhraseList } from "../../data/phraseList";
 import type { DateOrder, Region } from "../../data/regions/region";
 import { REGIONS } from "../../data/regions/regions";
+import { findMatches } from "../text/findMatches";
 import { createPhraseMatcher } from "../text/phraseMatcher";
 
 /** What a document prints that may tell its country. */
@@ -38,7 +39,7 @@ export function findRegionClues(allRows: Tokens[]): RegionClues {
     (_, index) => Math.min(index, allRows.length - index) < EDGE_ROW_COUNT,
   );
   const text = rows.map(({ foldedText }) => foldedText).join("\n");
-  const capture = (pattern: RegExp) => [...text.matchAll(pattern)].map((match) => match[1] ?? "");
+  const capture = (pattern: RegExp) => findMatches(text, pattern).map((match) => match[1] ?? "");
   const words = rows
     .flatMap(({ foldedText }) => matchRegionWords(foldedText))
     .filter(({ isWholeWord, start, end }) => isWholeWord || end - start >= MIN_EMBEDDED_NAME_LENGTH)

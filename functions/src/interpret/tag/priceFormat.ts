@@ -1,5 +1,6 @@
 import type { Tokens } from "./tokenizeText";
 import { getCurrencyExponent } from "../../../../contract/currency";
+import { findMatches } from "../text/findMatches";
 
 /** How a document prints its prices. */
 export interface PriceFormat {
@@ -15,7 +16,7 @@ const MIN_GROUPS_PER_DECIMAL = 2;
 /** Votes on the format, which decides whether `60.900` has a fraction. */
 export function detectPriceFormat(rows: Tokens[]): PriceFormat {
   const text = rows.map(({ maskedText }) => maskedText).join("\n");
-  const separators = [...text.matchAll(TWO_DECIMALS_PATTERN)].map((match) => match[1]);
+  const separators = findMatches(text, TWO_DECIMALS_PATTERN).map((match) => match[1]);
   const groupCount = text.match(THREE_DIGIT_GROUP_PATTERN)?.length ?? 0;
   if (groupCount > separators.length * MIN_GROUPS_PER_DECIMAL) {
     const currencies = rows.flatMap(({ currencySigns }) =>

@@ -6,7 +6,7 @@ import { type Cell, getHorizontalExtent, type Row } from "../layout/row";
 
 /** An ungrouped integer with a leading zero or over six digits. */
 const CODE_PATTERN = /^(?:0\d+|\d{7,})$/;
-const PER_UNIT_PATTERN = /^ ?[^\d\s]{0,3} ?\/ ?[a-z]/;
+const PER_UNIT_PATTERN = /^ ?[^\d\s]{0,3} ?\/ ?(?!eur)[a-z]/;
 
 export function tagAmounts(row: Row & Tokens, format: PriceFormat): TaggedAmount[] {
   return findNumbers(row.maskedText, format).flatMap((number) => {

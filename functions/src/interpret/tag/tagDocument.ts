@@ -1,5 +1,5 @@
 import { findDamagedPrice } from "./findDamagedPrice";
-import { matchKeywords, selectKeywords } from "./findKeywords";
+import { matchKeywords, resemblesTaxLabel, selectKeywords } from "./findKeywords";
 import { markSuggestedTips } from "./markSuggestedTips";
 import { detectPriceFormat, type PriceFormat } from "./priceFormat";
 import { type CountryHints, rankRegions } from "./rankRegions";
@@ -65,6 +65,7 @@ function tagRow(row: Row & Tokens, keywords: TaggedKeyword[], priceFormat: Price
     ...row,
     keywords,
     role,
+    resemblesTax: role === null && prices.length > 0 && resemblesTaxLabel(row.foldedText),
     amounts,
     alternativeDates,
     prices: damagedPrice ? [damagedPrice] : prices,

@@ -33,6 +33,8 @@ export interface TaggedRow extends Row {
   currencySigns: TaggedCurrencySign[];
   /** What the row's keywords name, such as the total or the change; null on most item rows. */
   role: AmountRole | null;
+  /** True where a priced row without a role has a word that is one letter off a tax label. */
+  resemblesTax: boolean;
 }
 
 export interface TaggedKeyword extends Span {
@@ -68,11 +70,13 @@ export interface TaggedCurrencySign extends Span {
   isCode: boolean;
 }
 
+/** A "loose" format often matches codes too. A "repaired" date is invalid as it was read. */
+export type DateQuality = "strict" | "loose" | "repaired";
+
 export interface TaggedDate extends Span {
   /** Every valid interpretation as YYYY-MM-DD: `04/11/2026` has two. */
   readings: { date: string; order: DateOrder }[];
   /** True where a month name or a leading full year settles the order in any country. */
   hasFixedOrder: boolean;
-  /** True for formats that codes and other numbers often match too. */
-  isLoose: boolean;
+  quality: DateQuality;
 }

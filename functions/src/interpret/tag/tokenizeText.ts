@@ -2,6 +2,7 @@ import { findCurrencySigns } from "./findCurrencySigns";
 import { findDates } from "./findDates";
 import type { TaggedCurrencySign, TaggedDate, TaggedRate } from "./taggedDocument";
 import type { Span } from "../layout/row";
+import { findMatches } from "../text/findMatches";
 import { foldText } from "../text/foldText";
 import { getMatchSpan, maskSpans } from "../text/spans";
 
@@ -30,8 +31,8 @@ export function tokenizeText(text: string): Tokens {
   const digitText = foldedText.replace(MISREAD_ZERO_PATTERN, "0").replace(MISREAD_ONE_PATTERN, "1");
   const dates = findDates(digitText);
   const textWithoutDates = maskSpans(digitText, dates);
-  const times = [...textWithoutDates.matchAll(TIME_PATTERN)].map(getMatchSpan);
-  const rates = [...textWithoutDates.matchAll(RATE_PATTERN)].map((match) => ({
+  const times = findMatches(textWithoutDates, TIME_PATTERN).map(getMatchSpan);
+  const rates = findMatches(textWithoutDates, RATE_PATTERN).map((match) => ({
     ...getMatchSpan(match),
     percent: Number(match[1]?.replace(/[.,] ?/, ".")),
   }));

@@ -1,3 +1,4 @@
+import { findMatches } from "./findMatches";
 import { foldText } from "./foldText";
 import type { Span } from "../layout/row";
 
@@ -8,8 +9,8 @@ export interface LetterSequence {
 }
 
 /** A run of letters, with the characters that OCR substitutes for letters inside it. */
-const WORD_PATTERN = /[a-z]+(?:[015!\]][a-z]+)*(?:(?<=[a-z]{3})(?<!x)[01\]](?![\d.,%]))?/g;
-const HOMOGLYPH_PATTERN = /[015!\]lv]/g;
+const WORD_PATTERN = /[a-z]+(?:[01568!\]][a-z]+)*(?:(?<=[a-z]{3})(?<!x)[01\]](?![\d.,%]))?/g;
+const HOMOGLYPH_PATTERN = /[01568!\]lv]/g;
 const LETTER_BY_HOMOGLYPH: Record<string, string> = {
   0: "o",
   1: "i",
@@ -17,6 +18,8 @@ const LETTER_BY_HOMOGLYPH: Record<string, string> = {
   "]": "i",
   l: "i",
   5: "s",
+  6: "g",
+  8: "b",
   v: "u",
 };
 
@@ -24,7 +27,7 @@ const LETTER_BY_HOMOGLYPH: Record<string, string> = {
 export function extractLetters(foldedText: string): LetterSequence {
   let letters = "";
   const indexes: number[] = [];
-  for (const { 0: word, index } of foldedText.matchAll(WORD_PATTERN)) {
+  for (const { 0: word, index } of findMatches(foldedText, WORD_PATTERN)) {
     letters += word;
     for (let offset = 0; offset < word.length; offset++) indexes.push(index + offset);
   }

@@ -58,6 +58,8 @@ export const AMOUNT_ROLE_RULES: AmountRoleRule[] = [
   { role: "total", sequence: [ANY_TOTAL, ["including"]] },
   { role: "discount", sequence: [["discount"]] },
   { role: "tip", sequence: [["tip"]] },
+  { role: "net", sequence: [["grandTotal"], ["net"]] },
+  { role: "taxOrGross", sequence: [["grandTotal"], ["tax"]] },
   { role: "grandTotal", sequence: [["grandTotal"]] },
   { role: "gross", sequence: [["gross"]] },
   { role: "net", sequence: [["net"]] },

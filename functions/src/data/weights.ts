@@ -18,6 +18,7 @@ export const COUNTRY_WEIGHTS = {
   hasDomain: 4.5,
   hasTaxRate: 1,
   ownCurrencyShare: 4,
+  hasLocalOnlyCurrency: 3,
   logDateOrderProbability: 0.8,
 };
 
@@ -28,7 +29,8 @@ export const CURRENCY_WEIGHTS = {
   logSharedSignCount: 2,
   hasCodeBesideSharedSign: 3,
   hasCode: 1.5,
-  hasCodeOnTotalRow: 2,
+  hasCodeOnTotalRow: 0.5,
+  isFirstTotalCurrency: 2,
 };
 
 export const DATE_LABEL_WEIGHTS: Partial<Record<Keyword, number>> = {
@@ -131,7 +133,8 @@ export const TAX_LINE_WEIGHTS = {
   hasMisreadLabel: 0.55,
   isOnTaxRow: 1.5,
   matchesRowRate: 3,
-  matchesRegionalRate: 0.6,
+  matchesKnownRate: 0.6,
+  isOnTotalRow: 0.6,
   completesRowSum: 2,
   completesColumnSum: 1,
   isBesideTaxRow: 0.4,
@@ -142,7 +145,8 @@ export const TAX_LINE_WEIGHTS = {
 };
 
 export const TAX_WEIGHTS = {
-  lineScore: 0.6,
+  bias: -0.5,
+  lineScore: 0.8,
   isStructured: 10,
   isComputedFromCode: 1,
   isRepeated: 0.5,

@@ -36,7 +36,7 @@ export const en: Language = {
       service fee, surcharge, shipping, delivery fee, delivery charge, postage, handling, freight,
       booking fee, svc, fee, fees, service chrg, service`,
     discount: `discount, discounts, disc, saving, savings, saved, you save, coupon, coupons,
-      voucher, promotion, promo, rebate`,
+      voucher, promotion, promo, rebate, credits applied`,
     rounding: `rounding, rounding adj, rounding adjustment, round off, round amt, round, rnd,
       adjustment, adj`,
     cash: `cash, tendered, tender, tend, cash tend, received, accepted`,

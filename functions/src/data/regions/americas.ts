@@ -61,7 +61,7 @@ export const AMERICAS: Region[] = [
   },
   {
     code: "BR",
-    prior: 2,
+    prior: 2.8,
     languages: ["pt"],
     decimalSeparator: ",",
     callingCode: 55,
@@ -69,7 +69,7 @@ export const AMERICAS: Region[] = [
       sefaz`,
     places: `brasil, brazil, são paulo, rio de janeiro, belo horizonte, brasília, curitiba,
       porto alegre, fortaleza, recife, manaus, goiânia, campinas, florianópolis, ltda, bairro, cep,
-      tributos`,
+      tributos, garçom, pix, via do cliente, conferência de conta, comanda`,
     uniquePatterns: [/\d\d\.\d{3}\.\d{3}\/\d{4}-\d\d/],
   },
   {

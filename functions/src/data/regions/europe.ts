@@ -109,7 +109,7 @@ export const EUROPE: Region[] = [
     terms: `atcud, contribuinte, multibanco, nipc, fatura simplificada, programa certificado,
       unipessoal`,
     places: `portugal, lisboa, lisbon, porto, braga, coimbra, faro, funchal, aveiro, setúbal,
-      cascais, sintra, nif, lda`,
+      cascais, sintra, nif, lda, iva, numerário, talão`,
     uniquePatterns: [/\bpt ?\d{9}\b/],
     sharedPatterns: [/\b\d{4}-\d{3} ?[a-z]{3}/],
   },

@@ -23,15 +23,17 @@ export interface AmountContext extends AmountClues {
   localTaxes: Set<number>;
 }
 
+const MAX_RATE_COUNT = 8;
+
 export function createAmountContext(document: TaggedDocument, clues: AmountClues): AmountContext {
   const percents = document.rows.flatMap(({ rates }) => rates.map(({ percent }) => percent));
   return {
     ...clues,
     index: createAmountIndex(labelAmounts(document.rows)),
     minorUnit: 10 ** -document.priceFormat.fractionDigitCount,
-    printedRates: [...new Set(percents)].filter(
-      (percent) => percent > 0 && percent <= MAX_TAX_PERCENT,
-    ),
+    printedRates: [...new Set(percents)]
+      .filter((percent) => percent > 0 && percent <= MAX_TAX_PERCENT)
+      .slice(0, MAX_RATE_COUNT),
     regionalRates: document.regions[0]?.region.taxRates ?? [],
     localTaxes: new Set(
       document.rows

@@ -13,6 +13,7 @@ export type SumFeatures = Features<keyof typeof SUM_WEIGHTS>;
 
 /** Bounds the subsets of adjustments at 2^6. */
 const MAX_ADJUSTMENT_COUNT = 6;
+const MIN_CREDIBLE_SCORE = 1;
 /** Card slips and tax tables also print the net amount as "Amount" or "Total". */
 const ANY_NET_ROLES = [...NET_ROLES, "total", "amount"] as const;
 
@@ -48,6 +49,11 @@ export function createSumChecker(context: AmountContext, taxLines: TaxLine[]) {
     if (!tax.value) return omissions;
     if (!isPlausibleTax(tax.value, total.value - tax.value))
       return { ...omissions, isTaxTooHigh: true };
+    // One row of a tax table always adds up, which says nothing about the document's total.
+    const isOneRowOfTable =
+      omissions.omitsVerifiedTaxLine &&
+      tax.runs.every((run) => run.every(({ isVerified }) => isVerified));
+    if (isOneRowOfTable) return omissions;
     return {
       ...omissions,
       // A derived amount earns nothing for the sum that it came from.
@@ -67,7 +73,9 @@ function checkOmissions(total: number, tax: TaxCandidate, taxLines: TaxLine[]): 
       !amount.isAlternative && !includedValues.has(value) && !includedCells.has(amount.cell),
   );
   return {
-    omitsTaxLine: omitted.some(({ value }) => isPlausibleTax(value, total - value)),
+    omitsTaxLine: omitted.some(
+      ({ value, score }) => score >= MIN_CREDIBLE_SCORE && isPlausibleTax(value, total - value),
+    ),
     omitsVerifiedTaxLine: omitted.some(({ isVerified }) => isVerified),
   };
 }

@@ -1,4 +1,4 @@
-import type { RoleList } from "../../data/amountRoles";
+import { type RoleList, TOTAL_ROLES } from "../../data/amountRoles";
 import { TAX_LINE_WEIGHTS } from "../../data/weights";
 import { type Features, scoreFeatures, sortByScore } from "../scoring";
 import type { AmountContext } from "./amountContext";
@@ -74,25 +74,31 @@ function scoreTaxLine(
           isTaxOfGross(value, base, percent, minorUnit)),
     );
   const rowRate = rowRates.find(matchesRate);
-  const regionalRate = regionalRates.find(matchesRate);
+  const knownRate = [...context.printedRates, ...regionalRates].find(matchesRate);
+
+  const hasOwnLabels = rowAmounts.every(
+    ({ role, isLabelInline }) => role === "tax" && isLabelInline,
+  );
 
   const features: TaxLineFeatures = {
     ...describeLabel(amount, context),
     bias: true,
-    hasRate: amount.role === null && row.rates.length > 0,
+    hasRate: amount.role === null && row.rates.some(({ percent }) => percent > 0),
+    isOnTotalRow: knownRate !== undefined && TOTAL_ROLES.includes(row.role),
     matchesRowRate: rowRate !== undefined,
-    matchesRegionalRate: rowRate === undefined && regionalRate !== undefined,
+    matchesKnownRate: rowRate === undefined && knownRate !== undefined,
     completesRowSum: isTaxBetween(value, others, others),
     completesColumnSum:
       others.length <= 1 &&
       isTaxBetween(value, listMagnitudes(listNeighbors([-1, -2])), listMagnitudes(sumsBelow)),
-    isLargestOnRow: others.some((other) => other > 0) && others.every((other) => other < value),
+    isLargestOnRow:
+      !hasOwnLabels && others.some((other) => other > 0) && others.every((other) => other < value),
     isRate: regionalRates.includes(value) && others.length > 0 && rowRates.length === 0,
   };
   return {
     value,
     amount,
-    percent: rowRate ?? regionalRate ?? rowRates[0] ?? null,
+    percent: rowRate ?? knownRate ?? rowRates[0] ?? null,
     isVerified: rowRate !== undefined,
     score: scoreFeatures(features, TAX_LINE_WEIGHTS),
   };

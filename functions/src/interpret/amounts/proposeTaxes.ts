@@ -39,6 +39,7 @@ export function proposeTaxes(lines: TaxLine[], { facts }: AmountContext): TaxCan
       const matchingRuns = runs.filter((run) => sumRun(run) === value);
       const stated = statedTaxes.find((other) => other.value === value);
       const features = {
+        bias: true,
         lineScore: Math.max(
           0,
           ...matchingRuns.map((run) => Math.min(3, ...run.map(({ score }) => score))),

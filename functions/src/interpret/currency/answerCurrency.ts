@@ -20,6 +20,8 @@ export function answerCurrency(
   const signs = rows
     .flatMap((row) => row.currencySigns.map((sign) => ({ ...sign, row })))
     .filter(({ isCode, row }) => isCode || row.prices.length > 0);
+  // A conversion into a second currency follows the total.
+  const firstTotalSign = signs.find(({ row, isCode }) => isCode && TOTAL_ROLES.includes(row.role));
   const codes = new Set([
     ...[...facts, ...regions].flatMap(({ currency }) => currency ?? []),
     ...signs.flatMap(({ currencies }) => currencies),
@@ -33,6 +35,7 @@ export function answerCurrency(
           localProbability + (FOREIGN_CURRENCY_PRIORS[code] ?? RARE_CURRENCY_PRIOR),
         ),
         isStructured: facts.some(({ currency }) => currency === code),
+        isFirstTotalCurrency: firstTotalSign?.currencies.includes(code),
         ...describeSigns(signs.filter(({ currencies }) => currencies.includes(code))),
       };
       return { code, score: scoreFeatures(features, CURRENCY_WEIGHTS) };

@@ -10,20 +10,20 @@ export interface PriceFormat {
 
 const TWO_DECIMALS_PATTERN = /(?<![\d.,])\d+(?:[.,]\d{3})*([.,]) ?\d\d(?![.,]?\d)/g;
 const THREE_DIGIT_GROUP_PATTERN = /(?<![\d.,])[1-9]\d{0,2}(?:[.,]\d{3}){1,2}(?![.,/-]?\d)/g;
-/** Weights and fuel prices also end in three digits, so groups need this lead over decimals. */
-const MIN_GROUPS_PER_DECIMAL = 2;
+const MIN_GROUPS_PER_DECIMAL = 1.5;
 
 /** Votes on the format, which decides whether `60.900` has a fraction. */
 export function detectPriceFormat(rows: Tokens[]): PriceFormat {
   const text = rows.map(({ maskedText }) => maskedText).join("\n");
   const separators = findMatches(text, TWO_DECIMALS_PATTERN).map((match) => match[1]);
-  const groupCount = text.match(THREE_DIGIT_GROUP_PATTERN)?.length ?? 0;
-  if (groupCount > separators.length * MIN_GROUPS_PER_DECIMAL) {
-    const currencies = rows.flatMap(({ currencySigns }) =>
-      currencySigns.flatMap((sign) => sign.currencies),
-    );
-    const hasThreeDecimals = currencies.some((currency) => getCurrencyExponent(currency) === 3);
-    return { decimalSeparator: null, fractionDigitCount: hasThreeDecimals ? 3 : 0 };
+  const groups = text.match(THREE_DIGIT_GROUP_PATTERN) ?? [];
+  const minGroupCount = separators.length * MIN_GROUPS_PER_DECIMAL + 1;
+  if (groups.length >= minGroupCount && rows.some(hasThreeDecimalCurrency)) {
+    return { decimalSeparator: null, fractionDigitCount: 3 };
+  }
+  // Prices in thousands mostly end in zero; weights and fuel prices do not.
+  if (groups.filter((group) => group.endsWith("0")).length >= minGroupCount) {
+    return { decimalSeparator: null, fractionDigitCount: 0 };
   }
   if (separators.length === 0) return { decimalSeparator: null, fractionDigitCount: 2 };
   const commaCount = separators.filter((separator) => separator === ",").length;
@@ -31,4 +31,10 @@ export function detectPriceFormat(rows: Tokens[]): PriceFormat {
     decimalSeparator: commaCount * 2 > separators.length ? "," : ".",
     fractionDigitCount: 2,
   };
+}
+
+function hasThreeDecimalCurrency({ currencySigns }: Tokens): boolean {
+  return currencySigns.some(({ currencies }) =>
+    currencies.some((code) => getCurrencyExponent(code) === 3),
+  );
 }

@@ -1,5 +1,6 @@
 import currencyByCountry from "country-to-currency";
 
+import { FOREIGN_CURRENCY_PRIORS } from "../../data/currencySigns";
 import { DEFAULT_DATE_ORDERS, type Region } from "../../data/regions/region";
 import { REGIONS } from "../../data/regions/regions";
 import { COUNTRY_WEIGHTS } from "../../data/weights";
@@ -101,6 +102,9 @@ function matchClues(region: Region, currency: string | null, clues: RegionClues)
     hasTaxRate: region.taxRates?.some((percent) => clues.percents.includes(percent)),
     // The added half keeps one misread sign from counting as much as many.
     ownCurrencyShare: ownSigns.length / (clues.signs.length + 0.5),
+    hasLocalOnlyCurrency: ownSigns.some(({ currencies }) =>
+      currencies.every((code) => !(code in FOREIGN_CURRENCY_PRIORS)),
+    ),
     logDateOrderProbability: clues.dateOrder
       ? Math.log((region.dateOrders ?? DEFAULT_DATE_ORDERS)[clues.dateOrder])
       : 0,

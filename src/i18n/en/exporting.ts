@@ -1,1 +1,82 @@
-export const exporting = {};
+export const exporting = {
+  title: "Export",
+  scope: "What to export",
+  selectedItems: "Selected items",
+  months: "Months",
+  shortcuts: "Periods in %{year}",
+  wholeYear: "Year",
+  quarter: "Q%{quarter}",
+  generate: "Generate",
+  chooseMonths: "Choose at least one month",
+  sheetCount: {
+    one: "%{count} sheet",
+    other: "%{count} sheets",
+  },
+  receiptCount: {
+    one: "%{count} receipt",
+    other: "%{count} receipts",
+  },
+  invoiceCount: {
+    one: "%{count} invoice",
+    other: "%{count} invoices",
+  },
+  exportsLeft: "%{remaining} of %{limit} free exports left this month",
+  draftsLeftOut: {
+    one: "%{count} draft is left out",
+    other: "%{count} drafts are left out",
+  },
+  empty: {
+    title: "Nothing to export yet",
+    message: "Save an expense, and its month appears here.",
+  },
+  selection: {
+    change: "Change",
+    more: {
+      one: "and %{count} more",
+      other: "and %{count} more",
+    },
+    emptyTitle: "No expenses selected",
+    emptyMessage: "Pick any from your list, such as those of one trip or project.",
+    choose: "Choose expenses",
+  },
+  pack: {
+    title: "Accountant’s pack",
+    help: "One ZIP with the workbook, receipts and invoices",
+    progress: "Packing your documents",
+    missingTitle: {
+      one: "%{count} receipt file is missing",
+      other: "%{count} receipt files are missing",
+    },
+  },
+  preview: {
+    title: "Export preview",
+    sheets: "Sheets",
+    kilobytes: "%{size} KB",
+    share: "Share",
+    alreadyCounted: "Sharing this file again is free",
+    shareFailed: "The file could not be shared. Check your free storage and try again.",
+    unavailableTitle: "No export to show",
+    unavailableMessage: "Choose months or expenses, then generate it again.",
+    chooseAgain: "Choose what to export",
+  },
+  files: {
+    workbook: "Expenses %{period}",
+    pack: "Bookkeeping %{period}",
+    period: "%{from} to %{to}",
+    register: "Invoice register %{period}",
+    receipts: "Receipts",
+    missing: "File missing",
+  },
+  columns: {
+    month: "Month",
+    receipt: "Receipt",
+    number: "Number",
+    client: "Client",
+    clientTaxId: "Client tax ID",
+    issueDate: "Issue date",
+    dueDate: "Due date",
+    paidDate: "Paid on",
+    taxRate: "Tax rate (%)",
+    file: "File",
+  },
+};

@@ -1,0 +1,24 @@
+import { Text } from "@/components/base/Text";
+import { FREE_MONTHLY_LIMITS } from "@/src/domain/quota";
+import { useIsPro, useRemainingQuota } from "@/src/hooks/useQuota";
+import { useText } from "@/src/hooks/useText";
+
+/** Shows nothing for Pro. `isCounted` means that the export on screen was already shared. */
+export function ExportsLeft({ isCounted }: { isCounted?: boolean }) {
+  const { t } = useText();
+  const isPro = useIsPro();
+  const remaining = useRemainingQuota("exports");
+  if (isPro) return null;
+
+  const lines = [t("exporting.exportsLeft", { remaining, limit: FREE_MONTHLY_LIMITS.exports })];
+  if (isCounted) lines.push(t("exporting.preview.alreadyCounted"));
+  return (
+    <Text
+      variant="small"
+      color={remaining === 0 && !isCounted ? "warning" : "textMuted"}
+      align="center"
+    >
+      {lines.join("\n")}
+    </Text>
+  );
+}

@@ -1,0 +1,69 @@
+import { groupBy } from "@/src/domain/groupBy";
+import type { Invoice } from "@/src/domain/invoices/invoice";
+import type { MonthSpending } from "@/src/domain/spending/spending";
+
+import { listInvoiceMonths } from "./exportScope";
+
+export interface MonthOption extends MonthSpending {
+  invoiceCount: number;
+}
+
+export interface YearOptions {
+  year: string;
+  months: MonthOption[];
+}
+
+/** Selects or clears several months at once. */
+export interface MonthShortcut {
+  /** Null for the whole year. */
+  quarter: number | null;
+  /** Includes months without expenses, which can have invoices for the accountant's pack. */
+  monthKeys: string[];
+  isSelected: boolean;
+}
+
+/** Lists the months that have expenses or `invoices`, newest first. */
+export function listMonthOptions(
+  spending: readonly MonthSpending[],
+  invoices: readonly Invoice[],
+): YearOptions[] {
+  const spendingByMonth = new Map(spending.map((month) => [month.monthKey, month]));
+  const invoiceMonths = groupBy(invoices.flatMap(listInvoiceMonths), (monthKey) => monthKey);
+  const months = [...new Set([...spendingByMonth.keys(), ...invoiceMonths.keys()])]
+    .sort()
+    .reverse()
+    .map((monthKey) => ({
+      ...(spendingByMonth.get(monthKey) ?? { monthKey, expenseCount: 0, currencies: [] }),
+      invoiceCount: invoiceMonths.get(monthKey)?.length ?? 0,
+    }));
+  return [...groupBy(months, ({ monthKey }) => monthKey.slice(0, 4))].map(([year, yearMonths]) => ({
+    year,
+    months: yearMonths,
+  }));
+}
+
+/** Returns the whole year, then each quarter that has a month to export. */
+export function listMonthShortcuts(
+  { year, months }: YearOptions,
+  selectedMonths: ReadonlySet<string>,
+): MonthShortcut[] {
+  const yearMonthKeys = Array.from(
+    { length: 12 },
+    (_, index) => `${year}-${String(index + 1).padStart(2, "0")}`,
+  );
+  return [null, 1, 2, 3, 4].flatMap((quarter) => {
+    const monthKeys = quarter ? yearMonthKeys.slice(3 * (quarter - 1), 3 * quarter) : yearMonthKeys;
+    const options = months.filter(({ monthKey }) => monthKeys.includes(monthKey));
+    const isSelected = options.every(({ monthKey }) => selectedMonths.has(monthKey));
+    return options.length > 0 ? { quarter, monthKeys, isSelected } : [];
+  });
+}
+
+export function setMonthsSelected(
+  selectedMonths: ReadonlySet<string>,
+  monthKeys: readonly string[],
+  isSelected: boolean,
+): ReadonlySet<string> {
+  const otherMonths = [...selectedMonths].filter((monthKey) => !monthKeys.includes(monthKey));
+  return new Set(isSelected ? [...otherMonths, ...monthKeys] : otherMonths);
+}

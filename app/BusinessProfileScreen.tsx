@@ -1,5 +1,64 @@
-import { Screen } from "@/components/layout/Screen";
+import { useNavigation } from "@react-navigation/native";
+import { useFormState } from "react-hook-form";
+import { toast } from "sonner-native";
+
+import { Button } from "@/components/base/Button";
+import { Text } from "@/components/base/Text";
+import { AddressField, EmailField, NameField, TaxIdField } from "@/components/clients/PartyFields";
+import { FieldMessage } from "@/components/form/FieldFrame";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ScrollScreen } from "@/components/layout/ScrollScreen";
+import { DocumentFields } from "@/components/profile/DocumentFields";
+import { LogoPicker } from "@/components/profile/LogoPicker";
+import { PaymentFields } from "@/components/profile/PaymentFields";
+import { DiscardChangesSheet } from "@/components/sheet/DiscardChangesSheet";
+import { type ProfileFields, requiresCertification } from "@/src/domain/invoices/profileForm";
+import { useAsyncTask } from "@/src/hooks/useAsyncTask";
+import { useProfileActions } from "@/src/hooks/useInvoiceActions";
+import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
+import { useProfileForm } from "@/src/hooks/useProfileForm";
+import { useText } from "@/src/hooks/useText";
 
 export function BusinessProfileScreen() {
-  return <Screen>{null}</Screen>;
+  const { t, regionalFormat } = useText();
+  const navigation = useNavigation();
+  const { updateProfile } = useProfileActions();
+  const { control, handleSubmit } = useProfileForm();
+  const { isDirty } = useFormState({ control });
+  const guard = useLeaveGuard(isDirty);
+
+  async function saveFields(fields: ProfileFields) {
+    await updateProfile(fields);
+    toast.success(t("invoices.profile.saved"));
+    guard.allowLeave();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+  const saveTask = useAsyncTask(() =>
+    handleSubmit(saveFields, () => toast.error(t("common.fixErrors")))(),
+  );
+
+  return (
+    <ScrollScreen
+      isForm
+      header={<ScreenHeader title={t("invoices.profile.title")} />}
+      footer={
+        <Button label={t("common.save")} isBusy={saveTask.isRunning} onPress={saveTask.run} />
+      }
+    >
+      <Text variant="small" color="textMuted" align="center">
+        {t("invoices.profile.help")}
+      </Text>
+      <LogoPicker />
+      {requiresCertification(regionalFormat.region) && (
+        <FieldMessage warning={t("invoices.profile.notCertified")} />
+      )}
+      <NameField control={control} name="name" label={t("invoices.profile.name")} />
+      <AddressField control={control} name="address" />
+      <EmailField control={control} name="email" />
+      <TaxIdField control={control} name="taxId" />
+      <PaymentFields control={control} />
+      <DocumentFields control={control} />
+      <DiscardChangesSheet guard={guard} />
+    </ScrollScreen>
+  );
 }

@@ -1,7 +1,22 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 
-import { Screen } from "@/components/layout/Screen";
+import { NotFound } from "@/components/content/NotFound";
+import { InvoiceEditor } from "@/components/invoiceEditor/InvoiceEditor";
+import { useStore } from "@/src/hooks/useStore";
 
-export function InvoiceEditorScreen(_props: StaticScreenProps<{ invoiceId?: string } | undefined>) {
-  return <Screen>{null}</Screen>;
+/** Edits `invoiceId` or duplicates `templateId`. With neither, it starts a new invoice. */
+export function InvoiceEditorScreen({
+  route,
+}: StaticScreenProps<{ invoiceId?: string; templateId?: string } | undefined>) {
+  const { invoiceId, templateId } = route.params ?? {};
+  const sourceId = invoiceId ?? templateId;
+  const source = useStore((state) =>
+    sourceId === undefined ? undefined : state.invoices.get(sourceId),
+  );
+
+  if (sourceId === undefined) return <InvoiceEditor />;
+  if (!source) return <NotFound />;
+  if (invoiceId === undefined)
+    return <InvoiceEditor key={`duplicate ${sourceId}`} template={source} />;
+  return <InvoiceEditor key={sourceId} original={source} />;
 }

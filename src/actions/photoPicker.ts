@@ -1,6 +1,7 @@
 import type { Settings } from "@/src/domain/settings";
 
 import type { ActionContext } from "./actionContext";
+import { saveLogo } from "./invoices/profile";
 import { captureReceipt } from "./scan/captureReceipt";
 import type { ScanContext } from "./scan/scanQueue";
 import { updateSettings } from "./updateSettings";
@@ -22,5 +23,6 @@ export async function recoverPickedPhotos(context: ScanContext): Promise<void> {
   const { photoPickPurpose } = context.store.getState().settings;
   for (const uri of await context.services.pickers.recoverPickedPhotos()) {
     if (photoPickPurpose === "receipt") await captureReceipt(context, uri, "photo");
+    else await saveLogo(context, uri);
   }
 }

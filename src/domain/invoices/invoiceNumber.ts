@@ -1,3 +1,4 @@
+import type { BusinessProfile } from "./businessProfile";
 import type { Invoice } from "./invoice";
 import { createMatchKey } from "./matchKey";
 
@@ -28,7 +29,8 @@ export function isNumberUsed(invoices: Invoices, number: string, invoiceId: stri
 }
 
 /** Moves `nextInvoiceNo` past `number`. A number in another format leaves the sequence unchanged. */
-export function advanceSequence(nextInvoiceNo: number, number: string): number {
+export function advanceSequence(profile: BusinessProfile, number: string): BusinessProfile {
   const digits = SEQUENCE_PATTERN.exec(createMatchKey(number))?.[1];
-  return digits === undefined ? nextInvoiceNo : Math.max(nextInvoiceNo, Number(digits) + 1);
+  if (digits === undefined) return profile;
+  return { ...profile, nextInvoiceNo: Math.max(profile.nextInvoiceNo, Number(digits) + 1) };
 }

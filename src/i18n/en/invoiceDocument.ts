@@ -1,1 +1,32 @@
-export const invoiceDocument = {};
+export const invoiceDocument = {
+  title: "Invoice",
+  proFormaTitle: "Pro forma invoice",
+  number: "No. %{number}",
+  from: "From",
+  billTo: "Bill to",
+  taxId: "Tax ID: %{taxId}",
+  issueDate: "Issue date",
+  supplyDate: "Supply date",
+  dueDate: "Due date",
+  amountDue: "Amount due",
+  subtotal: "Subtotal",
+  tax: "Tax (%{rate}%)",
+  total: "Total",
+  notes: "Notes",
+  payment: "How to pay",
+  payee: "Payee",
+  reference: "Reference",
+  scanToPay: "Scan the code with your banking app to pay.",
+  page: "Page %{page} of %{pageCount}",
+  labeledValue: "%{label}: %{value}",
+  reminder: {
+    subject: "Reminder: invoice %{number}",
+    greeting: "Hello,",
+    upcoming:
+      "This is a friendly reminder that invoice %{number} of %{issueDate}, for %{total}, is due on %{dueDate}.",
+    overdue:
+      "This is a friendly reminder that invoice %{number} of %{issueDate}, for %{total}, was due on %{dueDate}. I would be grateful if you could arrange payment in the next few days.",
+    alreadyPaid: "If you have already paid, thank you, and please ignore this message.",
+    closing: "Kind regards,",
+  },
+};

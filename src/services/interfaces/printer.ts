@@ -5,7 +5,8 @@ export interface PageSetup {
 }
 
 export interface Printer {
-  /** Returns the URI of a temporary PDF. */
+  /** Prints `html` without page margins, and returns the URI of a temporary PDF. */
   createPdf(html: string, page: PageSetup): Promise<string>;
+  /** Also resolves when the user cancels. */
   openPrintPreview(pdfUri: string): Promise<void>;
 }

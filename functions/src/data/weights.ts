@@ -5,6 +5,7 @@ import type { Keyword } from "./languages/language";
 
 export const COUNTRY_WEIGHTS = {
   prior: 1,
+  /** A fiscal code or an embedded invoice names the country. */
   isDeclared: 12,
   isDeviceRegion: 4,
   languageMismatch: -7,
@@ -18,6 +19,7 @@ export const COUNTRY_WEIGHTS = {
   hasDomain: 4.5,
   hasTaxRate: 1,
   ownCurrencyShare: 4,
+  /** A sign such as CHF or R$, in which sellers elsewhere do not bill. */
   hasLocalOnlyCurrency: 3,
   logDateOrderProbability: 0.8,
 };
@@ -27,6 +29,7 @@ export const CURRENCY_WEIGHTS = {
   isStructured: 12,
   logUniqueSignCount: 3.2,
   logSharedSignCount: 2,
+  /** "$14.00 CAD". */
   hasCodeBesideSharedSign: 3,
   hasCode: 1.5,
   hasCodeOnTotalRow: 0.5,
@@ -43,13 +46,16 @@ export const DATE_LABEL_WEIGHTS: Partial<Record<Keyword, number>> = {
 
 export const DATE_WEIGHTS = {
   label: 1,
+  /** This reading's share among the valid readings of the same printed date. */
   logOrderShare: 1,
+  /** How usual any of those readings is in the country. */
   logFormatProbability: 0.5,
   isLoose: -2,
   isRepaired: -3,
   followsInvoiceTitle: 0.8,
   hasTime: 2,
   isFirst: 1,
+  /** One of several dated rows with a price, as on a hotel's folio. */
   isLedgerEntry: -4,
   isInRange: -2.5,
   isInSentence: -1.5,
@@ -78,11 +84,11 @@ export const TOTAL_LABEL_WEIGHTS: Record<AmountRole, number> = {
   subtotal: 1.5,
   net: 1,
   cash: 1,
-  count: 0,
   rounding: 0.5,
-  unitPrice: -1,
+  count: 0,
   tax: 0,
   fee: 0,
+  unitPrice: -1,
   tip: -2,
   discount: -3,
   change: -3,
@@ -91,6 +97,9 @@ export const TOTAL_LABEL_WEIGHTS: Record<AmountRole, number> = {
   suggestion: -3,
   otherFigure: -3,
 };
+
+/** A label that is not beside its amount counts for this fraction of its weight. */
+export const DISTANT_LABEL_FACTOR = 0.6;
 
 export const TOTAL_WEIGHTS = {
   label: 1,
@@ -104,10 +113,14 @@ export const TOTAL_WEIGHTS = {
   isTall: 0.7,
   equalsPaymentMinusChange: 3.5,
   equalsItemSum: 1,
+  /** An earlier total plus a tip, fee or rounding, or minus a discount. */
   isAdjustedTotal: 2,
+  /** That earlier total. */
   isSuperseded: -3,
   isRemainingBalance: -5,
+  /** Another total plus the change. */
   isTendered: -2,
+  /** The total of one section or one tax rate. */
   isPartOfTotal: -2.5,
   precedesTax: -3.5,
   includesSuggestedTip: -6,
@@ -117,6 +130,7 @@ export const TOTAL_WEIGHTS = {
   isAlternativeReading: -0.3,
   isUnprinted: -3.5,
   derivationCount: 3.3,
+  /** Nearly ties with a clearly read total, so that one is kept and flagged. */
   resemblesTotal: 5,
   resemblesUnclearTotal: 1.5,
 };
@@ -134,12 +148,13 @@ export const TAX_LINE_WEIGHTS = {
   isOnTaxRow: 1.5,
   matchesRowRate: 3,
   matchesKnownRate: 0.6,
-  isOnTotalRow: 0.6,
+  isOnTotalRow: 1.5,
   completesRowSum: 2,
   completesColumnSum: 1,
   isBesideTaxRow: 0.4,
   hasRate: 0.5,
   isLargestOnRow: -2.5,
+  /** A rate that is printed without a percent sign. */
   isRate: -3,
   isLocalTaxBesideVat: -4,
 };
@@ -148,17 +163,20 @@ export const TAX_WEIGHTS = {
   bias: -0.5,
   lineScore: 0.8,
   isStructured: 10,
+  /** Computed from a fiscal code's gross amounts; the printed tax may be a cent off. */
   isComputedFromCode: 1,
   isRepeated: 0.5,
   addsDuplicate: -2,
   isLedgerSum: 6.5,
   isAlternativeReading: -0.5,
   isZero: -0.5,
+  /** The total minus a net amount, where no tax line gives that value. */
   isDifference: -2,
   isUnprintedDifferenceWithLabel: 2.5,
 };
 
 export const SUM_WEIGHTS = {
+  /** Total minus tax is printed as a net amount, apart from tips, fees and discounts. */
   netIsLabeled: 4.5,
   netIsPrinted: 2.5,
   matchesSeveralRates: 4.5,
@@ -166,6 +184,7 @@ export const SUM_WEIGHTS = {
   matchesRegionalRate: 1,
   omitsTaxLine: -1,
   omitsVerifiedTaxLine: -2,
+  /** The only printed net amount is neither total minus tax nor the total. */
   leavesNetUnexplained: -1,
   isTaxTooHigh: -8,
 };

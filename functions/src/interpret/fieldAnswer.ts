@@ -11,5 +11,5 @@ export interface FieldAnswer<Value> extends Assessment {
   value: Value | null;
 }
 
-/** The factor on the confidence of a value that another source contradicts. */
-export const CONTRADICTED_CONFIDENCE = 0.5;
+/** The factor on the confidence of a value that is inferred or contradicted. */
+export const DOUBT_FACTOR = 0.5;

@@ -1,9 +1,9 @@
 import { type AmountIndex, createAmountIndex } from "./amountIndex";
 import { labelAmounts } from "./labelAmounts";
-import { MAX_TAX_PERCENT } from "./taxArithmetic";
 import type { StructuredFacts } from "../structured/structuredFacts";
 import { hasKeyword } from "../tag/resolveRole";
 import type { TaggedDocument } from "../tag/taggedDocument";
+import { MAX_TAX_PERCENT } from "./tax/taxArithmetic";
 
 /** What other stages have found out about the amounts. */
 export interface AmountClues {

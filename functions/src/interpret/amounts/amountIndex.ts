@@ -10,28 +10,33 @@ export interface AmountIndex {
   amounts: LabeledAmount[];
   amountsByRow: LabeledAmount[][];
   getOccurrences: (magnitude: number) => LabeledAmount[];
+  isPrinted: (magnitude: number) => boolean;
   hasRole: (magnitude: number, roles: RoleList) => boolean;
-  /** Returns the distinct magnitudes that are printed with one of `roles`, in reading order. */
+  /** Returns the last few distinct magnitudes that have one of `roles`, in reading order. */
   listValues: (roles: RoleList) => number[];
 }
 
 export function createAmountIndex(amountsByRow: LabeledAmount[][]): AmountIndex {
   const amounts = amountsByRow.flat();
-  const amountsByMagnitude = groupBy(amounts, ({ value }) => Math.abs(value));
   const labeledAmounts = amounts.filter(({ role }) => role !== null);
+  const amountsByMagnitude = groupBy(amounts, ({ value }) => Math.abs(value));
   const getOccurrences = (magnitude: number) => amountsByMagnitude.get(magnitude) ?? [];
   return {
     amounts,
     amountsByRow,
     getOccurrences,
-    hasRole: (magnitude, roles) => filterByRole(getOccurrences(magnitude), roles).length > 0,
+    isPrinted: (magnitude) => amountsByMagnitude.has(magnitude),
+    hasRole: (magnitude, roles) =>
+      getOccurrences(magnitude).some(({ role }) => roles.includes(role)),
     listValues: (roles) =>
-      [...new Set(filterByRole(labeledAmounts, roles).map(({ value }) => Math.abs(value)))].slice(
-        -MAX_VALUE_COUNT,
-      ),
+      [...new Set(listMagnitudes(filterByRole(labeledAmounts, roles)))].slice(-MAX_VALUE_COUNT),
   };
 }
 
 export function filterByRole(amounts: LabeledAmount[], roles: RoleList): LabeledAmount[] {
   return amounts.filter(({ role }) => roles.includes(role));
+}
+
+export function listMagnitudes(amounts: LabeledAmount[]): number[] {
+  return amounts.map(({ value }) => Math.abs(value));
 }

@@ -1,12 +1,13 @@
+import { NET_ROLES } from "../../data/amountRoles";
 import { sumAmounts } from "../arithmetic";
-import { CONTRADICTED_CONFIDENCE, type FieldAnswer } from "../fieldAnswer";
+import { DOUBT_FACTOR, type FieldAnswer } from "../fieldAnswer";
 import { type AmountClues, createAmountContext } from "./amountContext";
-import { assessTax, assessTotal } from "./assessAmounts";
 import { detectRefund } from "./detectRefund";
 import { findTip } from "./findTip";
 import { reconcileAmounts } from "./reconcileAmounts";
-import { NET_ROLES } from "../../data/amountRoles";
 import type { TaggedDocument } from "../tag/taggedDocument";
+import { assessTax } from "./tax/assessTax";
+import { assessTotal } from "./total/assessTotal";
 
 export interface AmountAnswers {
   total: FieldAnswer<number>;
@@ -42,7 +43,7 @@ export function answerAmounts(document: TaggedDocument, clues: AmountClues): Amo
     total: {
       ...totalAssessment,
       value: applySign(total),
-      confidence: totalAssessment.confidence * (refund === "implied" ? CONTRADICTED_CONFIDENCE : 1),
+      confidence: totalAssessment.confidence * (refund === "implied" ? DOUBT_FACTOR : 1),
     },
     tax: { value: applySign(tax), ...taxAssessment },
     subtotal: {

@@ -4,10 +4,10 @@ import { isSameAmount, sumAmounts } from "../arithmetic";
 import type { Features } from "../scoring";
 import type { AmountContext } from "./amountContext";
 import type { AmountIndex } from "./amountIndex";
-import type { TaxLine } from "./findTaxLines";
-import type { TaxCandidate } from "./proposeTaxes";
-import type { TotalCandidate } from "./proposeTotals";
-import { isPlausibleTax, isTaxOfGross } from "./taxArithmetic";
+import type { TaxLine } from "./tax/findTaxLines";
+import type { TaxCandidate } from "./tax/proposeTaxes";
+import { isPlausibleTax, isTaxOfGross } from "./tax/taxArithmetic";
+import type { TotalCandidate } from "./total/proposeTotals";
 
 export type SumFeatures = Features<keyof typeof SUM_WEIGHTS>;
 
@@ -29,8 +29,7 @@ export function createSumChecker(context: AmountContext, taxLines: TaxLine[]) {
     if (nets.some((net) => index.hasRole(net, ANY_NET_ROLES))) return { netIsLabeled: true };
     return {
       netIsPrinted:
-        index.getOccurrences(sumAmounts([total, -tax])).length > 0 ||
-        nets.some((net) => itemSums.includes(net)),
+        index.isPrinted(sumAmounts([total, -tax])) || nets.some((net) => itemSums.includes(net)),
       leavesNetUnexplained: statedNets.length === 1 && statedNets[0] !== total,
     };
   }

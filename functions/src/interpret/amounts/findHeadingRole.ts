@@ -1,4 +1,4 @@
-import type { AmountRole } from "../../data/amountRoles";
+import type { AmountRole, RoleList } from "../../data/amountRoles";
 import { type Bounds, type Cell, getHorizontalExtent, isOverlapping } from "../layout/row";
 import { resolveRole } from "../tag/resolveRole";
 import type { TaggedAmount, TaggedRow } from "../tag/taggedDocument";
@@ -10,7 +10,7 @@ const MAX_HEADING_DISTANCE = 5;
 /** Largest horizontal gap between an amount and its column heading, in text heights. */
 const MAX_HEADING_GAP = 1;
 /** Over a row with words, any other heading belongs to the item table: "Total" is the line's. */
-const TAX_TABLE_ROLES = new Set<AmountRole | null>(["net", "tax", "taxEstimate"]);
+const TAX_TABLE_ROLES: RoleList = ["net", "tax", "taxEstimate"];
 
 /** Returns the role of the column heading above `price`. */
 export function findHeadingRole(
@@ -33,7 +33,7 @@ export function findHeadingRole(
       ? heading.cells[row.cells.indexOf(price.cell)]
       : findNearest(heading.cells, price);
   const role = cell ? getCellRole(heading, cell, row, price) : null;
-  return !row.hasWords || TAX_TABLE_ROLES.has(role) ? role : null;
+  return !row.hasWords || TAX_TABLE_ROLES.includes(role) ? role : null;
 }
 
 /** A cell that spans several prices is several headings that OCR joined. */

@@ -3,9 +3,9 @@ import { NO_TOTAL_SCORE, SUM_WEIGHTS } from "../../data/weights";
 import { addProbabilities, scoreFeatures } from "../scoring";
 import type { AmountContext } from "./amountContext";
 import { createSumChecker, type SumFeatures } from "./checkSums";
-import { findTaxLines } from "./findTaxLines";
-import { deriveTaxes, NO_TAX, proposeTaxes, type TaxCandidate } from "./proposeTaxes";
-import { proposeTotals, type TotalCandidate } from "./proposeTotals";
+import { findTaxLines } from "./tax/findTaxLines";
+import { deriveTaxes, NO_TAX, proposeTaxes, type TaxCandidate } from "./tax/proposeTaxes";
+import { proposeTotals, type TotalCandidate } from "./total/proposeTotals";
 
 export interface Combination {
   total: TotalCandidate;

@@ -1,5 +1,5 @@
 import { DATE_WEIGHTS, NO_DATE_SCORE } from "../../data/weights";
-import { CONTRADICTED_CONFIDENCE, type FieldAnswer } from "../fieldAnswer";
+import { DOUBT_FACTOR, type FieldAnswer } from "../fieldAnswer";
 import type { Cell } from "../layout/row";
 import { estimateReadConfidence, isClearlyRead } from "../readConfidence";
 import { addProbabilities, scoreFeatures, sortByScore } from "../scoring";
@@ -50,8 +50,7 @@ export function answerDate(
   return {
     value: best.date,
     confidence:
-      best.probability *
-      (isContradicted || isImplausible ? CONTRADICTED_CONFIDENCE : readConfidence),
+      best.probability * (isContradicted || isImplausible ? DOUBT_FACTOR : readConfidence),
     sourceCells: best.cells,
   };
 }

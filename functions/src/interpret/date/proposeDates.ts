@@ -1,8 +1,8 @@
-import { estimateDateOrders } from "./estimateDateOrders";
 import type { Keyword } from "../../data/languages/language";
 import { DATE_LABEL_WEIGHTS, DATE_WEIGHTS } from "../../data/weights";
 import { type Cell, getHorizontalExtent, isOverlapping } from "../layout/row";
 import { scoreFeatures } from "../scoring";
+import { estimateDateOrders } from "./estimateDateOrders";
 import { hasKeyword } from "../tag/resolveRole";
 import type { TaggedDate, TaggedDocument, TaggedRow } from "../tag/taggedDocument";
 

@@ -8,21 +8,12 @@ import { tagAmounts } from "./tagAmounts";
 import type { TaggedDocument, TaggedKeyword, TaggedRow } from "./taggedDocument";
 import { tokenizeText, type Tokens } from "./tokenizeText";
 import { voteOnLanguage } from "./voteOnLanguage";
-import type { AmountRole } from "../../data/amountRoles";
+import { type RoleList, TOTAL_ROLES } from "../../data/amountRoles";
 import type { Row } from "../layout/row";
 
 const MIN_COUNTRY_PROBABILITY = 0.5;
 /** A price is expected after these labels, however badly it was read. */
-const PRICED_ROLES = new Set<AmountRole | null>([
-  "total",
-  "grandTotal",
-  "due",
-  "gross",
-  "taxOrGross",
-  "subtotal",
-  "cash",
-  "change",
-]);
+const PRICED_ROLES: RoleList = [...TOTAL_ROLES, "subtotal", "cash", "change"];
 
 /** Marks amounts, dates, rates and labels, and votes on the language and the country. */
 export function tagDocument(rows: Row[], hints: CountryHints): TaggedDocument {
@@ -50,7 +41,7 @@ function tagRow(row: Row & Tokens, keywords: TaggedKeyword[], priceFormat: Price
   const amounts = tagAmounts(row, priceFormat);
   const prices = amounts.filter(({ isMonetary }) => isMonetary);
   const lacksPrice =
-    prices.length === 0 && PRICED_ROLES.has(role) && !hasKeyword({ keywords }, "count");
+    prices.length === 0 && PRICED_ROLES.includes(role) && !hasKeyword({ keywords }, "count");
   const damagedPrice = lacksPrice ? findDamagedPrice(row, priceFormat) : null;
   const alternativeDates = row.cells.flatMap(({ alternatives, start, end }) =>
     alternatives.flatMap(({ text }) =>

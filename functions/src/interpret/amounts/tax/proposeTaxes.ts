@@ -1,9 +1,9 @@
-import { TAX_WEIGHTS } from "../../data/weights";
-import { sumAmounts } from "../arithmetic";
-import { scoreFeatures, sortByScore } from "../scoring";
-import type { AmountContext } from "./amountContext";
+import { NET_ROLES } from "../../../data/amountRoles";
+import { TAX_WEIGHTS } from "../../../data/weights";
+import { sumAmounts } from "../../arithmetic";
+import { scoreFeatures, sortByScore } from "../../scoring";
+import type { AmountContext } from "../amountContext";
 import type { TaxLine } from "./findTaxLines";
-import { NET_ROLES } from "../../data/amountRoles";
 
 export interface TaxCandidate {
   /** A magnitude, or null where the document states no tax. */
@@ -11,11 +11,13 @@ export interface TaxCandidate {
   /** Each run of consecutive tax lines that adds up to `value`. */
   runs: TaxLine[][];
   /** True where `value` is only the difference between the total and a net amount. */
-  isDerived: boolean;
+  isDerived?: boolean;
+  /** True where a fiscal code or an embedded invoice gives `value`. */
+  isStated?: boolean;
   score: number;
 }
 
-export const NO_TAX: TaxCandidate = { value: null, runs: [], isDerived: false, score: 0 };
+export const NO_TAX: TaxCandidate = { value: null, runs: [], score: 0 };
 
 const MAX_RUN_LENGTH = 5;
 /** Largest difference in row index between consecutive lines of one run. */
@@ -25,9 +27,8 @@ const MAX_LINE_COUNT = 24;
 
 /** Proposes each tax line and each sum of consecutive ones, best first. */
 export function proposeTaxes(lines: TaxLine[], { facts }: AmountContext): TaxCandidate[] {
-  // A hotel folio posts each night's taxes on dated rows, often without their sum.
-  const ledger = lines.filter(({ amount }) => amount.row.dates.length > 0 && !amount.isAlternative);
-  const runs = [...listRuns(lines.slice(-MAX_LINE_COUNT)), ...(ledger.length > 1 ? [ledger] : [])];
+  const ledger = findLedger(lines);
+  const runs = [...listRuns(lines.slice(-MAX_LINE_COUNT)), ...(ledger ? [ledger] : [])];
   const sumRun = (run: TaxLine[]) => sumAmounts(run.map(({ value }) => value));
   const statedTaxes = facts.flatMap(({ tax, isTaxDerived = false }) =>
     tax === undefined ? [] : [{ value: Math.abs(tax), isTaxDerived }],
@@ -44,7 +45,7 @@ export function proposeTaxes(lines: TaxLine[], { facts }: AmountContext): TaxCan
           0,
           ...matchingRuns.map((run) => Math.min(3, ...run.map(({ score }) => score))),
         ),
-        isLedgerSum: matchingRuns.includes(ledger),
+        isLedgerSum: matchingRuns.some((run) => run === ledger),
         isRepeated: matchingRuns.length > 1,
         addsDuplicate: matchingRuns.length > 0 && matchingRuns.every(hasDuplicate),
         isAlternativeReading:
@@ -57,7 +58,7 @@ export function proposeTaxes(lines: TaxLine[], { facts }: AmountContext): TaxCan
       return {
         value,
         runs: matchingRuns,
-        isDerived: false,
+        isStated: stated !== undefined,
         score: scoreFeatures(features, TAX_WEIGHTS),
       };
     }),
@@ -83,6 +84,14 @@ export function deriveTaxes(
       { value, runs: [], isDerived: !isPrinted, score: scoreFeatures(features, TAX_WEIGHTS) },
     ];
   });
+}
+
+/** A hotel folio without a tax table posts each night's taxes on dated rows, and not their sum. */
+function findLedger(lines: TaxLine[]): TaxLine[] | null {
+  const entries = lines.filter(
+    ({ amount }) => amount.row.dates.length > 0 && amount.isLabelInline && !amount.isAlternative,
+  );
+  return entries.length > 1 && !lines.some(({ isVerified }) => isVerified) ? entries : null;
 }
 
 function listRuns(lines: TaxLine[]): TaxLine[][] {

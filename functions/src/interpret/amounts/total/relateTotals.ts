@@ -1,7 +1,7 @@
-import type { AmountIndex } from "./amountIndex";
-import type { AmountRole } from "../../data/amountRoles";
-import { NET_ROLES, PAYMENT_ROLES, TOTAL_ROLES } from "../../data/amountRoles";
-import { sumAmounts } from "../arithmetic";
+import { NET_ROLES, PAYMENT_ROLES, type RoleList, TOTAL_ROLES } from "../../../data/amountRoles";
+import { sumAmounts } from "../../arithmetic";
+import type { AmountIndex } from "../amountIndex";
+import type { TotalFeatures } from "./proposeTotals";
 
 /** The totals that arithmetic over other labeled amounts arrives at. */
 export interface TotalRelations {
@@ -17,13 +17,13 @@ export interface TotalRelations {
   adjustments: { before: number; after: number }[];
 }
 
-const SUMMARY_ROLES = new Set<AmountRole | null>([
+const SUMMARY_ROLES: RoleList = [
   ...TOTAL_ROLES,
   ...PAYMENT_ROLES,
   ...NET_ROLES,
   "amount",
   "rounding",
-]);
+];
 
 export function relateTotals(index: AmountIndex, taxes: number[]): TotalRelations {
   const totals = index.listValues([...TOTAL_ROLES, ...NET_ROLES, "amount"]);
@@ -57,12 +57,31 @@ export function relateTotals(index: AmountIndex, taxes: number[]): TotalRelation
   };
 }
 
+export function describeRelations(
+  value: number,
+  relations: TotalRelations,
+  index: AmountIndex,
+): TotalFeatures {
+  const isPaidAmount = relations.paymentMinusChange.includes(value);
+  return {
+    equalsPaymentMinusChange: isPaidAmount,
+    isRemainingBalance:
+      !isPaidAmount && relations.totalMinusPayment.includes(value) && index.hasRole(value, ["due"]),
+    isTendered: relations.totalPlusChange.includes(value),
+    isPartOfTotal: relations.totalMinusPart.includes(value),
+    isAdjustedTotal: relations.adjustments.some(({ after }) => after === value),
+    isSuperseded: relations.adjustments.some(({ before }) => before === value),
+    includesSuggestedTip:
+      relations.amountPlusSuggestedTip.includes(value) && !index.hasRole(value, PAYMENT_ROLES),
+  };
+}
+
 /** Returns the first row on which `value` stands as a sum rather than as the price of an item. */
 function findSummaryRowIndex(index: AmountIndex, value: number): number | undefined {
   return index
     .getOccurrences(value)
     .find(({ role, row, isLabelInline }) =>
-      isLabelInline ? SUMMARY_ROLES.has(role) : !row.hasWords && row.prices.length === 1,
+      isLabelInline ? SUMMARY_ROLES.includes(role) : !row.hasWords && row.prices.length === 1,
     )?.row.index;
 }
 

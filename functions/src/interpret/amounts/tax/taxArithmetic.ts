@@ -1,4 +1,4 @@
-import { isSameAmount } from "../arithmetic";
+import { isSameAmount } from "../../arithmetic";
 
 /** The highest VAT rate is Hungary's 27 %. */
 export const MAX_TAX_PERCENT = 28;

@@ -1,0 +1,38 @@
+import { TOTAL_ROLES } from "../../../data/amountRoles";
+import { type Assessment, DOUBT_FACTOR } from "../../fieldAnswer";
+import { estimateReadConfidence, isClearlyRead } from "../../readConfidence";
+import { sumProbabilities } from "../../scoring";
+import type { AmountContext } from "../amountContext";
+import { filterByRole } from "../amountIndex";
+import type { Combination } from "../reconcileAmounts";
+
+/** Takes the confidence from the lead over other totals, and from the OCR where no sum confirms. */
+export function assessTotal(
+  best: Combination,
+  combinations: Combination[],
+  { index, facts }: AmountContext,
+): Assessment {
+  const { value, isDerived, features } = best.total;
+  const cells = index.getOccurrences(value).map(({ cell }) => cell);
+  const labeledCells = filterByRole(index.amounts, TOTAL_ROLES).map(({ cell }) => cell);
+  const sourcesDisagree = features.isStructured
+    ? features.isUnprinted && labeledCells.some(isClearlyRead)
+    : facts.some(({ total }) => total !== undefined);
+
+  let confidence = sumProbabilities(combinations, ({ total }) => total === best.total);
+  if (isDerived || sourcesDisagree) confidence *= DOUBT_FACTOR;
+  else if (!isConfirmed(best)) confidence *= estimateReadConfidence(cells);
+  return { confidence, sourceCells: [...cells, ...labeledCells] };
+}
+
+function isConfirmed({ total, features }: Combination): boolean {
+  const { isStructured, equalsPaymentMinusChange, equalsItemSum, isAdjustedTotal } = total.features;
+  return [
+    isStructured,
+    equalsPaymentMinusChange,
+    equalsItemSum,
+    isAdjustedTotal,
+    features.netIsLabeled,
+    features.netIsPrinted,
+  ].some(Boolean);
+}

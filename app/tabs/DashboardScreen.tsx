@@ -1,5 +1,75 @@
-import { Screen } from "@/components/layout/Screen";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { BackupReminder } from "@/components/backup/BackupReminder";
+import { IconButton } from "@/components/base/IconButton";
+import { DraftsNotice } from "@/components/dashboard/DraftsNotice";
+import { LatestExpenses } from "@/components/dashboard/LatestExpenses";
+import { MonthPicker } from "@/components/dashboard/MonthPicker";
+import { MonthTotals } from "@/components/dashboard/MonthTotals";
+import { OtherMonthNotice } from "@/components/dashboard/OtherMonthNotice";
+import { QuickActions } from "@/components/dashboard/QuickActions";
+import { SpendingCharts } from "@/components/dashboard/SpendingCharts";
+import { ScanPrompt } from "@/components/expenseList/ScanPrompt";
+import { ScrollScreen } from "@/components/layout/ScrollScreen";
+import { TabHeader } from "@/components/layout/TabHeader";
+import { ScansLeftNotice } from "@/components/scan/ScansLeftNotice";
+import { AdBanner } from "@/components/subscription/AdBanner";
+import { getMonthKey } from "@/src/domain/dates";
+import { useToday } from "@/src/hooks/useClock";
+import { useLatestExpenses, useSpending } from "@/src/hooks/useSpending";
+import { useText } from "@/src/hooks/useText";
 
 export function DashboardScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useText();
+  const navigation = useNavigation();
+  const currentMonthKey = getMonthKey(useToday());
+  // Null follows the current month, also when that changes while the app is open.
+  const [chosenMonthKey, setChosenMonthKey] = useState<string | null>(null);
+  const months = useSpending();
+  const latestExpenses = useLatestExpenses(chosenMonthKey);
+
+  const monthKey = chosenMonthKey ?? currentMonthKey;
+  const month = months.find((candidate) => candidate.monthKey === monthKey);
+  const showMonth = (key: string) => setChosenMonthKey(key === currentMonthKey ? null : key);
+
+  return (
+    <ScrollScreen
+      header={
+        <TabHeader title={t("common.tabs.Dashboard")}>
+          <IconButton
+            icon="settings-outline"
+            label={t("dashboard.settings")}
+            onPress={() => navigation.navigate("Settings")}
+          />
+        </TabHeader>
+      }
+    >
+      <MonthPicker
+        monthKey={monthKey}
+        currentMonthKey={currentMonthKey}
+        months={months}
+        onChange={showMonth}
+      />
+      <OtherMonthNotice shownMonthKey={monthKey} onShowMonth={showMonth} />
+      {month ? (
+        <>
+          <MonthTotals
+            month={month}
+            months={months}
+            isCurrentMonth={monthKey === currentMonthKey}
+          />
+          <QuickActions monthKey={monthKey} />
+        </>
+      ) : (
+        <ScanPrompt title={t("dashboard.empty.title")} message={t("dashboard.empty.message")} />
+      )}
+      <DraftsNotice />
+      <ScansLeftNotice />
+      {month && <SpendingCharts month={month} months={months} />}
+      <LatestExpenses expenses={latestExpenses} monthKey={chosenMonthKey} />
+      <BackupReminder />
+      <AdBanner />
+    </ScrollScreen>
+  );
 }

@@ -20,7 +20,7 @@ export function ActiveFilters({ filter, onChange }: FilterProps) {
   if (countFilterCriteria(filter) === 0) return null;
 
   return (
-    <ChipGroup role="group" label={t("expenses.filter.active")}>
+    <ChipGroup isScrolling role="group" label={t("expenses.filter.active")}>
       {filter.categoryIds.map((categoryId) => (
         <RemovableChip
           key={categoryId}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentProps } from "react";
 
 import { Button } from "@/components/base/Button";
 import { Chip } from "@/components/base/Chip";
@@ -94,7 +94,7 @@ function PeriodChips({ filter, onChange }: FilterProps) {
   const { t } = useText();
   const today = useToday();
   return (
-    <ChipField label={t("expenses.filter.period")}>
+    <ChipField isScrolling label={t("expenses.filter.period")}>
       {PERIODS.map((period) => {
         const range = getPeriodRange(period, today);
         const isSelected = isSameRange(filter, range);
@@ -137,12 +137,10 @@ function CurrencyChips({ filter, onChange }: FilterProps) {
   );
 }
 
-function ChipField({ label, children }: { label: string; children: ReactNode }) {
+function ChipField(props: ComponentProps<typeof ChipGroup>) {
   return (
-    <FieldFrame label={label}>
-      <ChipGroup role="group" label={label}>
-        {children}
-      </ChipGroup>
+    <FieldFrame label={props.label}>
+      <ChipGroup role="group" {...props} />
     </FieldFrame>
   );
 }

@@ -4,6 +4,7 @@ import {
   groupByMonth,
   type MonthGroup,
 } from "@/src/domain/expenses/monthGroups";
+import { listLatestInMonth, listRecentlySaved } from "@/src/domain/expenses/recentExpenses";
 import { type MonthSpending, summarizeSpending } from "@/src/domain/spending/spending";
 
 import { useStore } from "./useStore";
@@ -24,4 +25,10 @@ export function useSpending(): MonthSpending[] {
   const savedExpenses = useSavedExpenses();
   const defaultCurrency = useStore((state) => state.profile.defaultCurrency);
   return summarizeSpending(savedExpenses, defaultCurrency);
+}
+
+/** With a null `monthKey`, returns the expenses that were saved last, from any month. */
+export function useLatestExpenses(monthKey: string | null): SavedExpense[] {
+  const savedExpenses = useSavedExpenses();
+  return monthKey ? listLatestInMonth(savedExpenses, monthKey) : listRecentlySaved(savedExpenses);
 }

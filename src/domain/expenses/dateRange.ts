@@ -11,8 +11,16 @@ export const OPEN_RANGE: DateRange = { from: null, to: null };
 export const PERIODS = ["thisMonth", "lastMonth", "thisYear", "lastYear"] as const;
 export type Period = (typeof PERIODS)[number];
 
+export function getYear(monthKey: string): string {
+  return monthKey.slice(0, 4);
+}
+
+export function listMonthKeys(year: string): string[] {
+  return Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index));
+}
+
 function getYearRange(monthKey: string): DateRange {
-  const year = monthKey.slice(0, 4);
+  const year = getYear(monthKey);
   return { from: `${year}-01-01`, to: `${year}-12-31` };
 }
 

@@ -65,10 +65,14 @@ export function toggleFilterCategory(filter: ExpenseFilter, categoryId: string):
 export function createExpenseMatcher(filter: ExpenseFilter): (expense: Expense) => boolean {
   const { categoryIds, currency, from, to } = filter;
   const words = createSearchKey(filter.query).split(" ").filter(Boolean);
+  // Many expenses share a vendor.
+  const isMatchByVendor = new Map<string, boolean>();
 
-  function matchesQuery(vendor: string): boolean {
+  function matchVendor(vendor: string): boolean {
     const vendorKey = getVendorKey(vendor);
-    return words.every((word) => vendorKey.includes(word));
+    const isMatch = words.every((word) => vendorKey.includes(word));
+    isMatchByVendor.set(vendor, isMatch);
+    return isMatch;
   }
 
   return (expense) =>
@@ -76,5 +80,5 @@ export function createExpenseMatcher(filter: ExpenseFilter): (expense: Expense) 
     (to === null || (expense.date !== null && expense.date <= to)) &&
     (currency === null || expense.currency === currency) &&
     (categoryIds.length === 0 || categoryIds.includes(expense.categoryId)) &&
-    (words.length === 0 || matchesQuery(expense.vendor));
+    (words.length === 0 || (isMatchByVendor.get(expense.vendor) ?? matchVendor(expense.vendor)));
 }

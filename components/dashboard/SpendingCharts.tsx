@@ -1,0 +1,58 @@
+import { Fragment, useState } from "react";
+
+import { Chip } from "@/components/base/Chip";
+import { ChipGroup } from "@/components/base/ChipGroup";
+import { SectionHeader } from "@/components/content/SectionHeader";
+import type { MonthSpending } from "@/src/domain/spending/spending";
+import { useText } from "@/src/hooks/useText";
+
+import { CategoryBreakdown } from "./CategoryBreakdown";
+import { TrendCard } from "./TrendCard";
+import { useOpenExpenses } from "./useOpenExpenses";
+
+interface SpendingChartsProps {
+  month: MonthSpending;
+  months: readonly MonthSpending[];
+}
+
+/** The category breakdown and the trend, for one of the month's currencies at a time. */
+export function SpendingCharts({ month, months }: SpendingChartsProps) {
+  const { t } = useText();
+  const openExpenses = useOpenExpenses();
+  const [chosenCurrency, setChosenCurrency] = useState<string>();
+  const { monthKey, currencies } = month;
+  const spending = currencies.find(({ currency }) => currency === chosenCurrency) ?? currencies[0];
+  if (!spending) return null;
+
+  const hasSeveralCurrencies = currencies.length > 1;
+  const currencyParams = hasSeveralCurrencies ? { currency: spending.currency } : {};
+
+  return (
+    <>
+      <SectionHeader title={t("dashboard.categories.title")} />
+      {hasSeveralCurrencies && (
+        <ChipGroup isScrolling label={t("common.fields.currency")}>
+          {currencies.map(({ currency }) => (
+            <Chip
+              key={currency}
+              label={currency}
+              isSelected={currency === spending.currency}
+              onPress={() => setChosenCurrency(currency)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      {/* The key restarts the charts' animation. */}
+      <Fragment key={monthKey + spending.currency}>
+        <CategoryBreakdown
+          spending={spending}
+          onOpenCategory={(categoryId) =>
+            openExpenses({ categoryId, month: monthKey, ...currencyParams })
+          }
+        />
+        <SectionHeader title={t("dashboard.trend")} />
+        <TrendCard months={months} monthKey={monthKey} currency={spending.currency} />
+      </Fragment>
+    </>
+  );
+}

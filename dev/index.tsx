@@ -10,11 +10,13 @@ import { createBrowserServices } from "./browser/browserServices";
 import { EmptyAdSlot } from "./EmptyAdSlot";
 import { localBilling } from "./localBilling";
 import { DevWorkbench, shouldShowWorkbench } from "./workbench/DevWorkbench";
+import { getSimulatedNow } from "./workbench/simulatedBackground";
 
 const isBrowser = Platform.OS === "web";
 const createPlatformServices = isBrowser ? createBrowserServices : createDeviceServices;
 const services = {
   ...createPlatformServices(EXTRACTION_URL),
+  ...(isBrowser && { getNow: getSimulatedNow }),
   billing: localBilling,
   AdSlot: EmptyAdSlot,
 };

@@ -5,7 +5,7 @@ import type { ExtractionResult } from "../../contract/extraction";
 
 /** Stored with each expense. Change the version when the networks or their head change. */
 const OCR_MODEL = "pp-ocrv4-latin-1";
-const TEXT_LAYER_MODEL = "pdf-text-1";
+export const TEXT_LAYER_MODEL = "pdf-text-1";
 
 export interface ExtractionRequest {
   files: Uint8Array[];

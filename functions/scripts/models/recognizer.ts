@@ -1,36 +1,32 @@
-import { readFile } from "node:fs/promises";
+import path from "node:path";
 
-import { foldBackbone } from "./foldBackbone";
-import { convertToGrayInput, encodeImageModel } from "./grayInput";
-import { findConsumers, getConstant, getInput, loadGraph, setConstant } from "./onnxGraph";
-import { STOCK_PATHS } from "./stockModels";
+import { loadFrozenRecognizer, LOGIT_CORRECTIONS, STOCK_LOGITS } from "./frozenRecognizer";
+import { encodeImageModel } from "./grayInput";
+import { createNode, loadGraph, setConstant } from "./onnxGraph";
 import { ALPHABET } from "../../src/read/ocr/alphabet";
+import { PACKAGE_DIRECTORY } from "../../src/read/ocr/modelFiles";
 
+export const HEAD_PATH = path.join(PACKAGE_DIRECTORY, "models", "latinHead.onnx");
+
+/** The training text has far more accents and currency signs than receipts do. */
+const NON_ASCII_LOG_PRIOR = -1.5;
+
+/** The model's output has one row of `ALPHABET` probabilities per frame. */
 export async function buildRecognizer(): Promise<Uint8Array> {
-  const graph = await loadGraph(STOCK_PATHS.recognizer);
-  convertToGrayInput(graph, { mean: 0.5, deviation: 0.5 });
-  foldBackbone(graph);
-  const stock = [
-    "",
-    ...(await readFile(STOCK_PATHS.dictionary, "utf8")).split("\n").slice(0, 6623),
-    " ",
-  ];
-  for (const [input, missing] of [
-    ["transpose_51.tmp_0", 0],
-    ["p2o.MatMul.25", -50],
-  ] as const) {
-    for (const node of findConsumers(graph, input)) {
-      const { dims, values } = getConstant(graph, getInput(node, 1));
-      const rows = Array.from({ length: values.length / 6625 }, (_, row) =>
-        ALPHABET.map((c) =>
-          stock.includes(c) ? (values[row * 6625 + stock.indexOf(c)] ?? 0) : missing,
-        ),
-      );
-      setConstant(graph, getInput(node, 1), {
-        dims: [...dims.slice(0, -1), ALPHABET.length],
-        values: Float32Array.from(rows.flat()),
-      });
-    }
-  }
-  return encodeImageModel(graph, "softmax_11.tmp_0");
+  const graph = await loadFrozenRecognizer();
+  const head = await loadGraph(HEAD_PATH);
+  head.constants.forEach((tensor, name) => graph.constants.set(name, tensor));
+  setConstant(graph, "logPriors", {
+    dims: [1, ALPHABET.length, 1, 1],
+    values: Float32Array.from(ALPHABET, (character) =>
+      /\P{ASCII}/u.test(character) ? NON_ASCII_LOG_PRIOR : 0,
+    ),
+  });
+  graph.nodes.push(
+    ...head.nodes,
+    createNode("Sum", [STOCK_LOGITS, LOGIT_CORRECTIONS, "logPriors"], "logits"),
+    createNode("Transpose", ["logits"], "frameLogits", { perm: [0, 2, 3, 1] }),
+    createNode("Softmax", ["frameLogits"], "probabilities", { axis: 3 }),
+  );
+  return encodeImageModel(graph, "probabilities");
 }

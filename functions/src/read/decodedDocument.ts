@@ -1,5 +1,5 @@
-import type { GrayImage } from "./image/grayImage";
 import type { Page } from "../evidence";
+import type { GrayImage } from "./image/grayImage";
 
 /** The content of an upload, independent of its file format and before any OCR. */
 export interface DecodedDocument {

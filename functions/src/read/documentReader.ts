@@ -1,25 +1,27 @@
 import { readFile } from "node:fs/promises";
 
 import type { DecodedDocument } from "./decodedDocument";
-import { detectFileType } from "./fileType";
-import { decodeSlices } from "./image/decodeSlices";
+import { decodeFiles } from "./decodeFiles";
 import { loadImageModel } from "./ocr/imageModel";
 import { getModelPath, type ModelName } from "./ocr/modelFiles";
-import { readImage } from "./ocr/readImage";
+import { type OcrModels, readImage } from "./ocr/readImage";
+import type { BoxReader } from "./ocr/recognizeText";
+import { rereadLine } from "./ocr/rereadLine";
 import { compilePdfium } from "./pdf/pdfium";
-import { readPdf } from "./pdf/readPdf";
 import { loadQrDecoder, readQrPayloads } from "./qrCodes";
-import type { Evidence, LineReference, Page } from "../evidence";
-import { ExtractionError } from "../extractionError";
+import type { Evidence, LineReference } from "../evidence";
 
 export interface DocumentReader {
-  /** `files` is one PDF, one image, or the slices of one image from top to bottom. */
+  /**
+   * `files` is one PDF, one image, or the slices of one image from top to bottom. Rejects with an
+   * `ExtractionError` if they are invalid or exceed a limit.
+   */
   readDocument(files: Uint8Array[]): Promise<DocumentReading>;
 }
 
 export interface DocumentReading {
   evidence: Evidence;
-  /** Returns a copy of `evidence` in which `lines` carry the `alternatives` of a second pass. */
+  /** Returns a copy of `evidence` in which the OCR lines among `lines` have `alternatives`. */
   rereadLines(lines: LineReference[]): Promise<Evidence>;
 }
 
@@ -35,31 +37,35 @@ export async function createDocumentReader(options: {
     loadQrDecoder(),
   ]);
   return {
-    async readDocument(files) {
-      const decoded = await decodeFiles(pdfiumModule, files);
-      const pages: Page[] = [];
-      const qrPayloads: string[] = [];
-      for (const { textLayer, image } of decoded.pages) {
-        pages.push(textLayer ?? (await readImage({ detector, recognizer }, image)).page);
-        if (image) qrPayloads.push(...(await readQrPayloads(image)));
-      }
-      const evidence = { pages, qrPayloads, embeddedXml: decoded.embeddedXml };
-      return { evidence, rereadLines: async () => evidence };
-    },
+    readDocument: async (files) =>
+      readPages({ detector, recognizer }, await decodeFiles(pdfiumModule, files)),
   };
 }
 
-async function decodeFiles(
-  pdfiumModule: WebAssembly.Module,
-  files: Uint8Array[],
-): Promise<DecodedDocument> {
-  const [firstFile] = files;
-  if (!firstFile) throw new ExtractionError("emptyFile", "The request has no file.");
-  if (files.map(detectFileType).every((type) => type === "image")) {
-    return { pages: [{ textLayer: null, image: await decodeSlices(files) }], embeddedXml: [] };
+async function readPages(models: OcrModels, document: DecodedDocument): Promise<DocumentReading> {
+  const evidence: Evidence = { pages: [], qrPayloads: [], embeddedXml: document.embeddedXml };
+  const boxReaders: (BoxReader | null)[] = [];
+  for (const [pageIndex, { textLayer, image }] of document.pages.entries()) {
+    const { page, readBox } = textLayer
+      ? { page: textLayer, readBox: null }
+      : await readImage(models, image, pageIndex);
+    evidence.pages.push(page);
+    boxReaders.push(readBox);
+    if (image) evidence.qrPayloads.push(...(await readQrPayloads(image)));
   }
-  if (files.length > 1) {
-    throw new ExtractionError("unsupportedType", "A PDF must be the only file of a request.");
+  return { evidence, rereadLines: (lines) => addAlternatives(evidence, boxReaders, lines) };
+}
+
+async function addAlternatives(
+  evidence: Evidence,
+  boxReaders: (BoxReader | null)[],
+  references: LineReference[],
+): Promise<Evidence> {
+  const copy = structuredClone(evidence);
+  for (const { pageIndex, lineIndex } of references) {
+    const line = copy.pages[pageIndex]?.lines[lineIndex];
+    const readBox = boxReaders[pageIndex];
+    if (line && readBox) line.alternatives = await rereadLine(readBox, line.box);
   }
-  return readPdf(pdfiumModule, firstFile);
+  return copy;
 }

@@ -1,5 +1,6 @@
 import type { GrayImage } from "./grayImage";
 import type { Box } from "../../evidence";
+import { clampValue } from "../numbers";
 
 /** Resamples the rotated `box` of `image` to an upright image of `width` by `height` pixels. */
 export function cropBox(image: GrayImage, box: Box, width: number, height: number): GrayImage {
@@ -33,8 +34,8 @@ export function cropBox(image: GrayImage, box: Box, width: number, height: numbe
 
 /** Pixel centres are at half-integer coordinates. Points outside take the nearest edge pixel. */
 function sampleBilinear({ pixels, width, height }: GrayImage, x: number, y: number): number {
-  const column = Math.max(0, Math.min(x - 0.5, width - 1.001));
-  const row = Math.max(0, Math.min(y - 0.5, height - 1.001));
+  const column = clampValue(x - 0.5, 0, width - 1.001);
+  const row = clampValue(y - 0.5, 0, height - 1.001);
   const left = column | 0;
   const top = row | 0;
   const index = top * width + left;

@@ -1,8 +1,16 @@
+import { chooseDetectionScale, chooseRetryScale } from "./detectionScale";
 import { detectText } from "./detectText";
 import type { ImageModel } from "./imageModel";
-import { recognizeBoxes } from "./recognizeText";
+import { detectLogos, mergeLogo } from "./logos";
+import { findTextAngle } from "./orientation";
+import { chooseWidthScale, limitToFrameBudget, selectSampleBoxes } from "./recognitionPlan";
+import { type BoxReader, createBoxReader } from "./recognizeText";
 import type { Box, Page, TextLine } from "../../evidence";
 import { type GrayImage, rotateImage } from "../image/grayImage";
+
+/** Below 10 degrees, rotated boxes follow the text well enough without a second detection. */
+const MAX_SKEW = Math.PI / 18;
+const MIN_LINE_CONFIDENCE = 0.4;
 
 export interface OcrModels {
   detector: ImageModel;
@@ -11,42 +19,52 @@ export interface OcrModels {
 
 export interface OcrPage {
   page: Page;
-  /** The upright pixels that the boxes of `page` refer to. */
-  image: GrayImage;
+  /** Reads from the upright pixels that the boxes of `page` refer to. */
+  readBox: BoxReader;
 }
 
-const MAX_SKEW = Math.PI / 18;
-const MIN_LINE_CONFIDENCE = 0.4;
+/** Reads the image of a page in any rotation. */
+export async function readImage(
+  models: OcrModels,
+  source: GrayImage,
+  pageIndex: number,
+): Promise<OcrPage> {
+  const sourceSurvey = await surveyImage(models, source);
+  const angle = await findTextAngle(
+    sourceSurvey.readBox,
+    sourceSurvey.detection,
+    sourceSurvey.sampleLines,
+  );
+  const { image, readBox, detection, sampleLines } =
+    Math.abs(angle) <= MAX_SKEW
+      ? sourceSurvey
+      : await surveyImage(models, await rotateImage(source, -angle));
 
-export async function readImage(models: OcrModels, source: GrayImage): Promise<OcrPage> {
-  let image = source;
-  let detection = await detectText(models.detector, image);
-  const sample = selectSample(detection.boxes);
-  let sampleLines = await recognizeBoxes(models.recognizer, image, sample);
-  let angle = detection.angle;
-  if (computeMeanConfidence(sampleLines) < 0.9) {
-    const flipped = sample.map((box) => ({ ...box, angle: box.angle + Math.PI }));
-    const flippedLines = await recognizeBoxes(models.recognizer, image, flipped);
-    if (computeMeanConfidence(flippedLines) > computeMeanConfidence(sampleLines) + 0.05)
-      angle += Math.PI;
+  let lines = await readLines(readBox, limitToFrameBudget(detection.boxes, pageIndex), sampleLines);
+  for (const box of await detectLogos(models.detector, image, lines)) {
+    lines = mergeLogo(lines, await readBox(box));
   }
-  if (Math.abs(angle) > MAX_SKEW) {
-    image = await rotateImage(image, -angle);
-    detection = await detectText(models.detector, image);
-    sampleLines = [];
+  return { page: { width: image.width, height: image.height, source: "ocr", lines }, readBox };
+}
+
+/** Detects the lines of `image` and reads a sample of them. */
+async function surveyImage({ detector, recognizer }: OcrModels, image: GrayImage) {
+  let detection = await detectText(detector, image, chooseDetectionScale(image));
+  const retryScale = chooseRetryScale(image, detection.boxes);
+  if (retryScale !== null) detection = await detectText(detector, image, retryScale);
+  const readBox = createBoxReader(recognizer, image);
+  const sampleBoxes = selectSampleBoxes(detection.boxes);
+  const sampleLines = await Promise.all(sampleBoxes.map((box) => readBox(box)));
+  return { image, readBox, detection, sampleLines };
+}
+
+/** Returns the legible lines from top to bottom. */
+async function readLines(readBox: BoxReader, boxes: Box[], sampleLines: TextLine[]) {
+  const lines: TextLine[] = [];
+  for (const box of boxes) {
+    const sampleLine = sampleLines.find((line) => line.box === box);
+    const line = sampleLine ?? (await readBox(box, chooseWidthScale(box, sampleLines)));
+    if (line.confidence >= MIN_LINE_CONFIDENCE) lines.push(line);
   }
-  const remaining = detection.boxes.filter((box) => !sample.includes(box));
-  const lines = [...sampleLines, ...(await recognizeBoxes(models.recognizer, image, remaining))]
-    .filter((line) => line.confidence >= MIN_LINE_CONFIDENCE)
-    .sort((a, b) => a.box.centerY - b.box.centerY);
-  return { page: { width: image.width, height: image.height, source: "ocr", lines }, image };
-}
-
-function selectSample(boxes: Box[]): Box[] {
-  const distance = (box: Box) => Math.abs(box.width / box.height - 7);
-  return boxes.toSorted((a, b) => distance(a) - distance(b)).slice(0, 6);
-}
-
-function computeMeanConfidence(lines: TextLine[]): number {
-  return lines.reduce((sum, line) => sum + line.confidence, 0) / lines.length;
+  return lines.sort((a, b) => a.box.centerY - b.box.centerY);
 }

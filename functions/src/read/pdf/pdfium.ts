@@ -1,3 +1,5 @@
+// TypeScript declares the WebAssembly global only in its web libraries.
+/// <reference lib="webworker" />
 import { readFile } from "node:fs/promises";
 
 import { init, type WrappedPdfiumModule } from "@embedpdf/pdfium";

@@ -1,5 +1,6 @@
 import { readXmlAttachments } from "./attachments";
-import { type Glyph, readGlyphs, UNMAPPED_TEXT } from "./glyphs";
+import { readGlyphs } from "./glyphs";
+import { hasReliableTextLayer, mayShowQrCode } from "./pageContent";
 import { listPageObjects, type PageObject } from "./pageObjects";
 import { instantiatePdfium, type Pdfium } from "./pdfium";
 import { loadPage, type PdfPage, renderPage } from "./pdfPage";
@@ -9,9 +10,10 @@ import { ExtractionError } from "../../extractionError";
 import type { DecodedDocument, DecodedPage } from "../decodedDocument";
 
 const FPDF_ERR_PASSWORD = 4;
+/** Per page. An A4 scan at 1200 dpi has 139 million pixels. */
 const MAX_IMAGE_PIXELS = 150_000_000;
 
-export async function readPdf(
+export async function decodePdf(
   module: WebAssembly.Module,
   file: Uint8Array,
 ): Promise<DecodedDocument> {
@@ -60,26 +62,11 @@ function decodePage(page: PdfPage): DecodedPage {
     );
   }
   const glyphs = readGlyphs(page);
-  if (!isTextLayerReliable(page, objects, glyphs))
+  if (!hasReliableTextLayer(page, objects, glyphs))
     return { textLayer: null, image: renderPage(page) };
   const { width, height } = page;
   return {
     textLayer: { width, height, source: "textLayer", lines: joinGlyphs(glyphs) },
-    image: renderPage(page),
+    image: mayShowQrCode(objects) ? renderPage(page) : null,
   };
-}
-
-function isTextLayerReliable(page: PdfPage, objects: PageObject[], glyphs: Glyph[]): boolean {
-  const visible = glyphs.filter((g) => g.text !== " ");
-  const unmapped = visible.filter((g) => g.text === UNMAPPED_TEXT).length;
-  const imageIndex = objects.findLastIndex(
-    (o) => o.kind === "image" && o.width * o.height > 0.3 * page.width * page.height,
-  );
-  const textCount = objects.filter((o) => o.kind === "text" || o.kind === "invisibleText").length;
-  const shown = objects.slice(imageIndex + 1).filter((o) => o.kind === "text").length;
-  return (
-    shown > textCount / 2 &&
-    unmapped < 0.1 * visible.length &&
-    visible.length >= (imageIndex >= 0 ? 200 : 1)
-  );
 }

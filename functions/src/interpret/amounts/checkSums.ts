@@ -35,8 +35,9 @@ export function createSumChecker(context: AmountContext, taxLines: TaxLine[]) {
   }
 
   function checkRates(total: number, tax: number, runs: TaxLine[][]): SumFeatures {
-    if (runs.some((run) => tips.some((tip) => isGrossOfRun(total - tip, run, minorUnit))))
-      return { matchesSeveralRates: true };
+    const matchesRun = (run: TaxLine[]) =>
+      tips.some((tip) => isGrossOfRun(total - tip, run, minorUnit));
+    if (runs.some(matchesRun)) return { matchesSeveralRates: true };
     const matchesRate = (percent: number) =>
       tips.some((tip) => isTaxOfGross(tax, total - tip, percent, minorUnit));
     if (context.printedRates.some(matchesRate)) return { matchesPrintedRate: true };
@@ -46,8 +47,8 @@ export function createSumChecker(context: AmountContext, taxLines: TaxLine[]) {
   return (total: TotalCandidate, tax: TaxCandidate): SumFeatures => {
     const omissions = checkOmissions(total.value, tax, taxLines);
     if (!tax.value) return omissions;
-    if (!isPlausibleTax(tax.value, total.value - tax.value))
-      return { ...omissions, isTaxTooHigh: true };
+    const isTaxTooHigh = !isPlausibleTax(tax.value, total.value - tax.value);
+    if (isTaxTooHigh) return { ...omissions, isTaxTooHigh };
     // One row of a tax table always adds up, which says nothing about the document's total.
     const isOneRowOfTable =
       omissions.omitsVerifiedTaxLine &&
@@ -63,13 +64,13 @@ export function createSumChecker(context: AmountContext, taxLines: TaxLine[]) {
 }
 
 function checkOmissions(total: number, tax: TaxCandidate, taxLines: TaxLine[]): SumFeatures {
-  const includedValues = new Set([0, ...tax.runs.flat().map(({ value }) => value)]);
-  const includedCells = new Set(
-    tax.runs.flat().map(({ amount }) => amount.isAlternative && amount.cell),
-  );
+  const included = tax.runs.flat();
+  const includedValues = new Set([0, ...included.map(({ value }) => value)]);
+  // A line is not omitted where `tax` uses a second reading of it.
+  const rereadCells = included.flatMap(({ amount }) => (amount.isAlternative ? amount.cell : []));
   const omitted = taxLines.filter(
     ({ value, amount }) =>
-      !amount.isAlternative && !includedValues.has(value) && !includedCells.has(amount.cell),
+      !amount.isAlternative && !includedValues.has(value) && !rereadCells.includes(amount.cell),
   );
   return {
     omitsTaxLine: omitted.some(
@@ -79,7 +80,7 @@ function checkOmissions(total: number, tax: TaxCandidate, taxLines: TaxLine[]): 
   };
 }
 
-/** Returns each sum of tips, fees, discounts and rounding that may lie between net + tax and total. */
+/** Returns each sum of tips, fees, discounts and rounding that may follow net + tax. */
 function listAdjustments(index: AmountIndex): number[] {
   const additions = index.listValues(["tip", "fee", "rounding"]);
   const deductions = index.listValues(["discount", "withholding", "rounding"]).toReversed();

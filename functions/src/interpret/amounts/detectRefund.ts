@@ -7,7 +7,7 @@ import type { TaggedRow } from "../tag/taggedDocument";
 /** A title may be followed by the document's number, but not by a sentence. */
 const MAX_TITLE_SUFFIX_LENGTH = 22;
 
-/** "implied" means that only words say so: credit notes often print positive amounts. */
+/** A refund is only "implied" where the signs do not show it, as on most credit notes. */
 export type RefundEvidence = "signed" | "implied" | null;
 
 export function detectRefund(
@@ -19,7 +19,10 @@ export function detectRefund(
   if (facts.some((fact) => fact.total === -total)) return "signed";
 
   const occurrences = filterByRole(index.getOccurrences(total), [...TOTAL_ROLES, "subtotal"]);
-  if (occurrences.length > 0 && occurrences.every(({ value }) => value < 0)) return "signed";
+  if (occurrences.length > 0 && occurrences.every(({ value }) => value < 0)) {
+    // The only minus sign of a document may be a speck or a dash.
+    return index.amounts.filter(({ value }) => value < 0).length > 1 ? "signed" : "implied";
+  }
 
   const firstPricedRowIndex = index.amounts.find(({ role }) => role !== "otherFigure")?.row.index;
   const isImplied =

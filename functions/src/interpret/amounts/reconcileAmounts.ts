@@ -15,31 +15,28 @@ export interface Combination {
   probability: number;
 }
 
-const MAX_CANDIDATE_COUNT = 8;
+const MAX_TOTAL_COUNT = 8;
+const MAX_TAX_COUNT = 16;
+/** The best taxes are also added to the net amounts, for a total that is not readable. */
+const MAX_ADDED_TAX_COUNT = 3;
 
-/** Scores the best totals and taxes in combination, and returns the combinations best first. */
+/** Scores the best totals and taxes in pairs, and returns the credible pairs, best first. */
 export function reconcileAmounts(context: AmountContext): Combination[] {
   const taxLines = findTaxLines(context);
-  const taxes = proposeTaxes(taxLines, context).slice(0, 2 * MAX_CANDIDATE_COUNT);
-  const checkSums = createSumChecker(context, taxLines);
-  const combinations = proposeTotals(
-    context,
-    taxes.slice(0, 3).map(({ value }) => value ?? 0),
-  )
+  const taxes = proposeTaxes(taxLines, context).slice(0, MAX_TAX_COUNT);
+  const addedTaxes = taxes.slice(0, MAX_ADDED_TAX_COUNT).flatMap(({ value }) => value ?? []);
+  const totals = proposeTotals(context, addedTaxes)
     .filter(({ value }) => value <= MAX_AMOUNT)
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .flatMap((total) =>
-      [NO_TAX, ...taxes, ...deriveTaxes(total.value, context)].map((tax) => {
-        const features = checkSums(total, tax);
-        return {
-          total,
-          tax,
-          features,
-          score: total.score + tax.score + scoreFeatures(features, SUM_WEIGHTS),
-        };
-      }),
-    );
-  return addProbabilities(combinations, NO_TOTAL_SCORE).filter(
-    ({ score }) => score > NO_TOTAL_SCORE,
+    .slice(0, MAX_TOTAL_COUNT);
+
+  const checkSums = createSumChecker(context, taxLines);
+  const combinations = totals.flatMap((total) =>
+    [NO_TAX, ...taxes, ...deriveTaxes(total.value, context)].map((tax) => {
+      const features = checkSums(total, tax);
+      const score = total.score + tax.score + scoreFeatures(features, SUM_WEIGHTS);
+      return { total, tax, features, score };
+    }),
   );
+  const ranked = addProbabilities(combinations, NO_TOTAL_SCORE);
+  return ranked.filter(({ score }) => score > NO_TOTAL_SCORE);
 }

@@ -1,6 +1,5 @@
-import { distance } from "fastest-levenshtein";
-
-import { DATE_FORMATS, MONTH_BY_NAME } from "./dateFormats";
+import { DATE_FORMATS } from "./dateFormats";
+import { findSimilarMonth, MONTH_BY_NAME } from "./monthNames";
 import type { TaggedDate } from "./taggedDocument";
 import type { DateOrder } from "../../data/regions/region";
 import { isOverlapping } from "../layout/row";
@@ -65,8 +64,5 @@ function expandYear(twoDigitYear: number): number {
 /** Turns an 8 that can only be a zero into one, and a misspelled month into the only similar one. */
 function repairField(field: string): string {
   if (/\d/.test(field)) return field.replace(/^8|(?<=^2)8(?=\d\d)/, "0");
-  const months = new Set(
-    [...MONTH_BY_NAME].filter(([name]) => distance(name, field) === 1).map(([, month]) => month),
-  );
-  return months.size === 1 ? [...months].join() : field;
+  return String(findSimilarMonth(field) ?? field);
 }

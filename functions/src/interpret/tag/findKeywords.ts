@@ -14,6 +14,8 @@ export type KeywordMatch = PhraseMatch<{ keyword: Keyword; language: LanguageCod
 const MIN_FOREIGN_KEYWORD_LENGTH = 6;
 const MIN_LANGUAGE_SHARE = 0.5;
 
+/** Only the label of a price is searched for misread letters. */
+const PRICE_PATTERN = /\d[.,] ?\d\d/;
 /** The keywords that are recognized with one misread letter, and the length that this needs. */
 const MIN_FUZZY_LENGTHS: Partial<Record<Keyword, number>> = {
   total: 5,
@@ -48,7 +50,10 @@ const matchTaxFuzzily = createFuzzyMatcher(ENTRIES.filter(([, { keyword }]) => k
 /** Finds the phrases of all languages, since the document's language is voted on from them. */
 export function matchKeywords(foldedText: string): KeywordMatch[] {
   let matches = matchExactly(foldedText);
-  for (const fuzzyMatch of /\d[.,] ?\d\d/.test(foldedText) ? matchFuzzily(foldedText) : []) {
+  if (!PRICE_PATTERN.test(foldedText)) return matches;
+
+  for (const fuzzyMatch of matchFuzzily(foldedText)) {
+    // "suh total" replaces "total", but not "tax total", whose letters are all matched.
     const unmatchedText = maskSpans(foldedText, matches).slice(fuzzyMatch.start, fuzzyMatch.end);
     if (/[a-z]{2}/.test(unmatchedText)) {
       matches = [...matches.filter((match) => !isOverlapping(match, fuzzyMatch)), fuzzyMatch];

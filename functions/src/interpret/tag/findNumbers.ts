@@ -2,6 +2,7 @@ import type { PriceFormat } from "./priceFormat";
 import { MAX_AMOUNT } from "../../../../contract/extraction";
 import type { Span } from "../layout/row";
 import { findMatches } from "../text/findMatches";
+import { joinPatterns } from "../text/joinPatterns";
 import { getMatchSpan } from "../text/spans";
 
 export interface PrintedNumber extends Span {
@@ -10,27 +11,33 @@ export interface PrintedNumber extends Span {
   fractionDigitCount: number;
 }
 
-const NUMBER_PATTERN = new RegExp(
-  [
-    // 1,234.56  1.234,56  1'234.56  1,23,456.00  60.900
-    /[1-9]\d{0,2}(?:(?:,\d\d)*(?:,\d{3})+(?:\.\d{1,3}|,\d\d)?|(?:\.\d{3})+(?:,\d{1,3}|\.\d\d)?|(?:'\d{3})+(?:[.,]\d\d)?)(?!\d)/,
-    // 1 234,56
-    /[1-9]\d{0,2}(?: \d{3})+,\d\d(?!\d)/,
-    // 8€00, and 80 .91 with a space that OCR inserted
-    /\d+(?:€| [.,] ?|[.,]\s[.,]?|[.,]{2})\d\d(?![.,]?\d)/,
-    // ,12
-    /(?<![a-z\d.,])[.,]\d\d(?![.,]?\d)/,
-    /\d+(?:[.,]\d+)?/,
-  ]
-    .map(({ source }) => source)
-    .join("|"),
-  "g",
-);
+/** The first alternative that matches at a position wins. */
+const NUMBER_PATTERN = joinPatterns("g", [
+  // 1,234.56 and 1,23,456.00
+  /[1-9]\d{0,2}(?:,\d\d)*(?:,\d{3})+(?:\.\d{1,3}|,\d\d)?(?!\d)/,
+  // 1.234,56 and 60.900
+  /[1-9]\d{0,2}(?:\.\d{3})+(?:,\d{1,3}|\.\d\d)?(?!\d)/,
+  // 1'234.56
+  /[1-9]\d{0,2}(?:'\d{3})+(?:[.,]\d\d)?(?!\d)/,
+  // 1 234,56
+  /[1-9]\d{0,2}(?: \d{3})+,\d\d(?!\d)/,
+  // 8€00, and 80 .91 with a space that OCR inserted
+  /\d+(?:€| [.,] ?|[.,]\s[.,]?|[.,]{2})\d\d(?![.,]?\d)/,
+  // ,12
+  /(?<![a-z\d.,])[.,]\d\d(?![.,]?\d)/,
+  /\d+(?:[.,]\d+)?/,
+]);
 
 /** The number of characters on each side of a number that can hold its sign. */
 const SIGN_RANGE = 8;
-const MINUS_BEFORE_PATTERN =
-  /(?<![\w-])-(?:[a-z$€£]{1,3} ?| [$€£])?$|(?:[$€£]|\t[a-z]{2,3})-$|(?:^|\t)- $/;
+const MINUS_BEFORE_PATTERN = joinPatterns("", [
+  // -4.50, -$4.50 and -USD 4.50, but neither a hyphen nor a leader of dashes
+  /(?<![\w:-])-(?:[a-z$€£]{1,3} ?| [$€£])?$/,
+  // $-4.50
+  /(?:[$€£]|\t[a-z]{2,3})-$/,
+  // - 4.50 at the start of a cell
+  /(?:^|\t)- $/,
+]);
 const MINUS_AFTER_PATTERN = /^(?: ?[€£])?-(?![\d-])/;
 
 export function findNumbers(text: string, format: PriceFormat): PrintedNumber[] {
@@ -44,6 +51,7 @@ export function findNumbers(text: string, format: PriceFormat): PrintedNumber[] 
   });
 }
 
+/** Three digits after the last separator are a fraction only if that is the decimal separator. */
 function countFractionDigits(numberText: string, format: PriceFormat): number {
   const [, integerPart = "", separator, lastDigits = ""] =
     /^(.*)([.,€])\s?(\d+)$/.exec(numberText) ?? [];

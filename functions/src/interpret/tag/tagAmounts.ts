@@ -7,6 +7,8 @@ import { type Cell, getHorizontalExtent, type Row } from "../layout/row";
 /** An ungrouped integer with a leading zero or over six digits. */
 const CODE_PATTERN = /^(?:0\d+|\d{7,})$/;
 const PER_UNIT_PATTERN = /^ ?[^\d\s]{0,3} ?\/ ?(?!eur)[a-z]/;
+/** The number of characters by which a price may move between two readings of a cell. */
+const MAX_READING_SHIFT = 2;
 
 export function tagAmounts(row: Row & Tokens, format: PriceFormat): TaggedAmount[] {
   return findNumbers(row.maskedText, format).flatMap((number) => {
@@ -62,7 +64,7 @@ export function listAlternativeValues(
     return findNumbers(tokens.maskedText, format)
       .filter(
         (other) =>
-          Math.abs(text.length - other.end - (cell.end - number.end)) <= 2 &&
+          Math.abs(text.length - other.end - (cell.end - number.end)) <= MAX_READING_SHIFT &&
           isMonetary(other, tokens, format),
       )
       .map(({ value }) => value);

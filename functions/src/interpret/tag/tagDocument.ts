@@ -5,7 +5,7 @@ import { detectPriceFormat, type PriceFormat } from "./priceFormat";
 import { type CountryHints, rankRegions } from "./rankRegions";
 import { hasKeyword, resolveRole } from "./resolveRole";
 import { tagAmounts } from "./tagAmounts";
-import type { TaggedDocument, TaggedKeyword, TaggedRow } from "./taggedDocument";
+import type { TaggedDate, TaggedDocument, TaggedKeyword, TaggedRow } from "./taggedDocument";
 import { tokenizeText, type Tokens } from "./tokenizeText";
 import { voteOnLanguage } from "./voteOnLanguage";
 import { type RoleList, TOTAL_ROLES } from "../../data/amountRoles";
@@ -43,7 +43,19 @@ function tagRow(row: Row & Tokens, keywords: TaggedKeyword[], priceFormat: Price
   const lacksPrice =
     prices.length === 0 && PRICED_ROLES.includes(role) && !hasKeyword({ keywords }, "count");
   const damagedPrice = lacksPrice ? findDamagedPrice(row, priceFormat) : null;
-  const alternativeDates = row.cells.flatMap(({ alternatives, start, end }) =>
+  return {
+    ...row,
+    keywords,
+    role,
+    resemblesTax: role === null && prices.length > 0 && resemblesTaxLabel(row.foldedText),
+    amounts,
+    alternativeDates: findAlternativeDates(row),
+    prices: damagedPrice ? [damagedPrice] : prices,
+  };
+}
+
+function findAlternativeDates(row: Row): TaggedDate[] {
+  return row.cells.flatMap(({ alternatives, start, end }) =>
     alternatives.flatMap(({ text }) =>
       tokenizeText(text).dates.map((date) => ({
         ...date,
@@ -52,13 +64,4 @@ function tagRow(row: Row & Tokens, keywords: TaggedKeyword[], priceFormat: Price
       })),
     ),
   );
-  return {
-    ...row,
-    keywords,
-    role,
-    resemblesTax: role === null && prices.length > 0 && resemblesTaxLabel(row.foldedText),
-    amounts,
-    alternativeDates,
-    prices: damagedPrice ? [damagedPrice] : prices,
-  };
 }

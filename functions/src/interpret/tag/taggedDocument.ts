@@ -1,5 +1,6 @@
 import type { PriceFormat } from "./priceFormat";
 import type { RankedRegion } from "./rankRegions";
+import type { Tokens } from "./tokenizeText";
 import type { AmountRole } from "../../data/amountRoles";
 import type { Keyword, LanguageCode } from "../../data/languages/language";
 import type { DateOrder } from "../../data/regions/region";
@@ -15,26 +16,18 @@ export interface TaggedDocument {
   priceFormat: PriceFormat;
 }
 
-export interface TaggedRow extends Row {
-  /** `text` in lower case without accents. Spans apply to both. */
-  foldedText: string;
-  /** False where the row holds only numbers, signs and short codes. */
-  hasWords: boolean;
+export interface TaggedRow extends Row, Tokens {
   keywords: TaggedKeyword[];
-  /** Every number outside dates, times and rates, from left to right. */
-  amounts: TaggedAmount[];
-  /** The monetary `amounts`, or a guess at a misread price after a label that needs one. */
-  prices: TaggedAmount[];
-  dates: TaggedDate[];
-  /** The dates in the other readings of each cell.  Their spans are approximate. */
-  alternativeDates: TaggedDate[];
-  times: Span[];
-  rates: TaggedRate[];
-  currencySigns: TaggedCurrencySign[];
   /** What the row's keywords name, such as the total or the change; null on most item rows. */
   role: AmountRole | null;
   /** True where a priced row without a role has a word that is one letter off a tax label. */
   resemblesTax: boolean;
+  /** Every number outside dates, times and rates, from left to right. */
+  amounts: TaggedAmount[];
+  /** The monetary `amounts`, or a guess at a misread price after a label that needs one. */
+  prices: TaggedAmount[];
+  /** The dates in the other readings of each cell. Their spans are approximate. */
+  alternativeDates: TaggedDate[];
 }
 
 export interface TaggedKeyword extends Span {

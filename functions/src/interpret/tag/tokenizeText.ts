@@ -4,6 +4,7 @@ import type { TaggedCurrencySign, TaggedDate, TaggedRate } from "./taggedDocumen
 import type { Span } from "../layout/row";
 import { findMatches } from "../text/findMatches";
 import { foldText } from "../text/foldText";
+import { joinPatterns } from "../text/joinPatterns";
 import { getMatchSpan, maskSpans } from "../text/spans";
 
 /** The tags that do not depend on the rest of the document. */
@@ -12,6 +13,7 @@ export interface Tokens {
   foldedText: string;
   /** `foldedText` with its dates, times and rates masked. */
   maskedText: string;
+  /** False where the text holds only numbers, signs and short codes. */
   hasWords: boolean;
   dates: TaggedDate[];
   times: Span[];
@@ -22,8 +24,14 @@ export interface Tokens {
 const TIME_PATTERN =
   /(?<!\d)(?:[01]?\d|2[0-3])(?:: ?|h)[0-5]\d(?:: ?[0-5]\d)?(?![.,]?\d)(?: ?[ap]m)?/g;
 const RATE_PATTERN = /(?<!\d[.,]?)(\d\d?(?:[.,] ?\d{1,5})?)[ )]?%/g;
-const MISREAD_ZERO_PATTERN =
-  /(?<=\d[.,/]?o?)o(?=o?(?:[^a-z]|$))|(?<![a-z])o(?=[.,/]?\d)|(?<![a-z]{3}|n)o(?=[.,]\d\d$)/g;
+const MISREAD_ZERO_PATTERN = joinPatterns("g", [
+  // 55,OO
+  /(?<=\d[.,/]?o?)o(?=o?(?:[^a-z]|$))/,
+  // O.50
+  /(?<![a-z])o(?=[.,/]?\d)/,
+  // RMO.50, but not No.50
+  /(?<![a-z]{3}|n)o(?=[.,]\d\d$)/,
+]);
 const MISREAD_ONE_PATTERN = /(?<=\d[.,/]?)[il](?=[.,/]?\d)/g;
 
 export function tokenizeText(text: string): Tokens {

@@ -3,10 +3,15 @@ const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 /** Packages that ship untranspiled code. */
 const TRANSFORMED_PACKAGES = [
   "(jest-)?react-native",
+  "@peculiar",
   "@react-native",
   "@react-navigation",
   "@shopify/flash-list",
   "@?expo",
+  "asn1js",
+  "country-to-currency",
+  "jose",
+  "make-plural",
   "sonner-native",
   "standard-navigation",
 ];

@@ -1,39 +1,39 @@
-import type { X509Certificate } from "node:crypto";
+import { X509Certificate } from "node:crypto";
 
-import { Environment, SignedDataVerifier } from "@apple/app-store-server-library";
+import { decodeProtectedHeader, jwtVerify } from "jose";
+import { z } from "zod";
 
+import { isAppStoreChain } from "./appStoreChain";
 import { APPLICATION_ID, PRODUCT_ID_BY_PLAN } from "../../../contract/subscription";
 
-/** App Review and TestFlight send Sandbox transactions to the production function. */
-const ACCEPTED_ENVIRONMENTS = [Environment.PRODUCTION, Environment.SANDBOX];
-/** Online checks would send OCSP requests. Offline, the chain must be valid at `signedDate`. */
-const ENABLE_ONLINE_CHECKS = false;
-/** The verifier requires this argument, but a transaction has no such field to compare it with. */
-const UNUSED_APP_APPLE_ID = 0;
+const certificateSchema = z
+  .string()
+  .transform((base64) => new X509Certificate(Buffer.from(base64, "base64")));
 
-/** Rejects unless `jws` is a transaction of this app whose chain ends in `rootCertificates`. */
+/** The third certificate is the token's own root, which is never trusted. */
+const chainSchema = z.tuple([certificateSchema, certificateSchema, z.string()]);
+
+const proTransactionSchema = z.object({
+  bundleId: z.literal(APPLICATION_ID),
+  productId: z.enum(PRODUCT_ID_BY_PLAN),
+  /** App Review and TestFlight send Sandbox transactions to the production function. */
+  environment: z.enum(["Production", "Sandbox"]),
+  signedDate: z.number(),
+  expiresDate: z.number(),
+  revocationDate: z.number().optional(),
+});
+
+/** Rejects if `jws` is malformed, has a wrong signature or is not a purchase of Pro in this app. */
 export async function verifyAppStoreProof(
   jws: string,
   rootCertificates: X509Certificate[],
 ): Promise<boolean> {
-  const roots = rootCertificates.map((certificate) => certificate.raw);
-  const verifiers = ACCEPTED_ENVIRONMENTS.map(
-    (environment) =>
-      new SignedDataVerifier(
-        roots,
-        ENABLE_ONLINE_CHECKS,
-        environment,
-        APPLICATION_ID,
-        UNUSED_APP_APPLE_ID,
-      ),
+  const [leaf, intermediate] = chainSchema.parse(decodeProtectedHeader(jws).x5c);
+  const { payload } = await jwtVerify(jws, leaf.publicKey, { algorithms: ["ES256"] });
+  const { signedDate, expiresDate, revocationDate } = proTransactionSchema.parse(payload);
+
+  const isTrusted = rootCertificates.some((root) =>
+    isAppStoreChain({ leaf, intermediate, root }, new Date(signedDate)),
   );
-  const transaction = await Promise.any(
-    verifiers.map((verifier) => verifier.verifyAndDecodeTransaction(jws)),
-  );
-  const { productId = "", expiresDate = 0, revocationDate } = transaction;
-  return (
-    Object.values(PRODUCT_ID_BY_PLAN).includes(productId) &&
-    expiresDate > Date.now() &&
-    revocationDate === undefined
-  );
+  return isTrusted && expiresDate > Date.now() && revocationDate === undefined;
 }

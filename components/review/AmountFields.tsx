@@ -1,5 +1,7 @@
+import { useState } from "react";
 import { useController } from "react-hook-form";
 
+import { TextButton } from "@/components/base/TextButton";
 import { FieldMessage } from "@/components/form/FieldFrame";
 import { FieldPair } from "@/components/form/FieldPair";
 import { NumberField } from "@/components/form/NumberField";
@@ -12,7 +14,6 @@ import { useText } from "@/src/hooks/useText";
 
 export function AmountFields({ form }: { form: ExpenseForm }) {
   const { t, formatMoney } = useText();
-  const { field: refundField } = useController({ control: form.control, name: "isRefund" });
   const { currency } = form.fields;
   const mismatch = findSumMismatch(form.fields);
 
@@ -31,6 +32,28 @@ export function AmountFields({ form }: { form: ExpenseForm }) {
           })}
         />
       )}
+      <TipAndRefundFields form={form} />
+    </>
+  );
+}
+
+/** Most receipts have neither, so these stay folded until they hold a value or are asked for. */
+function TipAndRefundFields({ form }: { form: ExpenseForm }) {
+  const { t } = useText();
+  const { field: refundField } = useController({ control: form.control, name: "isRefund" });
+  const [isExpanded, setIsExpanded] = useState(refundField.value || form.fields.tip !== null);
+
+  if (!isExpanded) {
+    return (
+      <TextButton
+        icon="add"
+        label={t("scan.review.tipOrRefund")}
+        onPress={() => setIsExpanded(true)}
+      />
+    );
+  }
+  return (
+    <>
       <AmountField form={form} name="tip" />
       <ListCard>
         <SwitchRow

@@ -12,6 +12,7 @@ import { Text } from "@/components/base/Text";
 import { TextButton } from "@/components/base/TextButton";
 import type { DraftExpense } from "@/src/domain/expenses/expense";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
+import { useCooldown } from "@/src/hooks/useCooldown";
 import { useOpenReview } from "@/src/hooks/useOpenReview";
 import { useScanActions } from "@/src/hooks/useScanActions";
 import { useText } from "@/src/hooks/useText";
@@ -19,6 +20,9 @@ import { PAGE_GUTTER, pressedStyle, radius, spacing } from "@/src/theme/metrics"
 import { createThemedStyles, useTheme } from "@/src/theme/theme";
 
 import { CameraGuides } from "./CameraGuides";
+
+/** The first frames after the camera reports ready can be dark or out of focus. */
+const WARM_UP_MS = 600;
 
 interface ReceiptCameraProps {
   onPickPhotos: () => void;
@@ -34,9 +38,15 @@ export function ReceiptCamera({ onPickPhotos, onUnavailable }: ReceiptCameraProp
   const openReview = useOpenReview();
   const cameraRef = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
+  const warmUp = useCooldown(WARM_UP_MS);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isBatchMode, setIsBatchMode] = useState(false);
   const [drafts, setDrafts] = useState<DraftExpense[]>([]);
+
+  function handleCameraReady() {
+    warmUp.start();
+    setIsReady(true);
+  }
 
   const photoTask = useAsyncTask(async () => {
     if (!cameraRef.current) return;
@@ -70,7 +80,7 @@ export function ReceiptCamera({ onPickPhotos, onUnavailable }: ReceiptCameraProp
           <CameraView
             ref={cameraRef}
             enableTorch={isTorchOn}
-            onCameraReady={() => setIsReady(true)}
+            onCameraReady={handleCameraReady}
             onMountError={onUnavailable}
             style={StyleSheet.absoluteFill}
           />
@@ -100,7 +110,11 @@ export function ReceiptCamera({ onPickPhotos, onUnavailable }: ReceiptCameraProp
           label={t("scan.capture.photos")}
           onPress={onPickPhotos}
         />
-        <ShutterButton isReady={isReady} isBusy={photoTask.isRunning} onPress={photoTask.run} />
+        <ShutterButton
+          isReady={isReady && !warmUp.isActive}
+          isBusy={photoTask.isRunning}
+          onPress={photoTask.run}
+        />
         <IconButton
           variant="onDark"
           icon={isTorchOn ? "flash" : "flash-outline"}

@@ -3,8 +3,12 @@ import { useText } from "@/src/hooks/useText";
 
 import { ConfirmSheet } from "./ConfirmSheet";
 
+interface DiscardChangesSheetProps {
+  guard: Pick<LeaveGuard, "isConfirming" | "confirmLeave" | "cancelLeave">;
+}
+
 /** Asks before a form with unsaved changes is left. */
-export function DiscardChangesSheet({ guard }: { guard: LeaveGuard }) {
+export function DiscardChangesSheet({ guard }: DiscardChangesSheetProps) {
   const { t } = useText();
   if (!guard.isConfirming) return null;
   return (

@@ -21,12 +21,22 @@ for (const language of LANGUAGES) {
   i18n.pluralization.register(language, (_i18n, count) => [selectPluralForm(count), "other"]);
 }
 
+// The default inserts values one after another, so a user's text could be taken for a placeholder.
+i18n.interpolate = (_i18n, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) =>
+    String(values[name === "count" ? "formattedCount" : name]),
+  );
+
 export type Localizer = ReturnType<typeof createLocalizer>;
 
 /** Words come from `language`; number and date conventions come from `regionalFormat`. */
 export function createLocalizer(language: Language, regionalFormat: RegionalFormat) {
-  function t(key: MessageKey, values?: Record<string, string | number>): string {
-    return i18n.t(key, { ...values, locale: language });
+  const numberFormats = createNumberFormats(regionalFormat);
+
+  function t(key: MessageKey, values: Record<string, string | number> = {}): string {
+    const { count } = values;
+    const formattedCount = typeof count === "number" ? numberFormats.formatNumber(count) : count;
+    return i18n.t(key, { ...values, formattedCount, locale: language });
   }
 
   /** A built-in category is translated until the user renames it. */
@@ -40,7 +50,7 @@ export function createLocalizer(language: Language, regionalFormat: RegionalForm
     regionalFormat,
     t,
     getCategoryName,
-    ...createNumberFormats(regionalFormat),
+    ...numberFormats,
     ...createDateFormats(language, regionalFormat),
   };
 }

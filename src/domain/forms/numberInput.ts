@@ -4,6 +4,8 @@ import type { DecimalSeparator } from "@/src/domain/locale";
 
 const CURRENCY_SYMBOL = /[a-z]{0,2}\$|[€£¥₹₩₺₽₪₫฿₱₴₦]|zł|kč|\b(?:kr|fr)\b\.?|kr$/i;
 const MINUS_SIGN = /^[-−–]\s*|\s*[-−–]$/;
+// "12,-" is how German and Swiss prices say that there are no cents.
+const DASH_FOR_ZERO_CENTS = /[.,][-–]{1,2}$/;
 const NUMBER_PARTS = /^(.*?)(?:([.,])(\d*))?$/;
 // Groups of three digits, or of two as in India, with one kind of separator.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., '])(?:\d{2,3}\1)*\d{3}$/;
@@ -16,7 +18,11 @@ interface NumberInputOptions {
 
 /** Parses a typed or pasted number with either decimal separator. Returns null if malformed. */
 export function parseNumberInput(text: string, options: NumberInputOptions): Decimal | null {
-  const signed = removeCurrency(text).replace(/\s+/g, " ").replace(/’/g, "'").trim();
+  const signed = removeCurrency(text)
+    .replace(/\s+/g, " ")
+    .replace(/’/g, "'")
+    .trim()
+    .replace(DASH_FOR_ZERO_CENTS, "");
   const sign = MINUS_SIGN.test(signed) ? "-" : "";
   const unsigned = signed.replace(MINUS_SIGN, "");
   if (!/\d/.test(unsigned)) return null;

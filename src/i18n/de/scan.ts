@@ -99,6 +99,7 @@ export const scan: typeof english = {
     viewDuplicate: "Ausgabe ansehen",
     sumMismatch:
       "Das ergibt %{sum} und weicht um %{difference} vom Gesamtbetrag ab. Du kannst trotzdem speichern.",
+    tipOrRefund: "Trinkgeld oder Erstattung",
     refund: "Erstattung",
     refundHelp: "Geld, das du zurückbekommen hast",
     suggested: "%{name}, Vorschlag",

@@ -3,12 +3,12 @@ export const scan = {
   capture: {
     title: "Add a receipt",
     camera: "Camera",
-    cameraHelp: "Photograph one receipt, or a whole pile",
+    cameraHelp: "One receipt, or a whole pile",
     photos: "Photos",
     photosHelp: "Choose up to %{limit} from your library",
     pdf: "PDF",
     pdfHelp: "Each up to %{megabytes} MB and %{pages} pages",
-    manualHelp: "No receipt needed, and it uses no scan",
+    manualHelp: "Uses none of your scans",
     privacy: "Your file is sent to be read and is not kept.",
     importing: {
       one: "Preparing your receipt",
@@ -93,6 +93,7 @@ export const scan = {
     viewDuplicate: "View that expense",
     sumMismatch:
       "These add up to %{sum}, which is %{difference} off the total. You can still save.",
+    tipOrRefund: "Tip or refund",
     refund: "Refund",
     refundHelp: "Money you got back",
     suggested: "%{name}, suggested",

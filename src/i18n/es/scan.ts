@@ -95,6 +95,7 @@ export const scan: typeof english = {
     viewDuplicate: "Ver ese gasto",
     sumMismatch:
       "Suman %{sum}, con una diferencia de %{difference} respecto al total. Puedes guardar igualmente.",
+    tipOrRefund: "Propina o devolución",
     refund: "Devolución",
     refundHelp: "Dinero que te devolvieron",
     suggested: "%{name}, sugerencia",

@@ -96,6 +96,7 @@ export const scan: typeof english = {
     viewDuplicate: "Voir cette dépense",
     sumMismatch:
       "La somme fait %{sum}, soit un écart de %{difference} avec le total. Vous pouvez tout de même enregistrer.",
+    tipOrRefund: "Pourboire ou remboursement",
     refund: "Remboursement",
     refundHelp: "Une somme qui vous est rendue",
     suggested: "%{name}, suggestion",

@@ -95,6 +95,7 @@ export const scan: typeof english = {
     viewDuplicate: "Ver essa despesa",
     sumMismatch:
       "A soma dá %{sum}, uma diferença de %{difference} do total. Você ainda pode salvar.",
+    tipOrRefund: "Gorjeta ou reembolso",
     refund: "Reembolso",
     refundHelp: "Dinheiro que você recebeu de volta",
     suggested: "%{name}, sugestão",

@@ -22,9 +22,10 @@ test.use({
 test.describe("with the camera permission", () => {
   test.use({ permissions: ["camera"] });
 
-  test("acceptance 2: extraction fills the Review form", async ({ app }) => {
+  test("acceptance 2: extraction fills the Review form", async ({ app, page }) => {
     await app.open("/capture");
     await app.getButton(/^Camera/).click();
+    await page.waitForFunction(() => document.querySelector("video")?.currentTime > 0.2);
     await app.getButton("Take photo").click();
 
     await expect(app.getField("Vendor")).toHaveValue(/^Caf. Lumi.re$/);

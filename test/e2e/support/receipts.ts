@@ -30,3 +30,12 @@ export async function createReceiptPhoto(receipt = CAFE_RECEIPT) {
     .toBuffer();
   return { name: "receipt.jpg", mimeType: "image/jpeg", buffer };
 }
+
+/** Returns `receipt` as a PDF with a text layer, printed in a page of the browser `context`. */
+export async function createReceiptPdf(context, receipt = CAFE_RECEIPT) {
+  const page = await context.newPage();
+  await page.setContent(drawReceiptSvg(receipt));
+  const buffer = await page.pdf({ format: "A4" });
+  await page.close();
+  return { name: "receipt.pdf", mimeType: "application/pdf", buffer };
+}

@@ -1,0 +1,35 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
+
+import { devicePickers } from "@/src/services/device/pickers";
+
+jest.mock("expo-document-picker");
+jest.mock("expo-image-picker");
+
+const PICKED = { canceled: false, assets: [{ uri: "file:///first" }, { uri: "file:///second" }] };
+
+test("the photo picker is given the selection limit", async () => {
+  launchImageLibraryAsync.mockResolvedValue(PICKED);
+
+  await devicePickers.pickPhotos(100);
+
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ allowsMultipleSelection: true, selectionLimit: 100 }),
+  );
+});
+
+test("a cancelled pick gives no files", async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await devicePickers.pickPdfs()).toEqual([]);
+});
+
+test.each([
+  ["picked photos", PICKED, ["file:///first", "file:///second"]],
+  ["an error", { code: "ERR_FAILED_TO_READ", message: "" }, []],
+  ["nothing", null, []],
+])("a pending result that holds %s is recovered", async (_name, result, expected) => {
+  getPendingResultAsync.mockResolvedValue(result);
+
+  expect(await devicePickers.recoverPickedPhotos()).toEqual(expected);
+});

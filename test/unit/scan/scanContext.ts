@@ -1,0 +1,52 @@
+import { randomUUID } from "node:crypto";
+
+import sharp from "sharp";
+
+import { captureReceipt } from "@/src/actions/scan/captureReceipt";
+import { createScanQueue } from "@/src/actions/scan/scanQueue";
+import { getCurrentUsage } from "@/src/domain/quota";
+import { createTestContext } from "@/test/doubles/testContext";
+import { buildExtractionResult } from "@/test/fixtures/records";
+
+export const SUCCESS_RESPONSE = { type: "success", result: buildExtractionResult() };
+export const OFFLINE_RESPONSE = { type: "transientFailure", failure: "network" };
+
+// The queue's retry timer must not outlive a test.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] }));
+afterEach(() => jest.useRealTimers());
+
+export function createBlankImage(width = 60, height = 80) {
+  return sharp({ create: { width, height, channels: 3, background: "white" } }).jpeg();
+}
+
+export async function createScanContext({ usedScans = 0, ...state } = {}) {
+  const usage = [{ monthKey: "2026-04", scans: usedScans, exports: 0, invoices: 0 }];
+  const actionContext = await createTestContext({ usage, ...state });
+  const context = { ...actionContext, scanQueue: createScanQueue(actionContext) };
+  const { store, services } = context;
+
+  /** Returns the draft's id without waiting for its scan. */
+  async function capture(bytes, source = "photo") {
+    const uri = services.fileSystem.writeBytes(
+      `cache/${randomUUID()}`,
+      bytes ?? (await createBlankImage().toBuffer()),
+    );
+    return (await captureReceipt(context, uri, source)).id;
+  }
+
+  const runQueue = jest.spyOn(context.scanQueue, "run");
+  const waitForQueue = () => runQueue.mock.results.at(-1).value;
+
+  return {
+    ...context,
+    capture,
+    waitForQueue,
+    async captureAndScan(bytes, source) {
+      const id = await capture(bytes, source);
+      await waitForQueue();
+      return id;
+    },
+    getExpense: (id) => store.getState().expenses.get(id),
+    getScanCount: () => getCurrentUsage(store.getState().usage, services.getNow()).scans,
+  };
+}

@@ -12,9 +12,11 @@ import { maskSpans } from "../text/spans";
 
 /** Bullets, and a tax class in parentheses. */
 const PREFIX_PATTERN = /^[^\p{L}\d([]*(?:\(?[A-Z]\) ?)?/u;
-/** An article number, a unit price, a currency symbol and leader dots. "0,33" is a size. */
-const SUFFIX_PATTERN =
-  /(?: \d{8,}(?: ?[A-Z]{1,2})?| (?:[@aà] ?)?[$€£]?[1-9]\d*[.,]\d\d)?(?:[ _$€£*:=@(-]|\.{2,})*$/;
+/** Leader dots, masked spans and runs of spaces. */
+const FILLER_PATTERN = /[\s._]{3,}|\s+/g;
+const TRAILING_SYMBOLS_PATTERN = /[ _$€£*:=@(,-]+$/;
+/** A barcode or a unit price. "0,33" is a size. */
+const TRAILING_FIGURE_PATTERN = / (?:\d{8,}(?: ?[A-Z]{1,2})?|(?:[@aà] ?)?[$€£]?[1-9]\d*[.,]\d\d)$/;
 const CODE_PATTERN = /^[A-Z]{0,4}[-_#]?\d{3,}\S{0,3}$/;
 /** "KB-20X", which describes the item only where nothing else does. */
 const ARTICLE_NUMBER_PATTERN = /^(?=.*\d)[A-Z][A-Z\d/_-]+$/;
@@ -47,8 +49,9 @@ export function parseDescription(row: TaggedRow, end: number): string {
     .replace(PREFIX_PATTERN, "")
     .replace(LEADING_CODE_PATTERN, "")
     .replace(LEADING_COUNT_PATTERN, "")
-    .replace(SUFFIX_PATTERN, "")
-    .replace(/(?:_{2,}|\s)+/g, " ")
+    .replace(FILLER_PATTERN, " ")
+    .replace(TRAILING_SYMBOLS_PATTERN, "")
+    .replace(TRAILING_FIGURE_PATTERN, "")
     .trim();
 }
 

@@ -53,3 +53,8 @@ test("restores a decimal separator that OCR lost", () => {
   const { lineItems } = interpretEvidence(createEvidence(rows), OPTIONS).result;
   expect(lineItems.map(({ amount }) => amount)).toEqual([2.7, 1.49]);
 });
+
+test("removes a long run of leader dots without exponential backtracking", () => {
+  const { lineItems } = interpretText(`Tea${".".repeat(120)}large  2.00\nTotal  2.00`);
+  expect(lineItems[0]?.description).toBe("Tea large");
+});

@@ -14,6 +14,8 @@ import type { InvoiceControl } from "@/src/hooks/useInvoiceForm";
 import { useText } from "@/src/hooks/useText";
 import { spacing } from "@/src/theme/metrics";
 
+const MAX_SINGLE_LINE_LENGTH = 36;
+
 interface LineItemBinding {
   control: InvoiceControl;
   index: number;
@@ -21,11 +23,18 @@ interface LineItemBinding {
 }
 
 interface LineItemCardProps extends LineItemBinding {
+  initialDescription: string;
   /** Absent for an invoice's only line. */
   onRemove?: (index: number) => void;
 }
 
-export function LineItemCard({ control, index, currency, onRemove }: LineItemCardProps) {
+export function LineItemCard({
+  control,
+  index,
+  currency,
+  initialDescription,
+  onRemove,
+}: LineItemCardProps) {
   const { t } = useText();
   return (
     <View role="group" aria-label={t("invoices.editor.item", { position: index + 1 })}>
@@ -35,6 +44,8 @@ export function LineItemCard({ control, index, currency, onRemove }: LineItemCar
           name={`lineItems.${index}.description`}
           label={t("common.fields.description")}
           maxLength={MAX_DESCRIPTION_LENGTH}
+          // Switching while the user types would drop the focus.
+          multiline={initialDescription.length > MAX_SINGLE_LINE_LENGTH}
         />
         <View style={styles.numbers}>
           <View style={styles.quantity}>

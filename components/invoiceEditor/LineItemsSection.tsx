@@ -40,12 +40,13 @@ export function LineItemsSection({ form: { control, getValues } }: { form: Invoi
   return (
     <>
       <SectionHeader title={t("common.fields.lineItems")} />
-      {fields.slice(0, cardCount).map(({ id }, index) => (
+      {fields.slice(0, cardCount).map(({ id, description }, index) => (
         <LineItemCard
           key={id}
           control={control}
           index={index}
           currency={currency}
+          initialDescription={description}
           onRemove={fields.length > 1 ? requestRemoval : undefined}
         />
       ))}

@@ -4,27 +4,22 @@ import { Spinner } from "@/components/base/Spinner";
 import { Text } from "@/components/base/Text";
 import { Notice } from "@/components/content/Notice";
 import { DocumentPreview } from "@/components/documents/DocumentPreview";
-import { useContentWidth } from "@/components/layout/useContentWidth";
 import type { Invoice } from "@/src/domain/invoices/invoice";
-import { PAPER_SIZES } from "@/src/domain/invoices/paper";
 import { useInvoicePdf } from "@/src/hooks/useInvoicePdf";
 import { useText } from "@/src/hooks/useText";
 import { radius, spacing } from "@/src/theme/metrics";
 import { createThemedStyles } from "@/src/theme/theme";
 
-/** The sum of the margins that `DocumentPreview` leaves on two opposite sides. */
-const FRAME_INSET = 2 * spacing.sm;
+/** Leaves the actions below the preview in view on a typical phone. */
+const PREVIEW_HEIGHT = 400;
 
-/** The first page of the invoice's PDF, in a frame of the paper's shape. */
+/** The first page of the invoice's PDF. */
 export function InvoicePreview({ invoice }: { invoice: Invoice }) {
   const styles = useStyles();
   const { t } = useText();
   const { fileUri, hasFailed, retry } = useInvoicePdf(invoice);
-  const paperSize = PAPER_SIZES[invoice.paper];
-  const pageWidth = useContentWidth() - FRAME_INSET;
-  const height = (pageWidth * paperSize.height) / paperSize.width + FRAME_INSET;
 
-  if (fileUri) return <DocumentPreview fileUri={fileUri} height={height} />;
+  if (fileUri) return <DocumentPreview fileUri={fileUri} height={PREVIEW_HEIGHT} />;
   if (hasFailed) {
     return (
       <Notice
@@ -37,7 +32,7 @@ export function InvoicePreview({ invoice }: { invoice: Invoice }) {
     );
   }
   return (
-    <View style={[styles.placeholder, { height }]}>
+    <View style={styles.placeholder}>
       <Spinner />
       <Text variant="small" color="textMuted">
         {t("invoices.detail.creatingPdf")}
@@ -48,6 +43,7 @@ export function InvoicePreview({ invoice }: { invoice: Invoice }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   placeholder: {
+    height: PREVIEW_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,

@@ -1,17 +1,25 @@
 import { useState } from "react";
 
 import type { Client } from "@/src/domain/invoices/client";
-import { type ClientValues, formatClient } from "@/src/domain/invoices/clientForm";
+import {
+  type ClientValues,
+  createEmptyClientValues,
+  formatClient,
+} from "@/src/domain/invoices/clientForm";
 import { findClientByName } from "@/src/domain/invoices/clientList";
 import { createMatchKey } from "@/src/domain/invoices/matchKey";
 
 import type { InvoiceForm } from "./useInvoiceForm";
 import { useStore } from "./useStore";
+import { useText } from "./useText";
 
 const DETAIL_NAMES = ["email", "address", "taxId", "language"] as const;
+/** A name that keeps this many leading characters is a correction, not another client. */
+const CORRECTION_PREFIX_LENGTH = 3;
 
 /** Fills the editor's client fields from a saved client that is picked, or whose name is typed. */
 export function useClientAutofill({ getValues, setValue, clearErrors }: InvoiceForm) {
+  const { language } = useText();
   const clients = useStore((state) => state.clients);
   const [initialValues] = useState(() => ({ ...getValues("client") }));
   const [filledValues, setFilledValues] = useState(initialValues);
@@ -28,12 +36,20 @@ export function useClientAutofill({ getValues, setValue, clearErrors }: InvoiceF
     clearErrors("client");
   }
 
-  /** Details that the user typed stay. Filled ones are withdrawn when the name stops matching. */
+  function findDetails(clientName: string): ClientValues {
+    const nameKey = createMatchKey(clientName);
+    const initialKey = createMatchKey(initialValues.name);
+    if (nameKey === initialKey) return initialValues;
+    const client = findClientByName(clients, clientName);
+    if (client) return formatClient(client);
+    const isCorrection = nameKey.startsWith(initialKey.slice(0, CORRECTION_PREFIX_LENGTH));
+    return isCorrection ? initialValues : createEmptyClientValues(language);
+  }
+
+  /** Details that the user typed stay. Filled ones follow the name, so none reach another client. */
   function handleNameChange(clientName: string) {
     if (!hasSameDetails(getValues("client"), filledValues)) return;
-    const isInitialName = createMatchKey(clientName) === createMatchKey(initialValues.name);
-    const client = isInitialName ? undefined : findClientByName(clients, clientName);
-    const values = client ? formatClient(client) : initialValues;
+    const values = findDetails(clientName);
     if (!hasSameDetails(values, filledValues)) fillDetails(values);
   }
 

@@ -31,14 +31,14 @@ export function BackupScreen() {
     >
       <BackupStatusCard />
       <RecordCountTable current={countRecords(records)} />
+      <ListCard>
+        <RestoreRow />
+      </ListCard>
       <Notice
         icon="shield-checkmark-outline"
         title={t("backup.create.adviceTitle")}
         message={t("backup.create.advice")}
       />
-      <ListCard>
-        <RestoreRow />
-      </ListCard>
       {progress && <ProgressSheet title={t("backup.create.progress")} progress={progress} />}
     </ScrollScreen>
   );

@@ -1,13 +1,26 @@
 import { useState } from "react";
+import { toast } from "sonner-native";
 
 import { MenuRow } from "@/components/list/MenuRow";
+import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
+import { useBackupActions } from "@/src/hooks/useBackupActions";
 import { useText } from "@/src/hooks/useText";
 
-import { ResetDataSheet } from "./ResetDataSheet";
+import { BackupOfferSheet } from "./BackupOfferSheet";
 
+/** A reset takes two sheets, so that a double tap on this row cannot erase anything. */
 export function ResetDataRow() {
   const { t } = useText();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { resetData } = useBackupActions();
+  const [step, setStep] = useState<"offerBackup" | "confirm" | null>(null);
+  const closeSheet = () => setStep(null);
+
+  async function handleConfirm() {
+    await resetData();
+    toast.success(t("backup.reset.done"));
+    closeSheet();
+  }
+
   return (
     <>
       <MenuRow
@@ -15,9 +28,20 @@ export function ResetDataRow() {
         title={t("backup.reset.action")}
         titleColor="danger"
         subtitle={t("backup.reset.help")}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setStep("offerBackup")}
       />
-      {isConfirming && <ResetDataSheet onClose={() => setIsConfirming(false)} />}
+      {step === "offerBackup" && (
+        <BackupOfferSheet onContinue={() => setStep("confirm")} onClose={closeSheet} />
+      )}
+      {step === "confirm" && (
+        <ConfirmSheet
+          title={t("backup.reset.title")}
+          message={t("backup.reset.message")}
+          confirmLabel={t("backup.reset.confirm")}
+          onConfirm={handleConfirm}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Text } from "@/components/base/Text";
 import {
@@ -10,51 +10,51 @@ import {
 } from "@/src/domain/exporting/sheet";
 import { useText } from "@/src/hooks/useText";
 import type { Localizer } from "@/src/i18n/localizer";
-import { MIN_TOUCH_TARGET, radius, spacing } from "@/src/theme/metrics";
+import { MIN_TOUCH_TARGET, spacing } from "@/src/theme/metrics";
 import { createThemedStyles } from "@/src/theme/theme";
 
+import { HorizontalScrollCard } from "./HorizontalScrollCard";
+
 // Mean widths of a character in the small text size. A number's include its group separators.
-const TEXT_CHARACTER_WIDTH = 7.5;
-const NUMBER_CHARACTER_WIDTH = 9.5;
+const TEXT_CHARACTER_WIDTH = 7.8;
+const TITLE_CHARACTER_WIDTH = 8.6;
+const NUMBER_CHARACTER_WIDTH = 9.2;
 const MAX_TEXT_WIDTH = 150;
+const CELL_PADDING = 6;
 
 /** Shows a sheet under a pinned header, and scrolls both ways. */
 export function SheetTable({ sheet }: { sheet: Sheet }) {
-  const styles = useStyles();
   const localizer = useText();
   const { fontScale } = useWindowDimensions();
   const { name, columns, rows } = sheet;
   const widths = columns.map(
-    (column, index) => measureColumn(column, index === columns.length - 1) * fontScale + spacing.lg,
+    (column, index) =>
+      measureColumn(column, index === columns.length - 1) * fontScale + 2 * CELL_PADDING,
   );
   const tableWidth = widths.reduce((sum, width) => sum + width, 2 * spacing.xs);
 
   return (
-    <View style={styles.card}>
-      <ScrollView horizontal bounces={false} tabIndex={0} contentContainerStyle={styles.content}>
-        <View role="group" aria-label={name} style={[styles.content, { width: tableWidth }]}>
+    <HorizontalScrollCard label={name} contentWidth={tableWidth}>
+      <TableRow
+        variant="header"
+        texts={columns.map(({ title }) => title)}
+        columns={columns}
+        widths={widths}
+      />
+      <FlashList
+        data={rows}
+        tabIndex={0}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
           <TableRow
-            variant="header"
-            texts={columns.map(({ title }) => title)}
+            variant={item.startsGroup ? "groupStart" : "body"}
+            texts={item.cells.map((cell) => formatCell(cell, localizer))}
             columns={columns}
             widths={widths}
           />
-          <FlashList
-            data={rows}
-            tabIndex={0}
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item }) => (
-              <TableRow
-                variant={item.startsGroup ? "groupStart" : "body"}
-                texts={item.cells.map((cell) => formatCell(cell, localizer))}
-                columns={columns}
-                widths={widths}
-              />
-            )}
-          />
-        </View>
-      </ScrollView>
-    </View>
+        )}
+      />
+    </HorizontalScrollCard>
   );
 }
 
@@ -86,9 +86,11 @@ function TableRow({ variant, texts, columns, widths }: TableRowProps) {
 }
 
 /** Long text wraps early, unless it is in the last column, where it displaces nothing. */
-function measureColumn({ isNumeric, characterCount }: Column, isLast: boolean): number {
-  if (isNumeric) return characterCount * NUMBER_CHARACTER_WIDTH;
-  return Math.min(characterCount * TEXT_CHARACTER_WIDTH, isLast ? Infinity : MAX_TEXT_WIDTH);
+function measureColumn({ title, isNumeric, characterCount }: Column, isLast: boolean): number {
+  const contentWidth = isNumeric
+    ? characterCount * NUMBER_CHARACTER_WIDTH
+    : Math.min(characterCount * TEXT_CHARACTER_WIDTH, isLast ? Infinity : MAX_TEXT_WIDTH);
+  return Math.ceil(Math.max(contentWidth, title.length * TITLE_CHARACTER_WIDTH));
 }
 
 function formatCell(cell: Cell | null, { formatDay, formatNumber }: Localizer): string {
@@ -102,15 +104,6 @@ function formatCell(cell: Cell | null, { formatDay, formatNumber }: Localizer): 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: {
-    flex: 1,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    borderRadius: radius.card,
-    backgroundColor: colors.surface,
-    overflow: "hidden",
-  },
-  content: { flexGrow: 1 },
   row: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: "row",
@@ -121,5 +114,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { backgroundColor: colors.surfaceMuted },
   groupStart: { borderTopWidth: 1, borderColor: colors.border },
   body: { borderTopWidth: 1, borderColor: colors.divider },
-  cell: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING },
 }));

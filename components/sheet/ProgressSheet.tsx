@@ -1,3 +1,5 @@
+import { useEffect, useState } from "react";
+
 import { Button } from "@/components/base/Button";
 import { ProgressBar } from "@/components/base/ProgressBar";
 import { Text } from "@/components/base/Text";
@@ -6,15 +8,28 @@ import { useText } from "@/src/hooks/useText";
 
 import { Sheet } from "./Sheet";
 
+/** The sheet opens under the button that started the task, where a double tap would cancel it. */
+const CANCEL_DELAY_MS = 500;
+
 /** Covers the screen during a long task. Closing it cancels the task. */
 export function ProgressSheet({ title, progress }: { title: string; progress: TaskProgress }) {
   const { t, formatNumber } = useText();
-  const { fraction, cancel } = progress;
+  const { fraction } = progress;
+  const [isCancellable, setIsCancellable] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsCancellable(true), CANCEL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function handleCancel() {
+    if (isCancellable) progress.cancelTask();
+  }
+
   return (
     <Sheet
       title={title}
-      onClose={cancel}
-      footer={<Button variant="secondary" label={t("common.cancel")} onPress={cancel} />}
+      onClose={handleCancel}
+      footer={<Button variant="secondary" label={t("common.cancel")} onPress={handleCancel} />}
     >
       <Text variant="figure" isTabular>
         {formatNumber(fraction, { style: "percent" })}

@@ -3,12 +3,12 @@ import type { ExportRequest, ExportScope } from "@/src/domain/exporting/exportSc
 import { useExpenseSelection } from "./useExpenseSelection";
 
 /** An `ExportRequest` as navigation parameters. A link can put any text in them. */
-export interface ExportParameters {
+export type ExportParameters = {
   mode?: ExportScope["mode"];
   format?: ExportRequest["format"];
   /** Month keys, separated by commas. */
   months?: string;
-}
+};
 
 export function useExportRequest({ mode, format, months }: ExportParameters): ExportRequest {
   const selectedIds = useExpenseSelection((selection) => selection.selectedIds);

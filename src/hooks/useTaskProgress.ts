@@ -4,7 +4,7 @@ import { TaskCancelledError, type TaskMonitor } from "@/src/actions/progress";
 
 export interface TaskProgress {
   fraction: number;
-  cancel: () => void;
+  cancelTask: () => void;
 }
 
 /** Follows one long task at a time, and cancels it if the calling component unmounts. */
@@ -19,8 +19,8 @@ export function useTaskProgress() {
   ): Promise<Result | null> {
     const controller = new AbortController();
     activeController.current = controller;
-    const cancel = () => controller.abort();
-    const onProgress = (fraction: number) => setProgress({ fraction, cancel });
+    const cancelTask = () => controller.abort();
+    const onProgress = (fraction: number) => setProgress({ fraction, cancelTask });
 
     onProgress(0);
     return task({ signal: controller.signal, onProgress })

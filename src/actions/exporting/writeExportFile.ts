@@ -26,7 +26,7 @@ export function writePackFile(
 
   const workbookInputs = workbooks.map((workbook): ZipInput => ({
     path: workbook.fileName,
-    writeContent: (writeChunk) => writeChunk(workbook.bytes),
+    writeContent: (writeChunk) => writeChunk(workbook.bytes.slice()),
   }));
   const receiptInputs = [...receipts.values()].map(({ fileUri, path }): ZipInput => ({
     path,

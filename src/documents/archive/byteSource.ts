@@ -3,10 +3,10 @@ const CHUNK_BYTES = 256 * 1024;
 export interface ByteSource {
   size: number;
   /** Returns fewer than `length` bytes at the end of the source. */
-  read(offset: number, length: number): Promise<Uint8Array>;
+  read(offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
 }
 
-export type ChunkConsumer = (chunk: Uint8Array) => Promise<void>;
+export type ChunkConsumer = (chunk: Uint8Array<ArrayBuffer>) => Promise<void>;
 
 /** Passes a range of `source`, by default all of it, to `consumeChunk` one chunk at a time. */
 export async function readChunks(

@@ -16,6 +16,9 @@ const MAX_UINT32 = 0xffffffff;
 /** Enough for 500,000 entries. */
 const MAX_DIRECTORY_BYTES = 64 * 1024 * 1024;
 
+export const STORED_METHOD = 0;
+export const DEFLATE_METHOD = 8;
+
 export interface ZipEntry {
   path: string;
   compressionMethod: number;

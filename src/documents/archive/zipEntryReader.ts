@@ -2,10 +2,14 @@ import { Inflate } from "fflate";
 
 import { type ByteSource, type ChunkConsumer, readChunks } from "./byteSource";
 import { updateCrc32 } from "./crc32";
-import { locateEntryData, type ZipEntry, ZipFormatError } from "./zipDirectory";
+import {
+  DEFLATE_METHOD,
+  locateEntryData,
+  STORED_METHOD,
+  type ZipEntry,
+  ZipFormatError,
+} from "./zipDirectory";
 
-const STORED_METHOD = 0;
-const DEFLATE_METHOD = 8;
 /** Deflate expands its input at most 1,032 times, so one chunk yields at most about 16 MB. */
 const DEFLATE_CHUNK_BYTES = 16 * 1024;
 
@@ -53,7 +57,7 @@ export async function readVerifiedZipEntry(
 }
 
 function createInflater(consumeChunk: ChunkConsumer): ChunkConsumer {
-  const inflatedChunks: Uint8Array[] = [];
+  const inflatedChunks: Uint8Array<ArrayBuffer>[] = [];
   const inflate = new Inflate((chunk) => inflatedChunks.push(chunk));
   return async (compressedChunk) => {
     try {

@@ -1,6 +1,8 @@
-import { Zip, ZipPassThrough } from "fflate";
+import { Zip, type ZipInputFile } from "fflate";
 
 import type { ChunkConsumer } from "./byteSource";
+import { updateCrc32 } from "./crc32";
+import { STORED_METHOD } from "./zipDirectory";
 
 export const ZIP_MIME_TYPE = "application/zip";
 
@@ -14,7 +16,7 @@ export async function writeZip(
   inputs: readonly ZipInput[],
   writeChunk: ChunkConsumer,
 ): Promise<void> {
-  const pendingChunks: Uint8Array[] = [];
+  const pendingChunks: Uint8Array<ArrayBuffer>[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     pendingChunks.push(chunk);
@@ -27,13 +29,16 @@ export async function writeZip(
   }
 
   for (const { path, writeContent } of inputs) {
-    const entry = new ZipPassThrough(path);
+    // The checksum takes most of the time, and that of fflate's `ZipPassThrough` is much slower.
+    const entry: ZipInputFile = { filename: path, compression: STORED_METHOD, size: 0, crc: 0 };
     zip.add(entry);
     await writeContent((chunk) => {
-      entry.push(chunk);
+      entry.size += chunk.length;
+      entry.crc = updateCrc32(entry.crc, chunk);
+      entry.ondata?.(null, chunk, false);
       return flushChunks();
     });
-    entry.push(new Uint8Array(), true);
+    entry.ondata?.(null, new Uint8Array(), true);
   }
   zip.end();
   await flushChunks();

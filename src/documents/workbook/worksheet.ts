@@ -42,6 +42,7 @@ export function renderWorksheet(sheet: Sheet, tables: WorkbookTables) {
     '<sheetViews><sheetView workbookViewId="0">',
     '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>',
     "</sheetView></sheetViews>",
+    '<sheetFormatPr defaultRowHeight="15"/>',
     `<cols>${columnElements.join("")}</cols>`,
     `<sheetData>${renderHeaderRow(sheet, tables)}${renderRows(sheet, tables)}</sheetData>`,
     `<autoFilter ref="${range}"/>`,

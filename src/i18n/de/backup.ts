@@ -21,7 +21,7 @@ export const backup: typeof english = {
   create: {
     action: "Jetzt sichern",
     fileName: "Plumslip-Sicherung %{date}",
-    adviceTitle: "Nicht auf diesem Telefon aufbewahren",
+    adviceTitle: "Extern aufbewahren",
     advice:
       "Die Sicherung ist eine ZIP-Datei mit allen Daten und Belegen. Sie hat kein Passwort, speichere sie also an einem privaten Ort.",
     progress: "Sicherung wird erstellt",
@@ -69,11 +69,13 @@ export const backup: typeof english = {
     action: "Daten zurücksetzen",
     help: "Alle Daten und Belege auf diesem Telefon löschen",
     title: "Alle Daten löschen?",
-    message:
-      "Auch Kategorien und Firmenprofil werden gelöscht, und Rechnungsnummern beginnen wieder bei 1. Das lässt sich nicht rückgängig machen. Dein Tarif bleibt.",
     backUpFirst: "Zuerst sichern",
     confirm: "Alles löschen",
     done: "Alle Daten gelöscht",
+    continue: "Weiter",
+    checkBackup: "Prüfe, ob du die Datei außerhalb der App gespeichert hast.",
+    message:
+      "Ausgaben, Belege, Rechnungen, Kunden, Kategorien und Firmenprofil werden gelöscht, und Rechnungsnummern beginnen wieder bei 1. Das lässt sich nicht rückgängig machen. Dein Tarif bleibt.",
   },
   keepOpen: "Lass Plumslip bis zum Ende geöffnet.",
 };

@@ -66,11 +66,13 @@ export const backup = {
     action: "Reset data",
     help: "Erase all records and receipts on this phone",
     title: "Erase all data?",
-    message:
-      "This also erases your categories and business profile, and invoice numbers start again at 1. It cannot be undone. Your plan stays.",
     backUpFirst: "Back up first",
     confirm: "Erase everything",
     done: "All data erased",
+    continue: "Continue",
+    checkBackup: "Check that you saved its file outside the app.",
+    message:
+      "Your expenses, receipts, invoices, clients, categories and business profile will be erased, and invoice numbers start again at 1. This cannot be undone. Your plan stays.",
   },
   keepOpen: "Keep Plumslip open until it finishes.",
 };

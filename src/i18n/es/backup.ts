@@ -68,11 +68,13 @@ export const backup: typeof english = {
     action: "Borrar los datos",
     help: "Borra todos los registros y recibos de este teléfono",
     title: "¿Borrar todos los datos?",
-    message:
-      "También se borran tus categorías y tu perfil de empresa, y las facturas vuelven a numerarse desde 1. No se puede deshacer. Tu plan se mantiene.",
     backUpFirst: "Hacer antes una copia",
     confirm: "Borrar todo",
     done: "Datos borrados",
+    continue: "Continuar",
+    checkBackup: "Comprueba que guardaste el archivo fuera de la app.",
+    message:
+      "Se borrarán tus gastos, recibos, facturas, clientes, categorías y tu perfil de empresa, y las facturas volverán a numerarse desde 1. No se puede deshacer. Tu plan se mantiene.",
   },
   keepOpen: "Mantén Plumslip abierta hasta que termine.",
 };

@@ -69,11 +69,13 @@ export const backup: typeof english = {
     action: "Réinitialiser les données",
     help: "Effacer toutes les données et tous les justificatifs",
     title: "Effacer toutes les données ?",
-    message:
-      "Vos catégories et votre profil d’entreprise sont aussi effacés, et les numéros de facture repartent de 1. C’est irréversible. Votre formule est conservée.",
     backUpFirst: "Sauvegarder d’abord",
     confirm: "Tout effacer",
     done: "Données effacées",
+    continue: "Continuer",
+    checkBackup: "Vérifiez que son fichier est bien enregistré hors de l’application.",
+    message:
+      "Vos dépenses, justificatifs, factures, clients, catégories et votre profil d’entreprise seront effacés, et les numéros de facture repartiront de 1. C’est irréversible. Votre formule est conservée.",
   },
   keepOpen: "Gardez Plumslip ouvert jusqu’à la fin.",
 };

@@ -68,11 +68,13 @@ export const backup: typeof english = {
     action: "Apagar os dados",
     help: "Apaga todos os registros e recibos deste celular",
     title: "Apagar todos os dados?",
-    message:
-      "Suas categorias e o perfil da empresa também são apagados, e a numeração das faturas volta a 1. Não dá para desfazer. Seu plano continua.",
     backUpFirst: "Fazer backup antes",
     confirm: "Apagar tudo",
     done: "Dados apagados",
+    continue: "Continuar",
+    checkBackup: "Confira se você salvou o arquivo fora do app.",
+    message:
+      "Suas despesas, recibos, faturas, clientes, categorias e o perfil da empresa serão apagados, e a numeração das faturas volta a 1. Não dá para desfazer. Seu plano continua.",
   },
   keepOpen: "Mantenha o Plumslip aberto até terminar.",
 };

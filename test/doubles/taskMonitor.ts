@@ -1,0 +1,4 @@
+export function createTaskMonitor() {
+  const controller = new AbortController();
+  return { signal: controller.signal, onProgress: jest.fn(), cancelTask: () => controller.abort() };
+}

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { selectionAsync } from "expo-haptics";
-import { Pressable } from "react-native-gesture-handler";
+import { useState } from "react";
+import { Pressable } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import type { Expense } from "@/src/domain/expenses/expense";
 import type { Settings } from "@/src/domain/settings";
@@ -24,36 +26,42 @@ export function ExpenseCell({ expense, layout }: ExpenseCellProps) {
   const isChecked = useExpenseSelection(({ selectedIds }) => selectedIds?.has(expense.id));
   const selectIds = useExpenseSelection((selection) => selection.selectIds);
   const deselectIds = useExpenseSelection((selection) => selection.deselectIds);
+  // Keeps the release after a long press from also counting as a tap.
+  const [wasLongPress, setWasLongPress] = useState(false);
 
   function handlePress() {
+    if (wasLongPress) return;
     if (isChecked === undefined) navigation.navigate("ExpenseDetail", { expenseId: expense.id });
     else if (isChecked) deselectIds([expense.id]);
     else selectIds([expense.id]);
   }
 
-  function handleLongPress() {
-    void selectionAsync();
-    selectIds([expense.id]);
-  }
+  const longPress = Gesture.LongPress()
+    .runOnJS(true)
+    .onStart(() => {
+      void selectionAsync();
+      setWasLongPress(true);
+      selectIds([expense.id]);
+    });
 
   return (
-    <Pressable
-      role={isChecked === undefined ? "button" : "checkbox"}
-      aria-checked={isChecked}
-      // The library's native button does not translate aria props as `View` does.
-      accessibilityState={{ checked: isChecked }}
-      onPress={handlePress}
-      onLongPress={handleLongPress}
-      style={({ pressed }) =>
-        layout === "grid" ? pressed && pressedStyle : (pressed || isChecked) && styles.highlighted
-      }
-    >
-      {layout === "grid" ? (
-        <ExpenseTile expense={expense} isChecked={isChecked} />
-      ) : (
-        <ExpenseRow expense={expense} isChecked={isChecked} isYearHidden />
-      )}
-    </Pressable>
+    <GestureDetector gesture={longPress} touchAction="pan-y">
+      <Pressable
+        role={isChecked === undefined ? "button" : "checkbox"}
+        aria-checked={isChecked}
+        onPressIn={() => setWasLongPress(false)}
+        onPress={handlePress}
+        style={({ pressed }) =>
+          layout === "grid" ? pressed && pressedStyle : (pressed || isChecked) && styles.highlighted
+        }
+      >
+        {layout === "grid" ? (
+          <ExpenseTile expense={expense} isChecked={isChecked} />
+        ) : (
+          <ExpenseRow expense={expense} isChecked={isChecked} isYearHidden />
+        )}
+      </Pressable>
+    </GestureDetector>
   );
 }
 

@@ -67,7 +67,7 @@ export function ExpenseList({ items, filter, header, emptyState }: ExpenseListPr
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.cell}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={styles.cell}>{emptyState}</View>}
       contentContainerStyle={{ paddingHorizontal: PAGE_GUTTER - CELL_INSET, paddingBottom }}
     />
   );

@@ -2,11 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/base/Text";
 import { CategoryTile } from "@/components/categories/CategoryTile";
-import { ListRow } from "@/components/list/ListRow";
 import type { Expense } from "@/src/domain/expenses/expense";
 import { useCategory } from "@/src/hooks/useCategory";
 import { TILE_SIZE } from "@/src/theme/metrics";
 
+import { AmountRow } from "./AmountRow";
 import { DraftChip } from "./DraftChip";
 import { SelectionCheck } from "./SelectionCheck";
 import { useExpenseLabels } from "./useExpenseLabels";
@@ -23,10 +23,11 @@ interface ExpenseRowProps {
 export function ExpenseRow({ expense, onPress, isChecked, isYearHidden }: ExpenseRowProps) {
   const category = useCategory(expense.categoryId);
   const { title, subtitle, amount } = useExpenseLabels(expense, isYearHidden);
+  const isDraft = expense.status === "draft";
   return (
-    <ListRow
+    <AmountRow
       title={title}
-      subtitle={subtitle}
+      amount={amount}
       onPress={onPress}
       leading={
         isChecked === undefined ? (
@@ -37,20 +38,21 @@ export function ExpenseRow({ expense, onPress, isChecked, isYearHidden }: Expens
           </View>
         )
       }
-      trailing={
-        <>
-          {amount !== null && (
-            <Text variant="bodyStrong" isTabular>
-              {amount}
-            </Text>
-          )}
-          {expense.status === "draft" && <DraftChip />}
-        </>
-      }
-    />
+    >
+      <Text
+        variant="small"
+        color="textMuted"
+        numberOfLines={isDraft ? 2 : 1}
+        style={styles.subtitle}
+      >
+        {subtitle}
+      </Text>
+      {isDraft && <DraftChip />}
+    </AmountRow>
   );
 }
 
 const styles = StyleSheet.create({
   check: { width: TILE_SIZE, alignItems: "center" },
+  subtitle: { flex: 1 },
 });

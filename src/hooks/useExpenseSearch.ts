@@ -5,7 +5,12 @@ import {
   type FilterParams,
   parseFilterParams,
 } from "@/src/domain/expenses/expenseFilter";
-import { searchExpenses, type SearchResult } from "@/src/domain/expenses/expenseSearch";
+import {
+  type IndexedMonth,
+  indexVendors,
+  searchExpenses,
+  type SearchResult,
+} from "@/src/domain/expenses/expenseSearch";
 
 import { useDrafts } from "./useDrafts";
 import { useMonthGroups } from "./useSpending";
@@ -29,7 +34,13 @@ export function useExpenseFilter(params: FilterParams | undefined) {
 
 export function useExpenseSearch(filter: ExpenseFilter): SearchResult {
   const drafts = useDrafts();
-  const months = useMonthGroups();
+  const months = useIndexedMonths();
   const defaultCurrency = useStore((state) => state.profile.defaultCurrency);
   return searchExpenses(drafts, months, filter, defaultCurrency);
+}
+
+// A hook of its own, so that the compiler memoises the index apart from the filter.
+function useIndexedMonths(): IndexedMonth[] {
+  const months = useMonthGroups();
+  return indexVendors(months);
 }

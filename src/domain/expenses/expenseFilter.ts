@@ -5,7 +5,6 @@ import { createSearchKey } from "@/src/domain/text";
 
 import { type DateRange, OPEN_RANGE } from "./dateRange";
 import type { Expense } from "./expense";
-import { getVendorKey } from "./vendorKey";
 
 /** An expense must meet every criterion that is set. */
 export interface ExpenseFilter extends DateRange {
@@ -61,24 +60,17 @@ export function toggleFilterCategory(filter: ExpenseFilter, categoryId: string):
   return { ...filter, categoryIds };
 }
 
-/** A draft without a date is outside every date range. */
-export function createExpenseMatcher(filter: ExpenseFilter): (expense: Expense) => boolean {
-  const { categoryIds, currency, from, to } = filter;
-  const words = createSearchKey(filter.query).split(" ").filter(Boolean);
-  // Many expenses share a vendor.
-  const isMatchByVendor = new Map<string, boolean>();
-
-  function matchVendor(vendor: string): boolean {
-    const vendorKey = getVendorKey(vendor);
-    const isMatch = words.every((word) => vendorKey.includes(word));
-    isMatchByVendor.set(vendor, isMatch);
-    return isMatch;
-  }
-
-  return (expense) =>
+/** A draft without a date is outside every date range. `vendorKey` comes from `getVendorKey`. */
+export function createExpenseMatcher({ query, categoryIds, currency, from, to }: ExpenseFilter) {
+  const words = createSearchKey(query).split(" ").filter(Boolean);
+  return (expense: Expense, vendorKey: string): boolean =>
     (from === null || (expense.date !== null && expense.date >= from)) &&
     (to === null || (expense.date !== null && expense.date <= to)) &&
     (currency === null || expense.currency === currency) &&
     (categoryIds.length === 0 || categoryIds.includes(expense.categoryId)) &&
-    (words.length === 0 || (isMatchByVendor.get(expense.vendor) ?? matchVendor(expense.vendor)));
+    (words.length === 0 || includesAllWords(vendorKey, words));
+}
+
+function includesAllWords(text: string, words: readonly string[]): boolean {
+  return words.every((word) => text.includes(word));
 }

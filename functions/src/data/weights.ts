@@ -110,8 +110,11 @@ export const TOTAL_WEIGHTS = {
   isLastTotal: 0.5,
   isBelowItemPrice: -1,
   isUnlabeledBesideTotal: -2,
+  isOneOfSeveralItems: -1.5,
+  lacksFraction: -1.5,
   isTall: 0.7,
   equalsPaymentMinusChange: 3.5,
+  equalsNetPlusTax: 1.5,
   equalsItemSum: 1,
   /** An earlier total plus a tip, fee or rounding, or minus a discount. */
   isAdjustedTotal: 2,
@@ -136,7 +139,9 @@ export const TOTAL_WEIGHTS = {
 };
 
 /** The score of the answer that no candidate is the total. */
-export const NO_TOTAL_SCORE = 0;
+export const NO_TOTAL_SCORE = 1.5;
+/** A weaker candidate is not offered even as a flagged guess. */
+export const MIN_TOTAL_SCORE = -1;
 
 /** An amount is a tax line when its score is positive. */
 export const TAX_LINE_WEIGHTS = {
@@ -177,7 +182,7 @@ export const TAX_WEIGHTS = {
 
 export const SUM_WEIGHTS = {
   /** Total minus tax is printed as a net amount, apart from tips, fees and discounts. */
-  netIsLabeled: 4.5,
+  netIsLabeled: 4,
   netIsPrinted: 2.5,
   matchesSeveralRates: 4.5,
   matchesPrintedRate: 2,

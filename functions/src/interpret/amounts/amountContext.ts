@@ -1,8 +1,9 @@
 import { type AmountIndex, createAmountIndex } from "./amountIndex";
 import { labelAmounts } from "./labelAmounts";
+import { TOTAL_ROLES } from "../../data/amountRoles";
 import type { StructuredFacts } from "../structured/structuredFacts";
 import { hasKeyword } from "../tag/resolveRole";
-import type { TaggedDocument } from "../tag/taggedDocument";
+import type { TaggedDocument, TaggedRow } from "../tag/taggedDocument";
 import { MAX_TAX_PERCENT } from "./tax/taxArithmetic";
 
 /** What other stages have found out about the amounts. */
@@ -21,6 +22,8 @@ export interface AmountContext extends AmountClues {
   regionalRates: number[];
   taxRowIndexes: Set<number>;
   localTaxes: Set<number>;
+  /** The rows that are labeled as a total but have no readable price. */
+  unreadTotalRows: TaggedRow[];
 }
 
 const MAX_RATE_COUNT = 8;
@@ -35,6 +38,9 @@ export function createAmountContext(document: TaggedDocument, clues: AmountClues
       .filter((percent) => percent > 0 && percent <= MAX_TAX_PERCENT)
       .slice(0, MAX_RATE_COUNT),
     regionalRates: document.regions[0]?.region.taxRates ?? [],
+    unreadTotalRows: document.rows.filter(
+      ({ role, prices }) => TOTAL_ROLES.includes(role) && prices.length === 0,
+    ),
     localTaxes: new Set(
       document.rows
         .filter((row) => hasKeyword(row, "localTax"))

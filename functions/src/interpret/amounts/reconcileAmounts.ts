@@ -1,5 +1,5 @@
 import { MAX_AMOUNT } from "../../../../contract/extraction";
-import { NO_TOTAL_SCORE, SUM_WEIGHTS } from "../../data/weights";
+import { MIN_TOTAL_SCORE, NO_TOTAL_SCORE, SUM_WEIGHTS } from "../../data/weights";
 import { addProbabilities, scoreFeatures } from "../scoring";
 import type { AmountContext } from "./amountContext";
 import { createSumChecker, type SumFeatures } from "./checkSums";
@@ -38,5 +38,5 @@ export function reconcileAmounts(context: AmountContext): Combination[] {
     }),
   );
   const ranked = addProbabilities(combinations, NO_TOTAL_SCORE);
-  return ranked.filter(({ score }) => score > NO_TOTAL_SCORE);
+  return ranked.filter(({ score }) => score >= MIN_TOTAL_SCORE);
 }

@@ -19,7 +19,7 @@ export function answerCurrency(
 ): FieldAnswer<string> {
   const signs = rows
     .flatMap((row) => row.currencySigns.map((sign) => ({ ...sign, row })))
-    .filter(({ isCode, row }) => isCode || row.prices.length > 0);
+    .filter((sign) => sign.isCode || isAttachedToPrice(sign));
   // A conversion into a second currency follows the total.
   const firstTotalSign = signs.find(({ row, isCode }) => isCode && TOTAL_ROLES.includes(row.role));
   const codes = new Set([
@@ -56,4 +56,13 @@ function describeSigns(signs: PrintedSign[]): Features<keyof typeof CURRENCY_WEI
     hasCodeOnTotalRow: codes.some(({ row }) => TOTAL_ROLES.includes(row.role)),
     hasCodeBesideSharedSign: codes.some(({ row }) => rowsWithSharedSign.has(row)),
   };
+}
+
+/** A shared sign must come first, since OCR reads the tax code S after a price as a dollar sign. */
+function isAttachedToPrice({ row, currencies, start }: PrintedSign): boolean {
+  return row.prices.some(
+    (price) =>
+      price.currencies === currencies &&
+      (currencies.length === 1 || (price.start > start && price.start - start <= 3)),
+  );
 }

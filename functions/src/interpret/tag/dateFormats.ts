@@ -76,6 +76,7 @@ const REPAIRED_FORMATS: FormatDefinition[] = [
   // 23/89/2826 and 23/89/26, where a slashed zero was read as 8
   [YEAR_LAST, START + [PAIR, PAIR, "(2[08][0-2]\\d)"].join("[./-]")],
   [YEAR_LAST, START + [PAIR, PAIR, SHORT_YEAR].join("/")],
+  [YEAR_FIRST, START + [FULL_YEAR, PAIR, PAIR].join("[/-]") + END],
   // 16-RUG-2026
   [DAY_FIRST, START + [PAIR, "([a-z]{3})", FULL_YEAR].join("[ ./-]?")],
 ];

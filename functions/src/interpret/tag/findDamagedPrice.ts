@@ -7,7 +7,7 @@ import { getMatchSpan, maskSpans } from "../text/spans";
 
 /** Digits at the end of a row with a misread or missing separator: 43:82, 185 38, 40.4, 1200. */
 const DAMAGED_PRICE_PATTERN =
-  /(?<![\d.,:/#-])(\d{1,6})(?:[ :;-](\d\d)|[.,](\d\d?)\d?)?[^\d%]{0,2}$/;
+  /(?<![\d.,:/#-])(\d{1,6})(?:[ :;-](\d\d)|[.,](\d[., ]?\d?)\d?)?[^\d%]{0,2}$/;
 
 /** Guesses a price on a row that should have one. Without a separator both scales are kept. */
 export function findDamagedPrice(row: Row & Tokens, format: PriceFormat): TaggedAmount | null {
@@ -15,7 +15,7 @@ export function findDamagedPrice(row: Row & Tokens, format: PriceFormat): Tagged
   const cell = row.cells.at(-1);
   if (!match || !cell) return null;
   const [, integerDigits = "", misseparatedDigits, separatedDigits] = match;
-  const fractionDigits = misseparatedDigits ?? separatedDigits ?? "";
+  const fractionDigits = misseparatedDigits ?? separatedDigits?.replace(/\D/, "") ?? "";
   const number = {
     ...getMatchSpan(match),
     value: Number(`${integerDigits}.${fractionDigits}`),

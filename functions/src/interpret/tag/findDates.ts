@@ -61,8 +61,8 @@ function expandYear(twoDigitYear: number): number {
   return twoDigitYear + (1900 + twoDigitYear >= MIN_YEAR ? 1900 : 2000);
 }
 
-/** Turns an 8 that can only be a zero into one, and a misspelled month into the only similar one. */
+/** Turns an impossible 6 or 8 into a zero, and a misspelled month into the only similar one. */
 function repairField(field: string): string {
-  if (/\d/.test(field)) return field.replace(/^8|(?<=^2)8(?=\d\d)/, "0");
+  if (/\d/.test(field)) return field.replace(/^[68]|(?<=^2)8(?=\d\d)/, "0");
   return String(findSimilarMonth(field) ?? field);
 }

@@ -1,4 +1,4 @@
-import { TOTAL_ROLES } from "../../../data/amountRoles";
+import { PAYMENT_ROLES, TOTAL_ROLES } from "../../../data/amountRoles";
 import { type Assessment, DOUBT_FACTOR } from "../../fieldAnswer";
 import { estimateReadConfidence, isClearlyRead } from "../../readConfidence";
 import { sumProbabilities } from "../../scoring";
@@ -10,7 +10,7 @@ import type { Combination } from "../reconcileAmounts";
 export function assessTotal(
   best: Combination,
   combinations: Combination[],
-  { index, facts }: AmountContext,
+  { index, facts, unreadTotalRows }: AmountContext,
 ): Assessment {
   const { value, isDerived, features } = best.total;
   const cells = index.getOccurrences(value).map(({ cell }) => cell);
@@ -19,10 +19,19 @@ export function assessTotal(
     ? features.isUnprinted && labeledCells.some(isClearlyRead)
     : facts.some(({ total }) => total !== undefined);
 
+  const lastRowIndex = index.getOccurrences(value).at(-1)?.row.index ?? 0;
+  const unreadCells = unreadTotalRows
+    .filter((row) => row.index > lastRowIndex)
+    .flatMap((row) => row.cells.slice(-1));
+  const precedesUnreadTotal =
+    unreadCells.length > 0 &&
+    !features.isStructured &&
+    !index.hasRole(value, [...TOTAL_ROLES, ...PAYMENT_ROLES]);
+
   let confidence = sumProbabilities(combinations, ({ total }) => total === best.total);
-  if (isDerived || sourcesDisagree) confidence *= DOUBT_FACTOR;
+  if (isDerived || sourcesDisagree || precedesUnreadTotal) confidence *= DOUBT_FACTOR;
   else if (!isConfirmed(best)) confidence *= estimateReadConfidence(cells);
-  return { confidence, sourceCells: [...cells, ...labeledCells] };
+  return { confidence, sourceCells: [...cells, ...labeledCells, ...unreadCells] };
 }
 
 function isConfirmed({ total, features }: Combination): boolean {

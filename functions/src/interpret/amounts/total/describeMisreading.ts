@@ -10,7 +10,7 @@ import type { TotalFeatures } from "./proposeTotals";
 /** Sums differ from the total by this many minor units through rounding alone. */
 const MAX_ROUNDING_UNITS = 5;
 
-/** Tells whether a total that is printed only once could be `value` with one misread digit. */
+/** Tells whether a total that is printed only once could be a misreading of `value`. */
 export function describeMisreading(
   value: number,
   { index, minorUnit }: AmountContext,
@@ -20,7 +20,7 @@ export function describeMisreading(
     .map(index.getOccurrences)
     .filter((occurrences) => occurrences.length === 1)
     .flat()
-    .filter((total) => differsByOneDigit(total, value, minorUnit));
+    .filter((total) => isMisreadingOf(total, value, minorUnit));
   return {
     resemblesTotal: similarTotals.length > 0,
     resemblesUnclearTotal: similarTotals.some(
@@ -29,10 +29,12 @@ export function describeMisreading(
   };
 }
 
-function differsByOneDigit(printed: LabeledAmount, value: number, minorUnit: number): boolean {
+function isMisreadingOf(printed: LabeledAmount, value: number, minorUnit: number): boolean {
   const magnitude = Math.abs(printed.value);
-  const differsByRounding =
-    printed.isMonetary && isSameAmount(magnitude, value, MAX_ROUNDING_UNITS * minorUnit);
   const printedDigits = (magnitude * 10 ** printed.fractionDigitCount).toFixed();
-  return !differsByRounding && distance(printedDigits, (value / minorUnit).toFixed()) <= 1;
+  const digits = (value / minorUnit).toFixed();
+  const differsByOneDigit = distance(printedDigits, digits) <= 1;
+  return printed.isMonetary
+    ? differsByOneDigit && !isSameAmount(magnitude, value, MAX_ROUNDING_UNITS * minorUnit)
+    : differsByOneDigit || magnitude === Math.trunc(value);
 }

@@ -35,7 +35,7 @@ export function collectStatistics(index: AmountIndex): AmountStatistics {
 export function describeOccurrences(
   value: number,
   { largestValue, largestItemPrice, lastTotalRow }: AmountStatistics,
-  { index, currency, taxRowIndexes }: AmountContext,
+  { index, currency, itemSums, minorUnit, taxRowIndexes }: AmountContext,
 ): TotalFeatures {
   const occurrences = index.getOccurrences(value);
   const labelWeight = Math.max(...occurrences.map(getLabelWeight));
@@ -52,6 +52,16 @@ export function describeOccurrences(
     isTall: supporting.some(({ cell }) => cell.height >= MIN_TALL_HEIGHT),
     isBelowItemPrice: value < largestItemPrice,
     isUnlabeledBesideTotal: isUnlabeled && lastTotalRow !== undefined,
+    isOneOfSeveralItems:
+      isUnlabeled &&
+      occurrences.length === 1 &&
+      itemSums.length > 0 &&
+      itemSums.every((sum) => sum > value && sum !== 2 * value),
+    lacksFraction:
+      minorUnit < 1 &&
+      occurrences.every(
+        ({ isMonetary, fractionDigitCount }) => isMonetary && fractionDigitCount === 0,
+      ),
     precedesTax: isAtMostNet && rows.some((row) => taxRowIndexes.has(row.index + 1)),
     isForeignCurrency: occurrences.every(
       ({ currencies }) => currencies.length === 1 && currencies[0] !== currency,

@@ -47,11 +47,7 @@ export function relateTotals(index: AmountIndex, taxes: number[]): TotalRelation
     ),
     adjustments: totals.flatMap((before) =>
       addPairs([before], terms)
-        .filter(
-          (after) =>
-            (findSummaryRowIndex(index, after) ?? -1) >
-            (findSummaryRowIndex(index, before) ?? Infinity),
-        )
+        .filter((after) => isPrintedAfter(index, after, before))
         .map((after) => ({ before, after })),
     ),
   };
@@ -64,6 +60,7 @@ export function describeRelations(
 ): TotalFeatures {
   const isPaidAmount = relations.paymentMinusChange.includes(value);
   return {
+    equalsNetPlusTax: relations.netPlusTax.includes(value),
     equalsPaymentMinusChange: isPaidAmount,
     isRemainingBalance:
       !isPaidAmount && relations.totalMinusPayment.includes(value) && index.hasRole(value, ["due"]),
@@ -76,13 +73,18 @@ export function describeRelations(
   };
 }
 
-/** Returns the first row on which `value` stands as a sum rather than as the price of an item. */
-function findSummaryRowIndex(index: AmountIndex, value: number): number | undefined {
-  return index
-    .getOccurrences(value)
-    .find(({ role, row, isLabelInline }) =>
-      isLabelInline ? SUMMARY_ROLES.includes(role) : !row.hasWords && row.prices.length === 1,
-    )?.row.index;
+/** True where `before` is labeled as a sum and `after` first appears as a sum below it. */
+function isPrintedAfter(index: AmountIndex, after: number, before: number): boolean {
+  const findSum = (value: number) =>
+    index
+      .getOccurrences(value)
+      .find(
+        ({ role, row, isLabelInline }) =>
+          SUMMARY_ROLES.includes(role) && (isLabelInline || row.prices.length === 1),
+      );
+  const earlier = findSum(before);
+  const later = findSum(after) ?? index.getOccurrences(after).findLast(({ role }) => role === null);
+  return earlier !== undefined && later !== undefined && later.row.index > earlier.row.index;
 }
 
 function negate(values: number[]): number[] {

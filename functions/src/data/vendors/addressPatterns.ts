@@ -10,6 +10,8 @@ export const ADDRESS_PATTERNS = [
   /\b[A-Z]{2},? ?\d{5}(?!\d)/,
   // EH3 8DN, V7T 1B6
   /\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d]\b/,
+  // 2400 N. Lamar
+  /^\d{2,5} [NSEW]\.? \w/,
   // Amselweg 4, Hauptstr. 12
   /\p{L}(?:weg|str\.?) ?\d/iu,
   // C/ Mayor 3

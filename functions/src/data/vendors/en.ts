@@ -19,7 +19,7 @@ export const en: VendorTerms = {
     account, amount, approved, auth, bill, cardholder copy, carry out, cash bill, cash sale,
     cashier, check, chk, code, confirmation, copy, credit note, customer copy, customer receipt, date,
     day pass, description, details, dine in, duplicate, eat in, guest check, guest copy, id, invoice,
-    item, itinerary, manager, member, merchant copy, number, official receipt, opening hours,
+    item, itinerary, manager, member, merchant copy, mid, number, official receipt, opening hours,
     operator, order, original, page, paid, passenger receipt, payment, qty, receipt, reference,
     register, reprint, sale, sales receipt, server, signature, statement, status, store no,
     subtotal, summary, table, take away, take out, tax invoice, tbl, terminal, ticket, time,

@@ -9,5 +9,9 @@ export const LEGAL_FORMS: PhraseList = `
   Unipessoal Lda, Ltda, Ltda ME, Ltda EPP, Eireli, Eireli ME, E.P.E., B.V., N.V., ApS, Sdn Bhd,
   Bhd, Berhad, S/B`;
 
+/** French and Belgian companies may put their legal form first: "SARL Dupont". */
+export const LEADING_LEGAL_FORM_PATTERN =
+  /^(SARL|S\.A\.R\.L\.?|SASU?|EURL|SNC|SPRL) (?!au capital)/i;
+
 /** A company number that the law requires directly after the registered name, as in Malaysia. */
 export const REGISTRATION_NUMBER_PATTERN = /^\D{0,20}\d{5,} ?- ?[a-z]\b/i;

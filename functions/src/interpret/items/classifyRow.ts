@@ -71,7 +71,7 @@ const matchHeadings = createPhraseMatcher(
 
 export function classifyRow(row: TaggedRow): ClassifiedRow {
   const prices = row.prices.filter(
-    (price) => !isUnitPrice(price, row) && !isInSentence(price, row),
+    (price) => !isTaxClass(price, row) && !isUnitPrice(price, row) && !isInSentence(price, row),
   );
   const description = parseDescription(row, prices.at(-1)?.start ?? row.text.length);
   const kind =
@@ -121,6 +121,14 @@ function isLabel(row: TaggedRow, description: string): boolean {
   const minCoverage =
     isAtEdge && DISTINCT_ROLES.includes(role) ? MIN_DISTINCT_LABEL_COVERAGE : MIN_LABEL_COVERAGE;
   return countLetters(labelWords.join("")) > minCoverage * countLetters(description);
+}
+
+/** True for the integer in "4,42 € 11", which the currency sign before it makes look like a price. */
+function isTaxClass(amount: TaggedAmount, { prices }: TaggedRow): boolean {
+  const previous = prices[prices.indexOf(amount) - 1];
+  return (
+    amount.fractionDigitCount === 0 && previous?.fractionDigitCount === 2 && amount.value < 100
+  );
 }
 
 function isUnitPrice(amount: TaggedAmount, { text }: TaggedRow): boolean {

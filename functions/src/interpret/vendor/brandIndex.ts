@@ -49,27 +49,33 @@ export function getBrand(key: string, country: string | null): Brand | null {
 /** Finds the leftmost, longest run of whole words in `name` that is a brand. */
 export function findBrand(name: string, country: string | null): BrandMatch | null {
   const wordKeys = name.split(" ").map(createNameKey);
+  const wholeBrand = getBrand(wordKeys.join(""), country);
+  if (wholeBrand)
+    return { ...wholeBrand, startIndex: 0, endIndex: wordKeys.length, isWholeName: true };
+
   for (const startIndex of wordKeys.keys()) {
     const minKeyLength = startIndex === 0 ? MIN_PREFIX_KEY_LENGTH : MIN_INNER_KEY_LENGTH;
     const maxEndIndex = Math.min(wordKeys.length, startIndex + MAX_BRAND_WORD_COUNT);
     for (let endIndex = maxEndIndex; endIndex > startIndex; endIndex--) {
       if (!wordKeys[startIndex] || !wordKeys[endIndex - 1]) continue;
       const key = wordKeys.slice(startIndex, endIndex).join("");
-      const isWholeName = endIndex - startIndex === wordKeys.length;
+
       const isDistinctive = key.length >= minKeyLength && !GENERIC_KEYS.has(key);
-      const brand = isWholeName || isDistinctive ? getBrand(key, country) : null;
-      if (brand) return { ...brand, startIndex, endIndex, isWholeName };
+      const brand = isDistinctive ? getBrand(key, country) : null;
+      if (brand) return { ...brand, startIndex, endIndex, isWholeName: false };
     }
   }
   return null;
 }
 
-/** Finds a brand within one edit of `key`. This scans the index, so call it sparingly. */
+/** Finds a brand within one edit of `key`. */
 export function findSimilarBrand(key: string, country: string | null): Brand | null {
   if (key.length < MIN_FUZZY_KEY_LENGTH) return null;
   for (const brandKey of entriesByKey.keys()) {
-    if (Math.abs(brandKey.length - key.length) > 1 || distance(brandKey, key) > 1) continue;
-    const brand = getBrand(brandKey, country);
+    // One edit leaves either the first or the last character intact.
+    const isComparable = brandKey[0] === key[0] || brandKey.at(-1) === key.at(-1);
+    if (!isComparable || Math.abs(brandKey.length - key.length) > 1) continue;
+    const brand = distance(brandKey, key) <= 1 ? getBrand(brandKey, country) : null;
     if (brand) return brand;
   }
   return null;

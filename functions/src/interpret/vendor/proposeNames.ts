@@ -21,7 +21,9 @@ const HEADER_ROW_COUNT = 5;
 const WEB_ADDRESS_PATTERN = /ww\.|@|:\/\/|\.\w+\//i;
 
 export function proposeNames(segments: Segment[], country: string | null): NameCandidate[] {
-  const lines = segments.map((segment) => createCandidate("line", segment.text, segment));
+  const lines = segments
+    .filter(({ text }) => countLetters(text) > 0)
+    .map((segment) => createCandidate("line", segment.text, segment));
   const lineBySegment = new Map(lines.map((line) => [line.segment, line]));
 
   const joinedLines = lines.flatMap((upper) => {
@@ -34,7 +36,7 @@ export function proposeNames(segments: Segment[], country: string | null): NameC
     segment.domain ? createCandidate("domain", segment.domain.replaceAll("-", " "), segment) : [],
   );
 
-  const introducedNames = segments.flatMap(proposeIntroducedName);
+  const introducedNames = segments.flatMap((segment) => proposeIntroducedName(segment, segments));
   const brands = proposeMentionedBrands(segments, country);
 
   return [...lines, ...joinedLines, ...introducedNames, ...domains, ...brands].filter(
@@ -76,9 +78,9 @@ function proposeMentionedBrands(segments: Segment[], country: string | null): Na
   });
 }
 
-/** Proposes what follows "Welcome to" or "Seller:", on the same line or else on the next. */
-function proposeIntroducedName(segment: Segment): NameCandidate[] {
-  const { text, terms, below } = segment;
+/** Proposes what follows "Welcome to" or "Seller:", in the same row or else below. */
+function proposeIntroducedName(segment: Segment, segments: Segment[]): NameCandidate[] {
+  const { text, terms } = segment;
   const introduction =
     filterTerms(terms, "introduction")[0] ??
     filterTerms(terms, "sellerLabel").find(
@@ -88,7 +90,8 @@ function proposeIntroducedName(segment: Segment): NameCandidate[] {
   if (!introduction) return [];
   const textAfter = text.slice(introduction.end);
   if (countLetters(textAfter) > 0) return [createCandidate("introduction", textAfter, segment)];
-  return below ? [createCandidate("introduction", below.text, below)] : [];
+  const next = segments.find(({ label }) => label === segment) ?? segment.below;
+  return next ? [createCandidate("introduction", next.text, next)] : [];
 }
 
 function createCandidate(
@@ -97,12 +100,15 @@ function createCandidate(
   segment: Segment,
   lastSegment = segment,
 ): NameCandidate {
-  const name = trimName(line);
+  const { text, legalForm, remainder } = trimName(line);
+  const terms = text === segment.text ? segment.terms : matchTerms(text);
   return {
-    ...name,
+    text,
+    legalForm,
+    remainder,
     source,
-    key: createNameKey(name.text),
-    terms: matchTerms(name.text),
+    key: createNameKey(text),
+    terms,
     segment,
     lastSegment,
   };

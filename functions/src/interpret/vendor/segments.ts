@@ -1,7 +1,7 @@
-import { ADDRESS_PATTERNS } from "../../data/vendors/addressPatterns";
 import { hasTerm, matchTerms, type TermMatch } from "./matchTerms";
 import { createNameKey } from "./nameKey";
 import { findDomain } from "./webDomain";
+import { ADDRESS_PATTERNS } from "../../data/vendors/addressPatterns";
 import type { Bounds, Cell } from "../layout/row";
 import type { TaggedRow } from "../tag/taggedDocument";
 
@@ -38,6 +38,7 @@ export function createSegments(rows: TaggedRow[]): Segment[] {
     ...rows.slice(-FOOTER_ROW_COUNT),
   ]);
   const segments = [...searchedRows]
+
     .flatMap((row) => groupCells(row.cells).map((cells) => ({ row, cells })))
     .slice(0, MAX_SEGMENT_COUNT)
     .map(({ row, cells }) => createSegment(row, cells))

@@ -34,7 +34,10 @@ export function getShapeFeatures(candidate: NameCandidate): Features<VendorFeatu
     boilerplateShare: legalForm === null || source === "joinedLines" ? labelShare ** 1.5 : 0,
     amountLabelShare: row.role === null ? 0 : getLetterCoverage(row.text, row.keywords),
     proseTermCount: filterTerms(terms, "prose", "introduction").length,
-    isFieldValue: text.includes(":") || segment.text.includes(`${text}:`),
+    isFieldValue:
+      (source === "line" && segment.label !== undefined) ||
+      text.includes(":") ||
+      segment.text.includes(`${text}:`),
     isBesideFigures:
       row.dates.length + row.times.length > 0 ||
       row.prices.some(({ fractionDigitCount }) => fractionDigitCount > 0),

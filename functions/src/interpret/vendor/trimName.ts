@@ -1,5 +1,7 @@
 import { findLegalForm } from "./legalForm";
 import { filterTerms, matchTerms } from "./matchTerms";
+import { createNameKey } from "./nameKey";
+import { LEADING_LEGAL_FORM_PATTERN } from "../../data/vendors/legalForms";
 
 export interface TrimmedName {
   /** The name as printed, without its legal form. */
@@ -32,6 +34,14 @@ const MIN_NAME_LENGTH = 6;
 /** Separates the name at the start of `line` from decoration and from the details after it. */
 export function trimName(line: string): TrimmedName {
   const text = line.replace(LEADING_NUMBER_PATTERN, "").replace(LEADING_DECORATION_PATTERN, "");
+  const [, leadingForm] = LEADING_LEGAL_FORM_PATTERN.exec(text) ?? [];
+  if (leadingForm) {
+    return {
+      ...trimName(text.slice(leadingForm.length)),
+      legalForm: createNameKey(leadingForm).toUpperCase(),
+    };
+  }
+
   const detailsStart = findDetailsStart(text);
   const legalForm = findLegalForm(text);
   const endsInLegalForm = legalForm && !/\w/.test(text.slice(detailsStart, legalForm.start));

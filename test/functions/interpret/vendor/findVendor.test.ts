@@ -60,6 +60,11 @@ describe("on a receipt", () => {
     expect(interpretText(`${header}\n18 Mill Road${SALE}`).vendor).toBe(expectedVendor);
   });
 
+  test("prefers the full name to a logo that shows part of it", () => {
+    const text = `LINDEN\nLinden Bakery\n18 Mill Road${SALE}`;
+    expect(interpretText(text).vendor).toBe("Linden Bakery");
+  });
+
   test("finds the name in the closing greeting when the logo was not read", () => {
     const text = `18 Mill Road${SALE}\nThank you for shopping at Bramble & Co!`;
     expect(interpretText(text).vendor).toBe("Bramble & Co");
@@ -115,6 +120,11 @@ describe("on an invoice", () => {
     ],
   ])("skips the customer %s", (_position, text, expectedVendor) => {
     expect(interpretText(text).vendor).toBe(expectedVendor);
+  });
+
+  test("reads the name beside a seller's label", () => {
+    const text = `Okafor Design\nVerkäufer:      Mara Lindqvist${SALE}`;
+    expect(interpretText(text).vendor).toBe("Mara Lindqvist");
   });
 
   test("skips the vendor's bank", () => {

@@ -2,32 +2,31 @@ import { RETURN_ADDRESS_PATTERN } from "../../data/vendors/addressPatterns";
 import { REGISTRATION_NUMBER_PATTERN } from "../../data/vendors/legalForms";
 import type { VendorFeature } from "../../data/vendors/weights";
 import type { Features } from "../scoring";
-import { findBrand } from "./brandIndex";
 import { filterTerms, hasTerm, type MatchKind } from "./matchTerms";
-import { containsName, createNameKey, isSameName } from "./nameKey";
-import { isGeneric, type NameCandidate } from "./proposeNames";
+import type { NameCandidate } from "./proposeNames";
 import { listNeighbors, type Segment } from "./segments";
 
 /** In text heights. Larger text is as often a ticket's headline or an order number as a logo. */
 const MAX_LOGO_HEIGHT = 2.5;
 
 const BLOCK_LINE_COUNT = 4;
+/** By the number of lines between a name and the address below it. */
+const ADDRESS_PROXIMITIES = [1, 0.85, 0.5, 0.25];
 
 /** Returns where a candidate was printed, and what surrounds it. */
-export function getPositionFeatures({
-  segment,
-  lastSegment,
-  remainder,
-  source,
-}: NameCandidate): Features<VendorFeature> {
+export function getPositionFeatures(
+  { segment, lastSegment, remainder, source }: NameCandidate,
+  firstNameRowIndex: number,
+): Features<VendorFeature> {
   const linesBelow = listNeighbors(lastSegment, "below", BLOCK_LINE_COUNT);
   const blockHasTerm = (kind: MatchKind) =>
     [lastSegment, ...linesBelow].some(({ terms }) => hasTerm(terms, kind));
   return {
+    isFirstName: segment.row.index <= firstNameRowIndex,
     logRowIndex: Math.log(1 + segment.row.index),
     logHeight: Math.log(Math.min(Math.max(segment.height, lastSegment.height, 1), MAX_LOGO_HEIGHT)),
     sharesLineWithAddress: remainder !== "" && lastSegment.isAddress,
-    precedesAddress: linesBelow.slice(0, 2).some(({ isAddress }) => isAddress),
+    addressProximity: ADDRESS_PROXIMITIES[linesBelow.findIndex(({ isAddress }) => isAddress)],
     precedesContact: blockHasTerm("contact"),
     precedesImprint: blockHasTerm("imprint"),
     precedesRegistrationNumber: [remainder, linesBelow[0]?.text ?? ""].some((text) =>
@@ -41,27 +40,6 @@ export function getPositionFeatures({
     isJoined: source === "joinedLines",
     isFromDomain: source === "domain",
     isBrandMention: source === "brandMention",
-  };
-}
-
-/** Returns the signs that a candidate names a business, from general knowledge or `segments`. */
-export function getIdentityFeatures(
-  candidate: NameCandidate,
-  segments: Segment[],
-  country: string | null,
-): Features<VendorFeature> {
-  const { text, key, terms, segment, legalForm, source } = candidate;
-  const brand = findBrand(text, country);
-  const otherSegments = isGeneric(candidate) ? [] : segments.filter((other) => other !== segment);
-  return {
-    isBrand: brand?.isWholeName,
-    containsBrand: brand !== null,
-    matchesDomain:
-      source !== "domain" &&
-      otherSegments.some(({ domain }) => domain && isSameName(key, createNameKey(domain))),
-    isRepeated: otherSegments.some((other) => !other.domain && containsName(other.key, key)),
-    hasLegalForm: legalForm !== null,
-    hasBusinessTerm: hasTerm(terms, "business", "descriptor"),
   };
 }
 

@@ -32,10 +32,11 @@ export const de: CategoryTerms = {
       tankstelle, taxibetrieb, taxiunternehmen, tiefgarage, verkehrsbetriebe,
       verkehrsgesellschaft, verkehrsverbund, waschstraße`,
     purchases: `
-      ausfahrt, autowäsche, bahncard, benzin, bleifrei, einfahrt, einzelticket, fahrausweis,
-      fahrkarte, fahrpreis, fahrschein, fahrt, fahrten, gleis, kraftstoff, ladevorgang, maut,
-      monatskarte, parkdauer, parkgebühr, parkschein, parkzeit, preisstufe, reifen, säule,
-      stadtfahrt, super e, super plus, tageskarte, vignette, zapfsäule`,
+      ausfahrt, autowäsche, bahncard, benzin, bleifrei, einfahrt, einzelfahrt, einzelticket,
+      entwertet, fahrausweis, fahrkarte, fahrpreis, fahrschein, fahrt, fahrten, gleis,
+      hauptbahnhof, hbf, hinfahrt, kraftstoff, ladevorgang, maut, monatskarte, parkdauer,
+      parkgebühr, parkschein, parkzeit, preisstufe, reifen, rückfahrt, säule, sitzplatz,
+      stadtfahrt, super e, super plus, tageskarte, tankbeleg, vignette, zapfsäule`,
   },
   Office: {
     businesses: `
@@ -49,8 +50,8 @@ export const de: CategoryTerms = {
     businesses: `
       rechenzentrum, softwarehaus`,
     purchases: `
-      abo, benutzer, ip adresse, jahreslizenz, lizenz, nutzerlizenz, speicherplatz, webhosting,
-      webspace`,
+      abo, benutzer, ip adresse, jahreslizenz, lizenz, nutzerlizenz, server, speicherplatz,
+      webhosting, webserver, webspace`,
   },
   Utilities: {
     businesses: `
@@ -71,7 +72,7 @@ export const de: CategoryTerms = {
   },
   Other: {
     businesses: `
-      apotheke, blumen, drogerie, friseur, kanzlei, kino, mode, optik, parfümerie,
+      apotheke, blumen, drogerie, friseur, kanzlei, kino, modehaus, optik, parfümerie,
       physiotherapie, praxis, rechtsanwalt, reinigung, schuhe, steuerberater, versicherung`,
     purchases: `
       beratung, dienstleistung, duschgel, eintritt, hemd, honorar, hose, jacke, rezept, spende,

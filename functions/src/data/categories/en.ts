@@ -3,22 +3,25 @@ import type { CategoryTerms } from "./categoryTerms";
 export const en: CategoryTerms = {
   Meals: {
     businesses: `
-      bakery, bar, bbq, bistro, brewery, brewing, buffet, burger, butcher, cafe, caffe, canteen,
-      cantina, catering, coffee, confectionery, creamery, cuisine, deli, diner, donut, eatery,
-      food, grill, grille, grocer, grocery, ice cream, kitchen, liquor, lounge, market, mart,
-      noodle, osteria, pizza, pizzeria, pub, restaurant, ristorante, saloon, seafood, steakhouse,
-      supermarket, sushi, taproom, taqueria, tavern, tea room, trattoria, winery`,
+      bakery, bar, bbq, bistro, brewery, brewhouse, brewing, buffet, burger, butcher, cafe,
+      caffe, canteen, cantina, cash and carry, catering, coffee, confectionery, creamery,
+      cuisine, deli, diner, donut, eatery, food, gelateria, grill, grille, grocer, grocery,
+      hypermarket, ice cream, kitchen, liquor, lounge, market, mart, noodle, osteria, pizza,
+      pizzeria, pub, restaurant, restoran, ristorante, roasters, saloon, seafood, smokehouse,
+      steakhouse, supermarket, sushi, taproom, taqueria, tavern, tea room, trattoria, winery`,
     purchases: `
-      ale, americano, appetizer, avocado, bacon, bagel, banana, beef, beer, beverage, bread,
-      brunch, burger, burrito, butter, cake, candy, cappuccino, cheese, cheeseburger, chicken,
-      chips, chocolate, cider, cocktail, coffee, coke, cola, combo, cookie, covers, curry,
-      dessert, dine in, dinner, drink, drive thru, eat in, egg, entree, espresso, fish, fries,
-      fruit, gin, gratuity, ham, ipa, juice, kebab, lager, lamb, latte, lemonade, lunch,
-      macchiato, margarita, meal, milk, mocha, mojito, muffin, naan, nachos, noodle, onion,
-      pancake, pasta, pepsi, pie, pint, pizza, pork, potato, prawn, ramen, rice, salad, salmon,
-      sandwich, sausage, server, shake, shrimp, smoothie, snack, soda, soup, sprite, starter,
-      steak, sushi, table, taco, take out, takeaway, tea, to go, toast, tomato, tuna, vegetable,
-      vodka, waffle, waiter, whisky, wine, wings, yogurt`,
+      ale, americano, appetizer, avocado, bacon, bagel, banana, beef, beer, beverage, biryani,
+      bread, brunch, bun, burger, burrito, butter, cake, candy, cappuccino, cereal, chardonnay,
+      cheese, cheeseburger, chicken, chips, chocolate, cider, cocktail, coffee, coke, cola,
+      combo, cookie, corkage, covers, crab, crisps, curry, dessert, dine in, dinner, draught,
+      drink, drive thru, dumpling, eat in, egg, entree, espresso, fish, fries, fruit, gin,
+      gratuity, ham, happy hour, ipa, juice, kebab, lager, lamb, lasagne, latte, lemonade,
+      lobster, lunch, macchiato, margarita, masala, meal, merlot, milk, mocha, mojito, muffin,
+      naan, nachos, noodle, omelette, onion, oyster, pancake, pasta, penne, pepsi, pie, pint,
+      pizza, pork, potato, prawn, prosecco, ramen, ribs, rice, risotto, roll, salad, salmon,
+      sandwich, sausage, server, shake, shrimp, smoothie, snack, soda, soup, spaghetti, sprite,
+      starter, steak, sushi, table, taco, take out, takeaway, tea, to go, toast, tofu, tomato,
+      tuna, vegetable, vodka, waffle, waiter, whisky, wine, wings, yogurt`,
   },
   Travel: {
     businesses: `
@@ -39,11 +42,13 @@ export const en: CategoryTerms = {
       service station, taxi, tires, tollway, trains, transit, transport, transportation,
       turnpike, tyres`,
     purchases: `
-      adblue, bus, cab, car park, car wash, charging session, day pass, diesel, driver, drop off,
-      fare, fuel, gallon, gasoline, journey, licence plate, license plate, medallion, mileage,
-      octane, off peak, oil change, one way, parked, parking, pay and display, petrol, pickup,
-      platform, price gal, pump, rail, railcard, ride, round trip, taxi, toll, train, tram,
-      travelcard, trip, unld, unleaded, vehicle, zone`,
+      adblue, bus, cab, car park, car wash, carriage, charging session, dashboard, day pass,
+      diesel, drop off, entry time, ev charging, exit time, fare, fuel, gallon, gasoline,
+      journey, licence plate, license plate, litres, medallion, mileage, octane, off peak,
+      oil change, one way, parked, parking, pay and display, pay on foot, pay station, petrol,
+      pickup, platform, price gal, pump, rail, railcard, regular gas, return ticket, ride,
+      round trip, single ticket, taxi, toll, tolls, train, tram, travelcard, trip, unld,
+      unleaded, vehicle, zone`,
   },
   Office: {
     businesses: `
@@ -59,10 +64,11 @@ export const en: CategoryTerms = {
     businesses: `
       cloud, hosting, labs, saas, software, web services`,
     purchases: `
-      annual plan, antivirus, api, app store, bandwidth, business plan, cloud, compute,
-      data transfer, database, dedicated server, dns, domain, hosting, in app, licence key,
-      license key, monthly plan, per user, plugin, premium plan, pro plan, recurring, renewal,
-      saas, seats, software, ssl, starter plan, subscription, team plan, user license,
+      add on, annual plan, antivirus, api, app store, backup, bandwidth, billing period,
+      business plan, cloud, compute, data transfer, database, dedicated server, dns, domain,
+      hosting, in app, ip address, licence key, license key, mailbox, monthly plan, per user,
+      plugin, premium plan, pro plan, proration, recurring, renewal, saas, seats, software, ssl,
+      starter plan, storage, subscription, team plan, tokens, traffic, user license,
       virtual server, vpn, vps, workspace, yearly`,
   },
   Utilities: {
@@ -70,7 +76,7 @@ export const en: CategoryTerms = {
       broadband, communications, electric, electricity, energy, mobile, power, telecom,
       telecommunications, utilities, utility, water company, waterworks, wireless`,
     purchases: `
-      airtime, broadband, data plan, delivery charges, electricity, energy, fiber, fibre,
+      airtime, broadband, data plan, delivery charges, electricity, fiber internet, full fibre,
       heating, internet service, kwh, line rental, meter number, meter reading, mobile plan,
       natural gas, phone bill, roaming, service address, sewer, standing charge, supply address,
       supply charge, therms, wastewater, water usage`,
@@ -88,10 +94,10 @@ export const en: CategoryTerms = {
   },
   Other: {
     businesses: `
-      accountants, apparel, barber, beauty, chemist, cinema, cleaners, clinic, clothing,
-      consulting, cosmetics, dental, drugstore, fashion, fitness, florist, gifts, gym, hospital,
-      insurance, jewellery, jewelry, laundry, law firm, museum, optician, pharmacy, salon, shoes,
-      theater, theatre, toys`,
+      accountants, barber, beauty, chemist, cinema, cleaners, clinic, clothing, consulting,
+      cosmetics, dental, drugstore, fashion, fitness, florist, gifts, gym, hospital, insurance,
+      jewellery, jewelry, laundry, law firm, museum, optician, pharmacy, salon, shoes, theater,
+      theatre, toys`,
     purchases: `
       admission, advertising, consultancy, consulting, donation, dress, flowers, haircut,
       insurance premium, jacket, jeans, legal fees, lipstick, mascara, perfume, prescription,

@@ -28,9 +28,10 @@ export const es: CategoryTerms = {
       aparcamiento, autobuses, autopista, combustibles, concesionaria, estación de servicio,
       estacionamiento, ferrocarriles, gasolinera, parqueadero, peaje, transportes, vial`,
     purchases: `
-      aparcamiento, autobús, billete, carburante, carrera, carril, caseta, cercanías,
-      combustible, estacionamiento, gasóleo, gasolina, ida y vuelta, matrícula, nafta, neumático,
-      peaje, sin plomo, surtidor, taxímetro, trayecto, viaje`,
+      abono transporte, andén, aparcamiento, autobús, billete, carburante, carrera, carril,
+      caseta, cercanías, combustible, estación, estacionamiento, gasóleo, gasolina, ida y vuelta,
+      magna, matrícula, nafta, neumático, pasaje, peaje, sin plomo, surtidor, taxímetro,
+      trayecto, vehículo, viaje`,
   },
   Office: {
     businesses: `

@@ -26,9 +26,10 @@ export const fr: CategoryTerms = {
     businesses: `
       autoroute, chemins de fer, lavage auto, péage, station service, stationnement, transports`,
     purchases: `
-      aller retour, aller simple, carburant, chauffeur, essence, gasoil, gazole, horodateur,
-      métro, navigo, péage, pneu, pompe, prise en charge, sans plomb, stationnement,
-      ter, tgv, titre de transport, trajet, vidange, voyageur`,
+      à composter, aller retour, aller simple, carburant, carnet de tickets, chauffeur, essence,
+      gare, gare de péage, gasoil, gazole, horodateur, métro, navigo, péage, pneu, pompe,
+      prise en charge, sans plomb, sortie parking, stationnement, ter, tgv, titre de transport,
+      trajet, vidange, voyageur`,
   },
   Office: {
     businesses: `

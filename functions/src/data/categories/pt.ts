@@ -29,8 +29,8 @@ export const pt: CategoryTerms = {
       parque de estacionamento, posto, rodoviária, rodovias, viação`,
     purchases: `
       abastecimento, autocarro, bandeirada, bilhete, carruagem, comboio, combustível, corrida,
-      estacionamento, etanol, ida e volta, motorista, ônibus, passagem, pedágio, portagem,
-      viagem`,
+      embarque, estação, estacionamento, etanol, ida e volta, motorista, ônibus, partida,
+      passagem, pedágio, portagem, título de transporte, veículo, viagem`,
   },
   Office: {
     businesses: `

@@ -3,7 +3,7 @@ import {
   type BuiltInCategory,
   type ExtractedLineItem,
 } from "../../../../contract/extraction";
-import { CATEGORY_WEIGHTS } from "../../data/categories/weights";
+import { CATEGORY_WEIGHTS, TILL_PRIORS } from "../../data/categories/weights";
 import type { LanguageCode } from "../../data/languages/language";
 import { sumAmounts } from "../arithmetic";
 import { scoreFeatures, sortByScore } from "../scoring";
@@ -26,6 +26,7 @@ export function suggestCategory(
   const headerTerms = rows.slice(0, HEADER_ROW_COUNT).flatMap(matchRow);
   const bodyTerms = rows.slice(0, MAX_ROW_COUNT).flatMap(matchRow);
   const itemShares = getItemShares(lineItems, language);
+  const isTillReceipt = lineItems.length > 1 && rows.some(({ times }) => times.length > 0);
 
   const candidates = BUILT_IN_CATEGORIES.map((category) => {
     const isBrandCategory = brand !== null && brand.categories.includes(category);
@@ -38,6 +39,7 @@ export function suggestCategory(
       purchaseTermsInBody: measureTerms(bodyTerms, category, "purchases"),
       itemShare: itemShares.get(category),
       isDefault: category === DEFAULT_CATEGORY,
+      tillPrior: isTillReceipt && TILL_PRIORS[category],
     };
     return { category, score: scoreFeatures(features, CATEGORY_WEIGHTS) };
   });

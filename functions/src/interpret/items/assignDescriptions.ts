@@ -46,6 +46,7 @@ function pairWithPrecedingRows(rows: ClassifiedRow[], column: PriceColumn): Desc
       run = [row];
     } else if (row.description !== "") {
       pairs.set(row, row);
+      // Only a text layer has full confidence, and it has no skew.
       const canBeSkewed = row.prices.some(({ cell }) => cell.confidence < 1);
       run = run[0]?.kind === "text" && canBeSkewed ? [...run, row] : [];
     } else if (price > 0 || run.length === 1) {

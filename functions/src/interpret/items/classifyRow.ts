@@ -1,15 +1,13 @@
-import { findCount } from "./findQuantity";
-import { MULTIPLICATION_PATTERN, PER_UNIT_PATTERN } from "./itemPatterns";
+import { findItemPrices } from "./findItemPrices";
+import { isLabel } from "./isLabel";
 import { parseDescription } from "./parseDescription";
-import type { AmountRole } from "../../data/amountRoles";
 import { COLUMN_HEADINGS } from "../../data/items/itemTerms";
+import { ADJUSTMENT_ROLES, TOTAL_ROLES } from "../../data/items/labelRoles";
 import { splitPhraseList } from "../../data/phraseList";
-import { CELL_SEPARATOR, isOverlapping } from "../layout/row";
 import type { TaggedAmount, TaggedRow } from "../tag/taggedDocument";
 import { foldText } from "../text/foldText";
-import { countLetters, getLetterCoverage } from "../text/letterCoverage";
+import { getLetterCoverage } from "../text/letterCoverage";
 import { createPhraseMatcher } from "../text/phraseMatcher";
-import { getMatchSpan } from "../text/spans";
 
 export type RowKind =
   /** Column headings. */
@@ -33,32 +31,7 @@ export interface ClassifiedRow {
   prices: TaggedAmount[];
 }
 
-export const TOTAL_ROLES: (AmountRole | null)[] = [
-  "total",
-  "grandTotal",
-  "due",
-  "subtotal",
-  "taxOrGross",
-];
-const ADJUSTMENT_ROLES: (AmountRole | null)[] = ["discount", "fee", "amount", "unitPrice"];
-
-/** Labels that follow a count of items or a tax class. Other counted rows are items. */
-const COUNTED_ROLES = [...TOTAL_ROLES, "tax", "net", "count", "tip"];
-
-/** Below this share of the letters, a keyword is part of an item's name: "birthday card". */
-const MIN_LABEL_COVERAGE = 0.5;
-/** The keywords of totals, taxes and discounts rarely start or end the name of an item. */
-const MIN_DISTINCT_LABEL_COVERAGE = 0.2;
-const DISTINCT_ROLES = [
-  ...TOTAL_ROLES,
-  "tax",
-  "taxEstimate",
-  "discount",
-  "tip",
-  "suggestion",
-  "paid",
-];
-
+/** The share of a row's letters that column headings must cover. */
 const MIN_HEADING_COVERAGE = 0.3;
 const MIN_SINGLE_CELL_HEADING_COVERAGE = 0.5;
 /** "Server: Ana", "Check #33" */
@@ -70,9 +43,7 @@ const matchHeadings = createPhraseMatcher(
 );
 
 export function classifyRow(row: TaggedRow): ClassifiedRow {
-  const prices = row.prices.filter(
-    (price) => !isTaxClass(price, row) && !isUnitPrice(price, row) && !isInSentence(price, row),
-  );
+  const prices = findItemPrices(row);
   const description = parseDescription(row, prices.at(-1)?.start ?? row.text.length);
   const kind =
     prices.length > 0 ? classifyPricedRow(row, description) : classifyUnpricedRow(row, description);
@@ -105,42 +76,4 @@ function isHeadingRow({ foldedText, cells }: TaggedRow): boolean {
 
 function isHeading(description: string): boolean {
   return HEADINGS.has(foldText(description));
-}
-
-/** True where `description` consists largely of keywords, such as "Total" or "Visa". */
-function isLabel(row: TaggedRow, description: string): boolean {
-  const { role, keywords, text } = row;
-  if (role === null || description === "") return false;
-  if (findCount(row) !== null && !COUNTED_ROLES.includes(role)) return false;
-  const labelWords = keywords
-    .map(({ start, end }) => text.slice(start, end).replaceAll(CELL_SEPARATOR, " "))
-    .filter((word) => description.includes(word));
-  const isAtEdge = labelWords.some((word) =>
-    description.split(word).some((rest) => countLetters(rest) === 0),
-  );
-  const minCoverage =
-    isAtEdge && DISTINCT_ROLES.includes(role) ? MIN_DISTINCT_LABEL_COVERAGE : MIN_LABEL_COVERAGE;
-  return countLetters(labelWords.join("")) > minCoverage * countLetters(description);
-}
-
-/** True for the integer in "4,42 € 11", which the currency sign before it makes look like a price. */
-function isTaxClass(amount: TaggedAmount, { prices }: TaggedRow): boolean {
-  const previous = prices[prices.indexOf(amount) - 1];
-  return (
-    amount.fractionDigitCount === 0 && previous?.fractionDigitCount === 2 && amount.value < 100
-  );
-}
-
-function isUnitPrice(amount: TaggedAmount, { text }: TaggedRow): boolean {
-  const multiplication = MULTIPLICATION_PATTERN.exec(text);
-  return (
-    (multiplication !== null && isOverlapping(amount, getMatchSpan(multiplication))) ||
-    text.slice(amount.end).search(PER_UNIT_PATTERN) === 0
-  );
-}
-
-/** True where a word other than a currency follows in the same cell: "0,33 Mineralwasser". */
-function isInSentence({ end, cell, currencies }: TaggedAmount, { foldedText }: TaggedRow): boolean {
-  const minLetterCount = currencies.length > 0 ? 7 : 4;
-  return foldedText.slice(end, cell.end).replace(/[^a-z]/g, "").length >= minLetterCount;
 }

@@ -1,4 +1,5 @@
-import { type ClassifiedRow, TOTAL_ROLES } from "./classifyRow";
+import type { ClassifiedRow } from "./classifyRow";
+import { TOTAL_ROLES } from "../../data/items/labelRoles";
 
 /** Consecutive rows with at least one item, between column headings and summary rows. */
 export interface Block {

@@ -38,24 +38,23 @@ function findDamagedPrices(
   column: PriceColumn,
   minRight: number,
 ): PriceColumn {
+  const hasDecimalPrice = (row?: ClassifiedRow) =>
+    row && column.has(row) && row.prices.at(-1)?.fractionDigitCount === 2;
   const damagedPrices: PriceColumn = new Map();
   for (const [index, row] of rows.entries()) {
-    const hasPricedNeighbor = [rows[index - 1], rows[index + 1]].some(
-      (neighbor) =>
-        neighbor && column.has(neighbor) && neighbor.prices.at(-1)?.fractionDigitCount === 2,
-    );
-    if (
-      row.prices.length > 0 ||
-      row.description === "" ||
-      row.row.role !== null ||
-      !hasPricedNeighbor
-    )
-      continue;
-    const cell = row.row.cells.find(
-      ({ right, minConfidence }) => right >= minRight && minConfidence < 1,
-    );
-    const match = DAMAGED_PRICE_PATTERN.exec(cell?.text ?? "");
-    if (match) damagedPrices.set(row, Number(`${match[1]}.${match[2]}`));
+    if (!hasDecimalPrice(rows[index - 1]) && !hasDecimalPrice(rows[index + 1])) continue;
+    const price = parseDamagedPrice(row, minRight);
+    if (price !== null) damagedPrices.set(row, price);
   }
   return damagedPrices;
+}
+
+function parseDamagedPrice(
+  { row, prices, description }: ClassifiedRow,
+  minRight: number,
+): number | null {
+  if (prices.length > 0 || description === "" || row.role !== null) return null;
+  const cell = row.cells.find(({ right, confidence }) => right >= minRight && confidence < 1);
+  const match = DAMAGED_PRICE_PATTERN.exec(cell?.text ?? "");
+  return match && Number(`${match[1]}.${match[2]}`);
 }

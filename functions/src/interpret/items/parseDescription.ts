@@ -13,10 +13,11 @@ import { maskSpans } from "../text/spans";
 /** Bullets, and a tax class in parentheses. */
 const PREFIX_PATTERN = /^[^\p{L}\d([]*(?:\(?[A-Z]\) ?)?/u;
 /** Leader dots, masked spans and runs of spaces. */
-const FILLER_PATTERN = /[\s._]{3,}|\s+/g;
+const FILLER_PATTERN = /[\s._]{3,}|__|\s+/g;
 const TRAILING_SYMBOLS_PATTERN = /[ _$€£*:=@(,-]+$/;
 /** A barcode or a unit price. "0,33" is a size. */
 const TRAILING_FIGURE_PATTERN = / (?:\d{8,}(?: ?[A-Z]{1,2})?|(?:[@aà] ?)?[$€£]?[1-9]\d*[.,]\d\d)$/;
+/** A number with a short prefix or suffix, which never describes an item. */
 const CODE_PATTERN = /^[A-Z]{0,4}[-_#]?\d{3,}\S{0,3}$/;
 /** "KB-20X", which describes the item only where nothing else does. */
 const ARTICLE_NUMBER_PATTERN = /^(?=.*\d)[A-Z][A-Z\d/_-]+$/;
@@ -29,7 +30,7 @@ const MIN_LETTER_COUNT_AMONG_FIGURES = 3;
 
 /** Returns the words of `row` before offset `end`, without quantity, codes and other columns. */
 export function parseDescription(row: TaggedRow, end: number): string {
-  const currencyCodes = row.currencySigns.filter(({ isCode }) => isCode);
+  const currencyCodes = row.currencySigns.filter(({ start, end }) => end - start > 1);
   const cells = maskSpans(row.text, [...row.dates, ...row.times, ...currencyCodes])
     .replace(MULTIPLICATION_PATTERN, (match) => CELL_SEPARATOR.repeat(match.length))
     .slice(0, end)

@@ -1,4 +1,4 @@
-import { RETURN_ADDRESS_PATTERN } from "../../data/vendors/addressPatterns";
+import { RETURN_ADDRESS_PATTERN } from "../../data/vendors/headerPatterns";
 import { REGISTRATION_NUMBER_PATTERN } from "../../data/vendors/legalForms";
 import type { VendorFeature } from "../../data/vendors/weights";
 import type { Features } from "../scoring";

@@ -1,7 +1,7 @@
 import { hasTerm, matchTerms, type TermMatch } from "./matchTerms";
 import { createNameKey } from "./nameKey";
 import { findDomain } from "./webDomain";
-import { ADDRESS_PATTERNS } from "../../data/vendors/addressPatterns";
+import { ADDRESS_PATTERNS } from "../../data/vendors/headerPatterns";
 import type { Bounds, Cell } from "../layout/row";
 import type { TaggedRow } from "../tag/taggedDocument";
 

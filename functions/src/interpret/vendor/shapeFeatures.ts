@@ -1,11 +1,19 @@
 import type { VendorFeature } from "../../data/vendors/weights";
 import type { Features } from "../scoring";
 import { isParticle } from "./formatName";
-import { filterTerms, getTermCoverage, hasTerm } from "./matchTerms";
+import { filterTerms, getTermCoverage, hasTerm, type MatchKind } from "./matchTerms";
 import { isGeneric, type NameCandidate } from "./proposeNames";
 import { isAddress } from "./segments";
 import { countLetters, getLetterCoverage } from "../text/letterCoverage";
 
+const LABEL_KINDS: MatchKind[] = [
+  "boilerplate",
+  "contact",
+  "imprint",
+  "customerLabel",
+  "sellerLabel",
+  "introduction",
+];
 const MAX_SHORT_KEY_LENGTH = 3;
 const MAX_USUAL_WORD_COUNT = 5;
 
@@ -14,15 +22,7 @@ export function getShapeFeatures(candidate: NameCandidate): Features<VendorFeatu
   const { text, key, terms, legalForm, segment, lastSegment, source } = candidate;
   const { row } = segment;
   const words = text.split(" ");
-  const labelShare = getTermCoverage(
-    candidate,
-    "boilerplate",
-    "contact",
-    "imprint",
-    "customerLabel",
-    "sellerLabel",
-    "introduction",
-  );
+  const labelShare = getTermCoverage(candidate, ...LABEL_KINDS);
   return {
     isGeneric: isGeneric(candidate),
     isAddress:

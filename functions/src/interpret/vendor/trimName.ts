@@ -1,6 +1,7 @@
 import { findLegalForm } from "./legalForm";
 import { filterTerms, matchTerms } from "./matchTerms";
 import { createNameKey } from "./nameKey";
+import { LEADING_NUMBER_PATTERN, NAME_END_PATTERNS } from "../../data/vendors/headerPatterns";
 import { LEADING_LEGAL_FORM_PATTERN } from "../../data/vendors/legalForms";
 
 export interface TrimmedName {
@@ -11,20 +12,6 @@ export interface TrimmedName {
   remainder: string;
 }
 
-const NAME_END_PATTERN = new RegExp(
-  [
-    /[•·|]|!\s/,
-    // A dash or a comma before an address
-    /(?: [-–—]|[-–—] |,)(?=.*\d)|-(?=[^-]{6,} \d+\w? ?-)/,
-    // A store or registration number
-    /\([^)]*\d| ?(?:store )?#| n[o°r][.:] ?\d| \d{4,}/,
-  ]
-    .map(({ source }) => source)
-    .join("|"),
-  "i",
-);
-/** A long number with its label, as Brazilian receipts print before the name. */
-const LEADING_NUMBER_PATTERN = /^[A-Z]{3,4}:? ?\d[\d./-]{12,} (?=\p{L}{3})/u;
 const LEADING_DECORATION_PATTERN = /^[^\p{L}\d]+/u;
 const TRAILING_DECORATION_PATTERN = /[^\p{L}\d)&]+$/u;
 
@@ -54,7 +41,9 @@ export function trimName(line: string): TrimmedName {
 }
 
 function findDetailsStart(text: string): number {
-  const separatorStart = NAME_END_PATTERN.exec(text)?.index ?? text.length;
+  const separatorStart = Math.min(
+    ...NAME_END_PATTERNS.map((pattern) => pattern.exec(text)?.index ?? text.length),
+  );
   if (!/[\d:]/.test(text)) return separatorStart;
 
   const terms = matchTerms(text);

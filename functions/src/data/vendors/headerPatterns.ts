@@ -20,3 +20,17 @@ export const ADDRESS_PATTERNS = [
 
 /** The one-line sender above a letter's recipient: a name, a street and a town. */
 export const RETURN_ADDRESS_PATTERN = /^\D+[•·|,-]\D+\d[^•·|,]*[•·|,-]\D*\d{4}/;
+
+/** Where a name ends, if other details follow on its line. */
+export const NAME_END_PATTERNS = [
+  /[•·|]|!\s/,
+  // A dash or a comma before an address
+  /(?: [-–—]|[-–—] |,)(?=.*\d)/,
+  // The same where OCR lost the spaces: "Vogt-Amselweg 4-50667 Köln"
+  /-(?=[^-]{6,} \d+\w? ?-)/,
+  // A store or registration number
+  /\([^)]*\d| ?(?:store )?#| n[o°r][.:] ?\d| \d{4,}/i,
+];
+
+/** A long number with its label, as Brazilian receipts print before the name. */
+export const LEADING_NUMBER_PATTERN = /^[A-Z]{3,4}:? ?\d[\d./-]{12,} (?=\p{L}{3})/u;

@@ -54,7 +54,7 @@ export function ClientSheet({ client, onClose }: { client: Client; onClose: () =
   if (view === "discard") {
     return (
       <DiscardChangesSheet
-        guard={{ ...guard, isConfirming: true, confirmLeave: onClose, cancelLeave: showForm }}
+        guard={{ isConfirming: true, confirmLeave: onClose, cancelLeave: showForm }}
       />
     );
   }

@@ -14,6 +14,8 @@ import { useStore } from "./useStore";
 import { useText } from "./useText";
 
 const DETAIL_NAMES = ["email", "address", "taxId", "language"] as const;
+type DetailName = (typeof DETAIL_NAMES)[number];
+
 /** A name that keeps this many leading characters is a correction, not another client. */
 const CORRECTION_PREFIX_LENGTH = 3;
 
@@ -24,15 +26,17 @@ export function useClientAutofill({ getValues, setValue, clearErrors }: InvoiceF
   const [initialValues] = useState(() => ({ ...getValues("client") }));
   const [filledValues, setFilledValues] = useState(initialValues);
 
-  function fillDetails(values: ClientValues) {
-    for (const name of DETAIL_NAMES)
-      setValue(`client.${name}`, values[name], { shouldDirty: true });
+  function fillDetails(values: ClientValues, names: readonly DetailName[]) {
+    for (const name of names) {
+      const path = `client.${name}` as const;
+      if (getValues(path) !== values[name]) setValue(path, values[name], { shouldDirty: true });
+    }
     setFilledValues(values);
   }
 
   function selectClient(client: Client) {
     setValue("client.name", client.name, { shouldDirty: true });
-    fillDetails(formatClient(client));
+    fillDetails(formatClient(client), DETAIL_NAMES);
     clearErrors("client");
   }
 
@@ -48,14 +52,11 @@ export function useClientAutofill({ getValues, setValue, clearErrors }: InvoiceF
 
   /** Details that the user typed stay. Filled ones follow the name, so none reach another client. */
   function handleNameChange(clientName: string) {
-    if (!hasSameDetails(getValues("client"), filledValues)) return;
-    const values = findDetails(clientName);
-    if (!hasSameDetails(values, filledValues)) fillDetails(values);
+    const uneditedNames = DETAIL_NAMES.filter(
+      (name) => getValues(`client.${name}`) === filledValues[name],
+    );
+    fillDetails(findDetails(clientName), uneditedNames);
   }
 
   return { selectClient, handleNameChange };
-}
-
-function hasSameDetails(left: ClientValues, right: ClientValues): boolean {
-  return DETAIL_NAMES.every((name) => left[name] === right[name]);
 }

@@ -10,7 +10,9 @@ export function useInvoicePdf({ id, pdfUri, updatedAt }: Invoice) {
   const { ensureInvoicePdf } = useInvoiceActions();
   const [attempt, setAttempt] = useState(0);
   const [verifiedUri, setVerifiedUri] = useState<string>();
-  const result = useAsyncValue(`${id} ${updatedAt} ${attempt}`, () => ensureInvoicePdf(id));
+  const result = useAsyncValue(`${id} ${updatedAt} ${pdfUri} ${attempt}`, () =>
+    ensureInvoicePdf(id),
+  );
   // Marking the invoice paid repeats the check, and must not hide the PDF meanwhile.
   if (result && result !== verifiedUri) setVerifiedUri(result);
 

@@ -7,10 +7,19 @@ const POINTS_PER_INCH = 72;
 
 let sharedBrowser: Promise<Browser> | undefined;
 
-/** Prints `html` as expo-print would, with scripts and the network off. */
-export async function printPdf(html: string, { width, height }: PageSetup): Promise<Buffer> {
+/** Launches Chromium on first use and keeps it running. */
+export async function printPdf(html: string, pageSetup: PageSetup): Promise<Buffer> {
   sharedBrowser ??= chromium.launch(getChromiumOptions());
-  const page = await (await sharedBrowser).newPage({ javaScriptEnabled: false, offline: true });
+  return printPdfInBrowser(await sharedBrowser, html, pageSetup);
+}
+
+/** Prints `html` as expo-print would, with scripts and the network off. */
+export async function printPdfInBrowser(
+  browser: Browser,
+  html: string,
+  { width, height }: PageSetup,
+): Promise<Buffer> {
+  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
   try {
     await page.setContent(html);
     return await page.pdf({

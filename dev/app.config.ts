@@ -2,12 +2,12 @@ import "tsx/cjs";
 
 import type { ExpoConfig } from "expo/config";
 
-import releaseConfig from "../app.config";
+import { createBaseConfig } from "../app.config";
 
 const config: ExpoConfig = {
-  ...releaseConfig,
+  ...createBaseConfig(".."),
   platforms: ["ios", "android", "web"],
-  web: { output: "single" },
+  web: { output: "single", favicon: "../assets/images/favicon.png" },
 };
 
 export default config;

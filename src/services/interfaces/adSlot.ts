@@ -1,3 +1,8 @@
 import type { ComponentType } from "react";
 
-export type AdSlot = ComponentType<{ onUpgrade: () => void }>;
+export interface AdSlotProps {
+  /** Opens the Paywall. */
+  onUpgrade: () => void;
+}
+
+export type AdSlot = ComponentType<AdSlotProps>;

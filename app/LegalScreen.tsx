@@ -19,6 +19,7 @@ const SECTIONS_BY_TOPIC = {
   privacy: [
     { key: "records", icon: "phone-portrait-outline" },
     { key: "scans", icon: "scan-outline" },
+    { key: "retention", icon: "cloud-offline-outline" },
     { key: "tracking", icon: "eye-off-outline" },
     { key: "erasing", icon: "trash-outline" },
   ],

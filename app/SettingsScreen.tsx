@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
+import { BackupRow } from "@/components/backup/BackupRow";
+import { ResetDataRow } from "@/components/backup/ResetDataRow";
 import { Text } from "@/components/base/Text";
 import { SectionHeader } from "@/components/content/SectionHeader";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
@@ -37,11 +39,15 @@ export function SettingsScreen() {
 
       <SectionHeader title={t("settings.data")} />
       <ListCard hasTiles>
+        <BackupRow />
         <MenuRow
           icon="shield-checkmark-outline"
           title={t("legal.title")}
           onPress={() => navigation.navigate("Legal")}
         />
+      </ListCard>
+      <ListCard>
+        <ResetDataRow />
       </ListCard>
       <Text variant="small" color="textMuted" align="center" style={styles.privacyNote}>
         {t("settings.privacyNote")}

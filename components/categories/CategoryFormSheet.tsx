@@ -15,7 +15,7 @@ import {
   MAX_CATEGORY_NAME_LENGTH,
 } from "@/src/domain/categoryForm";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
-import { useSettingsActions } from "@/src/hooks/useSettingsActions";
+import { useCategoryActions } from "@/src/hooks/useCategoryActions";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 import { renameCategory } from "@/src/i18n/renameCategory";
@@ -32,7 +32,7 @@ interface CategoryFormSheetProps {
 export function CategoryFormSheet({ category, expenseCount, onClose }: CategoryFormSheetProps) {
   const localizer = useText();
   const { t, getCategoryName } = localizer;
-  const { saveCategory } = useSettingsActions();
+  const { saveCategory } = useCategoryActions();
   const categories = useStore((state) => state.categories);
   const [step, setStep] = useState<"edit" | "confirmDiscard" | "confirmDelete">("edit");
   const resumeEditing = () => setStep("edit");

@@ -3,7 +3,7 @@ import { toast } from "sonner-native";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { type Category, OTHER_CATEGORY_ID } from "@/src/domain/category";
 import { useCategory } from "@/src/hooks/useCategory";
-import { useSettingsActions } from "@/src/hooks/useSettingsActions";
+import { useCategoryActions } from "@/src/hooks/useCategoryActions";
 import { useText } from "@/src/hooks/useText";
 
 interface DeleteCategorySheetProps {
@@ -20,7 +20,7 @@ export function DeleteCategorySheet({
   onClose,
 }: DeleteCategorySheetProps) {
   const { t, getCategoryName } = useText();
-  const { deleteCategory } = useSettingsActions();
+  const { deleteCategory } = useCategoryActions();
   const fallback = getCategoryName(useCategory(OTHER_CATEGORY_ID));
 
   async function confirmDeletion() {

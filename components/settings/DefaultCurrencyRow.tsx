@@ -3,14 +3,15 @@ import { useState } from "react";
 import { CurrencySheet } from "@/components/form/CurrencySheet";
 import { MenuRow } from "@/components/list/MenuRow";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
-import { useSettingsActions } from "@/src/hooks/useSettingsActions";
+import { useProfileActions } from "@/src/hooks/useInvoiceActions";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 
 export function DefaultCurrencyRow() {
   const { t } = useText();
   const currency = useStore((state) => state.profile.defaultCurrency);
-  const changeTask = useAsyncTask(useSettingsActions().setDefaultCurrency);
+  const { updateProfile } = useProfileActions();
+  const changeTask = useAsyncTask((defaultCurrency: string) => updateProfile({ defaultCurrency }));
   const [isOpen, setIsOpen] = useState(false);
   const title = t("settings.defaultCurrency");
 

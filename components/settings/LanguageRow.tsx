@@ -8,15 +8,7 @@ import { type Language, LANGUAGES } from "@/src/domain/locale";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useText } from "@/src/hooks/useText";
 import { useUpdateSettings } from "@/src/hooks/useUpdateSettings";
-
-/** Never translated, so that users find their language whichever one is set. */
-const NAME_BY_LANGUAGE: Record<Language, string> = {
-  en: "English",
-  es: "Español",
-  fr: "Français",
-  pt: "Português",
-  de: "Deutsch",
-};
+import { LANGUAGE_NAMES } from "@/src/i18n/languageNames";
 
 export function LanguageRow() {
   const { t, language: currentLanguage } = useText();
@@ -32,7 +24,7 @@ export function LanguageRow() {
       <MenuRow
         icon="language-outline"
         title={t("settings.language")}
-        subtitle={NAME_BY_LANGUAGE[currentLanguage]}
+        subtitle={LANGUAGE_NAMES[currentLanguage]}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -41,7 +33,7 @@ export function LanguageRow() {
             {LANGUAGES.map((language) => (
               <OptionRow
                 key={language}
-                label={NAME_BY_LANGUAGE[language]}
+                label={LANGUAGE_NAMES[language]}
                 isSelected={language === currentLanguage}
                 onPress={() => changeTask.run(language)}
               />

@@ -1,14 +1,16 @@
 import { Text } from "@/components/base/Text";
 import { FeatureCard } from "@/components/content/FeatureCard";
 import { FREE_MONTHLY_LIMITS, type QuotaKind } from "@/src/domain/quota";
+import { useRemainingQuota } from "@/src/hooks/useQuota";
 import { useText } from "@/src/hooks/useText";
 
 import { QuotaResetNote } from "./QuotaResetNote";
 
-/** Names the quota that is used up. Without a `reason`, it states the free limits. */
+/** Names the quota `reason` for as long as it is used up. Otherwise it states the free limits. */
 export function PaywallReasonCard({ reason }: { reason?: QuotaKind }) {
   const { t } = useText();
-  if (reason) {
+  const remaining = useRemainingQuota(reason ?? "scans");
+  if (reason && remaining === 0) {
     return (
       <FeatureCard overline={t("paywall.limit.overline")}>
         <Text variant="title" color="onFeature">

@@ -57,9 +57,11 @@ export function createAppLock(context: ActionContext): AppLock {
 
   async function authenticate(promptKey: MessageKey): Promise<AuthenticationResult> {
     // A second system prompt would cancel the first, so concurrent callers share one.
-    activePrompt ??= showPrompt(context, promptKey).finally(() => {
-      activePrompt = null;
-    });
+    activePrompt ??= showPrompt(context, promptKey)
+      .catch((): AuthenticationResult => "denied")
+      .finally(() => {
+        activePrompt = null;
+      });
     const result = await activePrompt;
     if (result === "denied") return result;
 

@@ -9,9 +9,9 @@ export interface PlanPrice {
 
 export type PlanPrices = Record<Plan, PlanPrice>;
 
-/** Compares the yearly price with twelve monthly ones. Rounds down, and returns 0 for no saving. */
+/** Compares the yearly price with twelve monthly ones. Returns 0 when there is no saving. */
 export function calculateYearlySavingPercent({ monthly, yearly }: PlanPrices): number {
   if (!monthly.price || !yearly.price) return 0;
   const twelveMonthsPrice = 12 * monthly.price;
-  return Math.max(0, Math.floor((100 * (twelveMonthsPrice - yearly.price)) / twelveMonthsPrice));
+  return Math.max(0, Math.round((100 * (twelveMonthsPrice - yearly.price)) / twelveMonthsPrice));
 }

@@ -10,7 +10,11 @@ export const legal: typeof english = {
   },
   scans: {
     title: "Was ein Scan sendet",
-    text: "Das Foto oder PDF geht verschlüsselt an unseren eigenen Lesedienst in der Google Cloud, mit einer zufälligen Installations-ID, der Region deines Geräts und bei Pro dem Kaufnachweis des Stores. Nichts davon wird gespeichert, protokolliert, zum Training genutzt oder an eine fremde KI gegeben. Die Zugriffsprotokolle der Google Cloud enthalten Uhrzeit und IP-Adresse. Die manuelle Eingabe sendet nichts.",
+    text: "Das Foto oder PDF geht verschlüsselt an unseren eigenen Lesedienst in der Google Cloud, mit einer zufälligen Installations-ID, der Region deines Geräts und bei Pro dem Kaufnachweis des Stores. Die manuelle Eingabe sendet nichts.",
+  },
+  retention: {
+    title: "Scans werden nicht aufbewahrt",
+    text: "Nichts davon wird gespeichert, protokolliert, zum Training genutzt oder an eine fremde KI gegeben. Die Zugriffsprotokolle der Google Cloud enthalten Uhrzeit und IP-Adresse.",
   },
   tracking: {
     title: "Kein Tracking",

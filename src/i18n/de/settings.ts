@@ -30,7 +30,7 @@ export const settings: typeof english = {
     "Deine Daten bleiben auf diesem Gerät und in seinen Backups. Scans werden nur zum Auslesen gesendet.",
   lock: {
     title: "App-Sperre",
-    biometrics: "Gesicht oder Fingerabdruck beim Start und nach einer Minute Pause",
+    biometrics: "Biometrie beim Start und nach einer Minute Pause",
     passcode: "Ohne Biometrie öffnet sie sich mit deinem Gerätecode",
     none: "Dieses Handy hat keine Displaysperre, daher öffnet sich Plumslip ohne Abfrage.",
     unavailable: "Richte zuerst Gesicht oder Fingerabdruck auf deinem Handy ein",

@@ -8,7 +8,11 @@ export const legal = {
   },
   scans: {
     title: "What a scan sends",
-    text: "The photo or PDF goes encrypted to our own reading service on Google Cloud, with a random installation ID, your device’s region and, for Pro, the store’s proof of purchase. None of these is stored, logged, used for training or passed to an outside AI. Google Cloud’s request logs record the time and your IP address. Entering an expense manually sends nothing.",
+    text: "The photo or PDF goes encrypted to our own reading service on Google Cloud, with a random installation ID, your device’s region and, for Pro, the store’s proof of purchase. Entering an expense manually sends nothing.",
+  },
+  retention: {
+    title: "Scans are not kept",
+    text: "None of these is stored, logged, used for training or passed to an outside AI. Google Cloud’s request logs record the time and your IP address.",
   },
   tracking: {
     title: "No tracking",

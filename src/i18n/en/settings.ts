@@ -28,7 +28,7 @@ export const settings = {
     "Your records stay on this device and in its backups. Scans are sent only to be read.",
   lock: {
     title: "App lock",
-    biometrics: "Asks for your face or fingerprint at launch and after a minute away",
+    biometrics: "Face or fingerprint at launch and after a minute away",
     passcode: "Biometrics are off, so it opens with your passcode",
     none: "This phone has no screen lock, so Plumslip opens without asking.",
     unavailable: "Set up face or fingerprint unlock in your phone’s settings first",

@@ -10,7 +10,11 @@ export const legal: typeof english = {
   },
   scans: {
     title: "Qué envía un escaneo",
-    text: "La foto o el PDF viaja cifrado a nuestro propio servicio de lectura en Google Cloud, con un identificador de instalación aleatorio, la región del dispositivo y, con Pro, el comprobante de compra de la tienda. Nada de esto se guarda, se registra, se usa para entrenar ni se pasa a una IA externa. Los registros de Google Cloud anotan la hora y tu dirección IP. Introducir un gasto a mano no envía nada.",
+    text: "La foto o el PDF viaja cifrado a nuestro propio servicio de lectura en Google Cloud, con un identificador de instalación aleatorio, la región del dispositivo y, con Pro, el comprobante de compra de la tienda. Introducir un gasto a mano no envía nada.",
+  },
+  retention: {
+    title: "Los escaneos no se guardan",
+    text: "Nada de esto se guarda, se registra, se usa para entrenar ni se pasa a una IA externa. Los registros de Google Cloud anotan la hora y tu dirección IP.",
   },
   tracking: {
     title: "Sin rastreo",

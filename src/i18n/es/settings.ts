@@ -30,7 +30,7 @@ export const settings: typeof english = {
     "Tus registros se quedan en este dispositivo y en sus copias de seguridad. Los escaneos se envían solo para leerlos.",
   lock: {
     title: "Bloqueo de la app",
-    biometrics: "Pide tu rostro o huella al abrir y tras un minuto fuera",
+    biometrics: "Rostro o huella al abrir y tras un minuto fuera",
     passcode: "Sin biometría, se abre con tu código",
     none: "Este teléfono no tiene bloqueo de pantalla, así que Plumslip se abre sin preguntar.",
     unavailable: "Configura antes el rostro o la huella en los ajustes del teléfono",

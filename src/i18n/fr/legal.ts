@@ -10,7 +10,11 @@ export const legal: typeof english = {
   },
   scans: {
     title: "Ce qu’un scan envoie",
-    text: "La photo ou le PDF est transmis chiffré à notre propre service de lecture sur Google Cloud, avec un identifiant d’installation aléatoire, la région de l’appareil et, pour Pro, la preuve d’achat de la boutique. Rien de cela n’est conservé, journalisé, utilisé pour l’entraînement ni confié à une IA tierce. Les journaux de Google Cloud notent l’heure et votre adresse IP. La saisie manuelle n’envoie rien.",
+    text: "La photo ou le PDF est transmis chiffré à notre propre service de lecture sur Google Cloud, avec un identifiant d’installation aléatoire, la région de l’appareil et, pour Pro, la preuve d’achat de la boutique. La saisie manuelle n’envoie rien.",
+  },
+  retention: {
+    title: "Les scans ne sont pas conservés",
+    text: "Rien de cela n’est conservé, journalisé, utilisé pour l’entraînement ni confié à une IA tierce. Les journaux de Google Cloud notent l’heure et votre adresse IP.",
   },
   tracking: {
     title: "Aucun pistage",

@@ -30,7 +30,7 @@ export const settings: typeof english = {
     "Vos données restent sur cet appareil et dans ses sauvegardes. Les scans ne sont envoyés que pour être lus.",
   lock: {
     title: "Verrouillage de l’app",
-    biometrics: "Demande votre visage ou empreinte à l’ouverture et après une minute d’absence",
+    biometrics: "Visage ou empreinte à l’ouverture et après une minute d’absence",
     passcode: "Sans biométrie, l’app s’ouvre avec votre code",
     none: "Ce téléphone n’a pas de verrouillage d’écran : Plumslip s’ouvre sans rien demander.",
     unavailable: "Configurez d’abord le visage ou l’empreinte dans les réglages du téléphone",

@@ -10,7 +10,11 @@ export const legal: typeof english = {
   },
   scans: {
     title: "O que uma leitura envia",
-    text: "A foto ou o PDF segue criptografado para o nosso próprio serviço de leitura no Google Cloud, com um ID de instalação aleatório, a região do aparelho e, no Pro, o comprovante de compra da loja. Nada disso é guardado, registrado, usado para treinamento ou repassado a uma IA externa. Os logs do Google Cloud anotam o horário e seu endereço IP. Inserir uma despesa manualmente não envia nada.",
+    text: "A foto ou o PDF segue criptografado para o nosso próprio serviço de leitura no Google Cloud, com um ID de instalação aleatório, a região do aparelho e, no Pro, o comprovante de compra da loja. Inserir uma despesa manualmente não envia nada.",
+  },
+  retention: {
+    title: "Os envios não são guardados",
+    text: "Nada disso é guardado, registrado, usado para treinamento ou repassado a uma IA externa. Os logs do Google Cloud anotam o horário e seu endereço IP.",
   },
   tracking: {
     title: "Sem rastreamento",

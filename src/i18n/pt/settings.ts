@@ -30,7 +30,7 @@ export const settings: typeof english = {
     "Seus registros ficam neste aparelho e nos backups dele. Os recibos são enviados apenas para leitura.",
   lock: {
     title: "Bloqueio do app",
-    biometrics: "Pede seu rosto ou digital ao abrir e após um minuto fora",
+    biometrics: "Rosto ou digital ao abrir e após um minuto fora",
     passcode: "Sem biometria, abre com o seu código",
     none: "Este celular não tem bloqueio de tela, então o Plumslip abre sem pedir nada.",
     unavailable: "Cadastre antes o rosto ou a digital nas configurações do celular",

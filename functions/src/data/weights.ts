@@ -27,12 +27,14 @@ export const COUNTRY_WEIGHTS = {
 export const CURRENCY_WEIGHTS = {
   logPrior: 1,
   isStructured: 12,
-  logUniqueSignCount: 3.2,
-  logSharedSignCount: 2,
+  logUniqueSignCount: 2.2,
+  hasUniqueSignOnTotalRow: 1.8,
+  /** Weak, as tills in any country print their default "$", and OCR reads S as $. */
+  hasSharedSign: 1.5,
+  hasSignInTextLayer: 4,
   /** "$14.00 CAD". */
-  hasCodeBesideSharedSign: 3,
-  hasCode: 1.5,
-  hasCodeOnTotalRow: 0.5,
+  hasCodeBesideSharedSign: 5,
+  hasCode: 1,
   isFirstTotalCurrency: 2,
 };
 
@@ -104,22 +106,19 @@ export const DISTANT_LABEL_FACTOR = 0.6;
 export const TOTAL_WEIGHTS = {
   label: 1,
   isStructured: 12,
-  logRowCount: 0.8,
+  logRowCount: 1.2,
   isAlsoPayment: 1,
   isLargest: 1,
-  isLastTotal: 0.5,
-  isBelowItemPrice: -1,
-  isUnlabeledBesideTotal: -2,
-  isOneOfSeveralItems: -1.5,
-  lacksFraction: -1.5,
-  isTall: 0.7,
-  equalsPaymentMinusChange: 3.5,
-  equalsNetPlusTax: 1.5,
+  isBelowLabeledTotal: -1,
+  isOneOfSeveralItems: -1.4,
+  lacksFraction: -1.8,
+  isTall: 1,
+  equalsPaymentMinusChange: 4,
   equalsItemSum: 1,
   /** An earlier total plus a tip, fee or rounding, or minus a discount. */
-  isAdjustedTotal: 2,
+  isAdjustedTotal: 2.8,
   /** That earlier total. */
-  isSuperseded: -3,
+  isSuperseded: -3.5,
   isRemainingBalance: -5,
   /** Another total plus the change. */
   isTendered: -2,
@@ -134,7 +133,7 @@ export const TOTAL_WEIGHTS = {
   isUnprinted: -3.5,
   derivationCount: 3.3,
   /** Nearly ties with a clearly read total, so that one is kept and flagged. */
-  resemblesTotal: 5,
+  resemblesTotal: 4.5,
   resemblesUnclearTotal: 1.5,
 };
 
@@ -185,8 +184,8 @@ export const SUM_WEIGHTS = {
   netIsLabeled: 4,
   netIsPrinted: 2.5,
   matchesSeveralRates: 4.5,
-  matchesPrintedRate: 2,
-  matchesRegionalRate: 1,
+  matchesPrintedRate: 3,
+  matchesRegionalRate: 1.8,
   omitsTaxLine: -1,
   omitsVerifiedTaxLine: -2,
   /** The only printed net amount is neither total minus tax nor the total. */

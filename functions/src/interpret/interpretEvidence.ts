@@ -74,7 +74,7 @@ export function interpretEvidence(
         (name) => fields[name].confidence < MIN_CERTAIN_CONFIDENCE,
       ),
     },
-    linesToReread: listLinesToReread([date, total, tax], evidence),
+    linesToReread: listLinesToReread([date, total, tax]),
   };
 }
 
@@ -83,10 +83,10 @@ function combineConfidences(fields: Assessment[]): number {
   return Math.round(fields.reduce((product, { confidence }) => product * confidence, 100)) / 100;
 }
 
-function listLinesToReread(fields: Assessment[], { pages }: Evidence): LineReference[] {
-  const references = fields
+function listLinesToReread(fields: Assessment[]): LineReference[] {
+  const cells = fields
     .filter(({ confidence }) => confidence < MIN_SETTLED_CONFIDENCE)
-    .flatMap(({ sourceCells = [] }) => sourceCells.map(({ reference }) => reference))
-    .filter(({ pageIndex }) => pages[pageIndex]?.source === "ocr");
-  return [...new Set(references)].slice(0, MAX_REREAD_LINE_COUNT);
+    .flatMap(({ sourceCells = [] }) => sourceCells)
+    .filter(({ source }) => source === "ocr");
+  return [...new Set(cells)].slice(0, MAX_REREAD_LINE_COUNT).map(({ reference }) => reference);
 }

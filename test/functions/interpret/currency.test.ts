@@ -1,3 +1,4 @@
+import { createPage } from "./createEvidence";
 import { interpretText } from "./interpretText";
 
 test.each([
@@ -36,6 +37,17 @@ test("reads $60.900 on a Colombian receipt as thousands of pesos", () => {
 test("lets no single sign outvote the country", () => {
   expect(interpretText("Denver, CO 80202\nSoda  €.50\nTotal  6.50").currency).toBe("USD");
 });
+
+test.each([
+  ["ocr", "EUR"],
+  ["textLayer", "USD"],
+] as const)(
+  "reads a dollar sign from %s on an Irish document as %s",
+  (source, expectedCurrency) => {
+    const pages = [createPage(["Dublin 2, Ireland", "VAT IE0000000A", "Total  $14.00"], source)];
+    expect(interpretText("", { pages }).currency).toBe(expectedCurrency);
+  },
+);
 
 test("reads a dollar sign as the currency of the device's region", () => {
   expect(interpretText("Total  $14.00", { region: "CA" }).currency).toBe("CAD");

@@ -42,6 +42,12 @@ test.each([
     "TOTAL  23.10\nDEBIT TEND  43.10\nCASH BACK  20.00\nTOTAL PURCHASE  43.10\nCHANGE DUE  20.00",
     23.1,
   ],
+  [
+    "the gross amount at one rate",
+    "Total  9.60\nRate   Net    VAT   Gross\n20%    3.00   0.60   3.60\n0%     6.00   0.00   6.00",
+    9.6,
+  ],
+  ["a quantity on the same row", "Total  3.00  45.00\nCard  45.00", 45],
   ["a prize", "Tell us how we did and get $1,000.00\nSoap  4.00\nTOTAL  4.00", 4],
 ])("the total is not confused with %s", (_trap, text, expectedTotal) => {
   const result = interpretText(text);

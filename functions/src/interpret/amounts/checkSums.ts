@@ -49,11 +49,8 @@ export function createSumChecker(context: AmountContext, taxLines: TaxLine[]) {
     if (!tax.value) return omissions;
     const isTaxTooHigh = !isPlausibleTax(tax.value, total.value - tax.value);
     if (isTaxTooHigh) return { ...omissions, isTaxTooHigh };
-    // One row of a tax table always adds up, which says nothing about the document's total.
-    const isOneRowOfTable =
-      omissions.omitsVerifiedTaxLine &&
-      tax.runs.every((run) => run.every(({ isVerified }) => isVerified));
-    if (isOneRowOfTable) return omissions;
+    // The part of a purchase that is taxed at one rate adds up just as the whole does.
+    if (total.features.isBelowLabeledTotal) return omissions;
     return {
       ...omissions,
       // A derived amount earns nothing for the sum that it came from.

@@ -1,5 +1,5 @@
 import { findHeadingRole } from "./findHeadingRole";
-import type { AmountRole } from "../../data/amountRoles";
+import { type AmountRole, TOTAL_ROLES } from "../../data/amountRoles";
 import { resolveRole } from "../tag/resolveRole";
 import type { TaggedAmount, TaggedRow } from "../tag/taggedDocument";
 
@@ -7,7 +7,7 @@ import type { TaggedAmount, TaggedRow } from "../tag/taggedDocument";
 export interface LabeledAmount extends TaggedAmount {
   row: TaggedRow;
   role: AmountRole | null;
-  /** False where the label is a column heading or stands on a neighboring row. */
+  /** False where the label stands on another row or is shared by several prices. */
   isLabelInline: boolean;
   /** True where `value` is one of the `alternativeValues`. */
   isAlternative: boolean;
@@ -16,31 +16,48 @@ export interface LabeledAmount extends TaggedAmount {
 /** Rows whose centers are closer than this fraction of their height overlap on the paper. */
 const MAX_SKEWED_ROW_OFFSET = 0.8;
 
+type Label = Pick<LabeledAmount, "role" | "isLabelInline">;
+
 /** Returns the prices of each row, each with its nearest label. */
 export function labelAmounts(rows: TaggedRow[]): LabeledAmount[][] {
   return rows.map((row) =>
-    row.prices.flatMap((price, index) => {
-      const inlineRole = findInlineRole(row, price, row.prices[index - 1]?.end ?? 0);
-      const role = inlineRole ?? findNeighborRole(rows, row) ?? findHeadingRole(rows, row, price);
+    row.prices.flatMap((price) => {
+      const label = findLabel(rows, row, price);
       return [price.value, ...price.alternativeValues].map((value) => ({
-        ...price,
-        value,
         row,
-        role,
-        isLabelInline: inlineRole !== null,
+        ...price,
+        ...label,
+        value,
         isAlternative: value !== price.value,
       }));
     }),
   );
 }
 
-function findInlineRole(
-  row: TaggedRow,
-  price: TaggedAmount,
-  labelStart: number,
-): AmountRole | null {
+function findLabel(rows: TaggedRow[], row: TaggedRow, price: TaggedAmount): Label {
+  if (isTableFooter(row)) {
+    const isLargest = row.prices.every(({ value }) => Math.abs(value) <= Math.abs(price.value));
+    return { role: isLargest ? row.role : findHeadingRole(rows, row, price), isLabelInline: false };
+  }
+  const inlineRole = findInlineRole(row, price);
+  if (inlineRole) return { role: inlineRole, isLabelInline: true };
+  return {
+    role: findNeighborRole(rows, row) ?? findHeadingRole(rows, row, price),
+    isLabelInline: false,
+  };
+}
+
+/** True where one word for total precedes the sums of several columns. */
+function isTableFooter({ role, prices, keywords }: TaggedRow): boolean {
+  const [firstPrice, secondPrice] = prices;
+  if (!firstPrice || !secondPrice || !TOTAL_ROLES.includes(role)) return false;
+  return keywords.every(({ start }) => start < firstPrice.start);
+}
+
+function findInlineRole(row: TaggedRow, price: TaggedAmount): AmountRole | null {
   if (row.role === "suggestion") return row.role;
   if (price.isPerUnit) return "unitPrice";
+  const labelStart = row.prices.findLast(({ end }) => end <= price.start)?.end ?? 0;
   const keywords = row.keywords.filter(({ start }) => start >= labelStart && start < price.start);
   return resolveRole(keywords) ?? (row.prices.length === 1 ? row.role : null);
 }

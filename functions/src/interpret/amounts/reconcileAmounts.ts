@@ -15,7 +15,7 @@ export interface Combination {
   probability: number;
 }
 
-const MAX_TOTAL_COUNT = 8;
+const MAX_TOTAL_COUNT = 12;
 const MAX_TAX_COUNT = 16;
 /** The best taxes are also added to the net amounts, for a total that is not readable. */
 const MAX_ADDED_TAX_COUNT = 3;

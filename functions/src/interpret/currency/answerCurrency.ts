@@ -19,7 +19,7 @@ export function answerCurrency(
 ): FieldAnswer<string> {
   const signs = rows
     .flatMap((row) => row.currencySigns.map((sign) => ({ ...sign, row })))
-    .filter((sign) => sign.isCode || isAttachedToPrice(sign));
+    .filter(({ isCode, row }) => isCode || row.prices.length > 0);
   // A conversion into a second currency follows the total.
   const firstTotalSign = signs.find(({ row, isCode }) => isCode && TOTAL_ROLES.includes(row.role));
   const codes = new Set([
@@ -47,22 +47,15 @@ export function answerCurrency(
 
 function describeSigns(signs: PrintedSign[]): Features<keyof typeof CURRENCY_WEIGHTS> {
   const codes = signs.filter(({ isCode }) => isCode);
+  const uniqueSigns = signs.filter(({ currencies }) => currencies.length === 1);
   const sharedSigns = signs.filter(({ currencies }) => currencies.length > 1);
   const rowsWithSharedSign = new Set(sharedSigns.map(({ row }) => row));
   return {
-    logUniqueSignCount: Math.log2(1 + signs.length - sharedSigns.length),
-    logSharedSignCount: Math.log2(1 + sharedSigns.length),
+    logUniqueSignCount: Math.log2(1 + uniqueSigns.length),
+    hasUniqueSignOnTotalRow: uniqueSigns.some(({ row }) => TOTAL_ROLES.includes(row.role)),
+    hasSharedSign: sharedSigns.length > 0,
+    hasSignInTextLayer: signs.some(({ row }) => row.prices[0]?.cell.source === "textLayer"),
     hasCode: codes.length > 0,
-    hasCodeOnTotalRow: codes.some(({ row }) => TOTAL_ROLES.includes(row.role)),
     hasCodeBesideSharedSign: codes.some(({ row }) => rowsWithSharedSign.has(row)),
   };
-}
-
-/** A shared sign must come first, since OCR reads the tax code S after a price as a dollar sign. */
-function isAttachedToPrice({ row, currencies, start }: PrintedSign): boolean {
-  return row.prices.some(
-    (price) =>
-      price.currencies === currencies &&
-      (currencies.length === 1 || (price.start > start && price.start - start <= 3)),
-  );
 }

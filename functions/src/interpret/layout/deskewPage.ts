@@ -37,6 +37,7 @@ export function deskewPage(page: Page, pageIndex: number): PositionedLine[] {
       minConfidence,
       alternatives,
       reference: { pageIndex, lineIndex },
+      source: page.source,
       left: box.centerX - box.width / 2,
       right: box.centerX + box.width / 2,
       centerY: shearBox(box, residualSlope, pivotX).centerY,

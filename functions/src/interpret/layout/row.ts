@@ -1,4 +1,4 @@
-import type { LineReference, Reading } from "../../evidence";
+import type { LineReference, Page, Reading } from "../../evidence";
 
 /** A range of `Row.text`; `end` is exclusive. */
 export interface Span {
@@ -20,6 +20,7 @@ export interface Bounds {
 /** A line of the evidence after deskewing. */
 export interface PositionedLine extends Reading, Bounds {
   reference: LineReference;
+  source: Page["source"];
   alternatives: Reading[];
 }
 

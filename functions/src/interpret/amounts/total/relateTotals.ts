@@ -36,7 +36,7 @@ export function relateTotals(index: AmountIndex, taxes: number[]): TotalRelation
   ];
 
   return {
-    netPlusTax: addPairs([...index.listValues(NET_ROLES), ...listUnlabeledNets(index)], taxes),
+    netPlusTax: addPairs(listWholeNets(index), taxes),
     paymentMinusChange: listNetPayments(index),
     amountPlusTip: addPairs(totals, index.listValues(["tip"])),
     amountPlusSuggestedTip: addPairs(totals, index.listValues(["suggestion"])),
@@ -60,7 +60,6 @@ export function describeRelations(
 ): TotalFeatures {
   const isPaidAmount = relations.paymentMinusChange.includes(value);
   return {
-    equalsNetPlusTax: relations.netPlusTax.includes(value),
     equalsPaymentMinusChange: isPaidAmount,
     isRemainingBalance:
       !isPaidAmount && relations.totalMinusPayment.includes(value) && index.hasRole(value, ["due"]),
@@ -73,7 +72,7 @@ export function describeRelations(
   };
 }
 
-/** True where `before` is labeled as a sum and `after` first appears as a sum below it. */
+/** True where `before` is printed as a sum and `after` first appears as a sum below it. */
 function isPrintedAfter(index: AmountIndex, after: number, before: number): boolean {
   const findSum = (value: number) =>
     index
@@ -82,7 +81,7 @@ function isPrintedAfter(index: AmountIndex, after: number, before: number): bool
         ({ role, row, isLabelInline }) =>
           SUMMARY_ROLES.includes(role) && (isLabelInline || row.prices.length === 1),
       );
-  const earlier = findSum(before);
+  const earlier = findSum(before) ?? index.getOccurrences(before).find(({ row }) => !row.hasWords);
   const later = findSum(after) ?? index.getOccurrences(after).findLast(({ role }) => role === null);
   return earlier !== undefined && later !== undefined && later.row.index > earlier.row.index;
 }
@@ -100,10 +99,14 @@ function addPairs(firstValues: number[], secondValues: number[]): number[] {
     .filter((sum) => sum > 0);
 }
 
-/** Tills that print "Food 38.00" instead of a subtotal put it just above the tax. */
-function listUnlabeledNets({ amounts }: AmountIndex): number[] {
+/** Leaves out the net amounts in a tax table, each of which covers one rate only. */
+function listWholeNets({ amounts, getOccurrences, listValues }: AmountIndex): number[] {
+  const nets = listValues(NET_ROLES).filter((net) =>
+    getOccurrences(net).some(({ row }) => row.prices.length === 1),
+  );
+  // Tills that print "Food 38.00" instead of a subtotal put it just above the tax.
   const previous = amounts[amounts.findIndex(({ role }) => role === "tax") - 1];
-  return previous?.role === null ? [previous.value] : [];
+  return previous?.role === null ? [...nets, previous.value] : nets;
 }
 
 /** The sum tendered may also be labeled as a total. */

@@ -33,18 +33,18 @@ export const de: CategoryTerms = {
       verkehrsgesellschaft, verkehrsverbund, waschstraße`,
     purchases: `
       ausfahrt, autowäsche, bahncard, benzin, bleifrei, einfahrt, einzelfahrt, einzelticket,
-      entwertet, fahrausweis, fahrkarte, fahrpreis, fahrschein, fahrt, fahrten, gleis,
-      hauptbahnhof, hbf, hinfahrt, kraftstoff, ladevorgang, maut, monatskarte, parkdauer,
-      parkgebühr, parkschein, parkzeit, preisstufe, reifen, rückfahrt, säule, sitzplatz,
-      stadtfahrt, super e, super plus, tageskarte, tankbeleg, vignette, zapfsäule`,
+      entwertet, fahrausweis, fahrkarte, fahrpreis, fahrschein, fahrt, fahrten, gleis, hinfahrt,
+      kraftstoff, ladevorgang, maut, monatskarte, parkdauer, parkgebühr, parkschein, parkzeit,
+      preisstufe, reifen, rückfahrt, säule, sitzplatz, stadtfahrt, super e, super plus,
+      tageskarte, tankbeleg, vignette, zapfsäule`,
   },
   Office: {
     businesses: `
       buchhandlung, bürobedarf, copyshop, druckerei, papeterie, postfiliale, schreibwaren`,
     purchases: `
-      bleistift, briefmarke, briefumschlag, büromaterial, druckerpatrone, einschreiben,
-      etiketten, fachbuch, hefter, kopien, kopierpapier, kugelschreiber, notizbuch, ordner,
-      päckchen, papier, porto, textmarker, tinte, umschläge, visitenkarten`,
+      bleistift, briefmarke, briefumschlag, büromaterial, druckerpatrone, einschreiben, etiketten,
+      fachbuch, hefter, kopien, kopierpapier, kugelschreiber, notizbuch, ordner, päckchen, papier,
+      porto, textmarker, tinte, umschläge, visitenkarten`,
   },
   Software: {
     businesses: `
@@ -58,9 +58,9 @@ export const de: CategoryTerms = {
       elektrizitätswerk, energie, energieversorgung, stadtwerke, telekommunikation,
       wasserbetriebe, wasserwerke`,
     purchases: `
-      abschlag, abwasser, arbeitspreis, datenvolumen, dsl, erdgas, fernwärme, festnetz,
-      glasfaser, grundgebühr, lieferstelle, mobilfunk, netzentgelt, ökostrom, rufnummer, strom,
-      trinkwasser, verbrauchsstelle, zählernummer, zählerstand`,
+      abschlag, abwasser, arbeitspreis, datenvolumen, dsl, erdgas, fernwärme, festnetz, glasfaser,
+      grundgebühr, lieferstelle, mobilfunk, netzentgelt, ökostrom, rufnummer, strom, trinkwasser,
+      verbrauchsstelle, zählernummer, zählerstand`,
   },
   Equipment: {
     businesses: `

@@ -10,10 +10,10 @@ export const es: CategoryTerms = {
     purchases: `
       aceite, almuerzo, arroz, atún, bebida, bocadillo, camarero, caña, carne, cena, cerdo,
       cerveza, chorizo, comensales, comida, copa, cortado, croquetas, desayuno, empanada,
-      ensalada, fruta, galletas, gambas, garzón, gaseosa, hamburguesa, helado, huevo, jamón,
-      jugo, leche, lomo, mesa, mesero, mozo, paella, pan, papas, para llevar, patatas, pescado,
-      plátano, pollo, postre, propina, quesadilla, queso, ración, refresco, sopa, tapa, ternera,
-      tortilla, tostada, vino, yogur, zumo`,
+      ensalada, fruta, galletas, gambas, garzón, gaseosa, hamburguesa, helado, huevo, jamón, jugo,
+      leche, lomo, mesa, mesero, mozo, paella, pan, papas, para llevar, patatas, pescado, plátano,
+      pollo, postre, propina, quesadilla, queso, ración, refresco, sopa, tapa, ternera, tortilla,
+      tostada, vino, yogur, zumo`,
   },
   Travel: {
     businesses: `
@@ -29,9 +29,9 @@ export const es: CategoryTerms = {
       estacionamiento, ferrocarriles, gasolinera, parqueadero, peaje, transportes, vial`,
     purchases: `
       abono transporte, andén, aparcamiento, autobús, billete, carburante, carrera, carril,
-      caseta, cercanías, combustible, estación, estacionamiento, gasóleo, gasolina, ida y vuelta,
-      magna, matrícula, nafta, neumático, pasaje, peaje, sin plomo, surtidor, taxímetro,
-      trayecto, vehículo, viaje`,
+      caseta, cercanías, combustible, estacionamiento, gasóleo, gasolina, ida y vuelta, magna,
+      matrícula, nafta, neumático, pasaje, peaje, sin plomo, surtidor, taxímetro, trayecto,
+      vehículo, viaje`,
   },
   Office: {
     businesses: `
@@ -51,9 +51,9 @@ export const es: CategoryTerms = {
     businesses: `
       aguas, eléctrica, electricidad, energía, telecomunicaciones`,
     purchases: `
-      agua potable, alcantarillado, contador, electricidad, energía consumida, fibra,
-      gas natural, lectura actual, lectura anterior, línea móvil, llamadas, medidor,
-      potencia contratada, punto de suministro, telefonía`,
+      agua potable, alcantarillado, contador, electricidad, energía consumida, fibra, gas natural,
+      lectura actual, lectura anterior, línea móvil, llamadas, medidor, potencia contratada,
+      punto de suministro, telefonía`,
   },
   Equipment: {
     businesses: `
@@ -65,8 +65,8 @@ export const es: CategoryTerms = {
   },
   Other: {
     businesses: `
-      abogados, asesoría, cine, clínica, droguería, farmacia, floristería, joyería, museo,
-      óptica, peluquería, perfumería, seguros, teatro, tintorería, zapatería`,
+      abogados, asesoría, cine, clínica, droguería, farmacia, floristería, joyería, museo, óptica,
+      peluquería, perfumería, seguros, teatro, tintorería, zapatería`,
     purchases: `
       camisa, camiseta, champú, consultoría, honorarios, pantalón, publicidad, receta, zapatos`,
   },

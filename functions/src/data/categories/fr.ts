@@ -4,8 +4,8 @@ export const fr: CategoryTerms = {
   Meals: {
     businesses: `
       alimentation, bistrot, boucherie, boulangerie, brasserie, buvette, cantine, comptoir,
-      crêperie, dépanneur, épicerie, friterie, fromagerie, hypermarché, marché, pâtisserie,
-      restauration, resto, rôtisserie, salon de thé, supermarché, taverne, traiteur`,
+      crêperie, dépanneur, épicerie, fournil, friterie, fromagerie, hypermarché, marché,
+      pâtisserie, restauration, resto, rôtisserie, salon de thé, supermarché, taverne, traiteur`,
     purchases: `
       à emporter, agneau, badoit, baguette, beurre, bière, boeuf, boisson, café, canard, carafe,
       chocolat, cidre, couvert, crème, crêpe, croissant, déca, déjeuner, dîner, entrecôte, evian,
@@ -27,7 +27,7 @@ export const fr: CategoryTerms = {
       autoroute, chemins de fer, lavage auto, péage, station service, stationnement, transports`,
     purchases: `
       à composter, aller retour, aller simple, carburant, carnet de tickets, chauffeur, essence,
-      gare, gare de péage, gasoil, gazole, horodateur, métro, navigo, péage, pneu, pompe,
+      gare de péage, gasoil, gazole, horodateur, métro, navigo, péage, pneu, pompe,
       prise en charge, sans plomb, sortie parking, stationnement, ter, tgv, titre de transport,
       trajet, vidange, voyageur`,
   },

@@ -8,17 +8,16 @@ export const pt: CategoryTerms = {
       marisqueira, mercado, mercearia, minimercado, padaria, panificadora, pastelaria, pizzaria,
       snack bar, sorveteria, talho, tasca`,
     purchases: `
-      açúcar, almoço, azeite, bacalhau, batata, bifana, bife, biscoito, bolo, caipirinha,
-      camarão, cerveja, chopp, coxinha, dose, feijão, fiambre, francesinha, frango, galão,
-      garçom, gorjeta, guaraná, imperial, iogurte, jantar, lanche, leite, linguiça, manteiga,
-      ovos, pão, pastel, peixe, picanha, porção, porco, prato, presunto, queijo, refeição,
-      refrigerante, rodízio, salada, salgado, sandes, sanduíche, sobremesa, sorvete, suco, sumo,
-      tosta, vinho`,
+      açúcar, almoço, azeite, bacalhau, batata, bifana, bife, biscoito, bolo, caipirinha, camarão,
+      cerveja, chopp, coxinha, dose, feijão, fiambre, francesinha, frango, galão, garçom, gorjeta,
+      guaraná, imperial, iogurte, jantar, lanche, leite, linguiça, manteiga, ovos, pão, pastel,
+      peixe, picanha, porção, porco, prato, presunto, queijo, refeição, refrigerante, rodízio,
+      salada, salgado, sandes, sanduíche, sobremesa, sorvete, suco, sumo, tosta, vinho`,
   },
   Travel: {
     businesses: `
-      alojamento local, hotéis, hotelaria, linhas aéreas, locadora, pousada, residencial,
-      turismo, viagens`,
+      alojamento local, hotéis, hotelaria, linhas aéreas, locadora, pousada, residencial, turismo,
+      viagens`,
     purchases: `
       alojamento, bagagem, cartão de embarque, diária, dormida, estadia, hospedagem, hóspede,
       noite, passageiro, passagem aérea, quarto, taxa turística, voo`,
@@ -29,8 +28,8 @@ export const pt: CategoryTerms = {
       parque de estacionamento, posto, rodoviária, rodovias, viação`,
     purchases: `
       abastecimento, autocarro, bandeirada, bilhete, carruagem, comboio, combustível, corrida,
-      embarque, estação, estacionamento, etanol, ida e volta, motorista, ônibus, partida,
-      passagem, pedágio, portagem, título de transporte, veículo, viagem`,
+      embarque, estacionamento, etanol, ida e volta, motorista, ônibus, partida, passagem,
+      pedágio, portagem, título de transporte, veículo, viagem`,
   },
   Office: {
     businesses: `
@@ -57,8 +56,8 @@ export const pt: CategoryTerms = {
     businesses: `
       eletrodomésticos, eletrônicos, ferragens, ferramentas, materiais de construção, móveis`,
     purchases: `
-      auscultadores, berbequim, cadeira, carregador, computador, ecrã, ferramenta,
-      fone de ouvido, furadeira, impressora, lâmpada, parafuso, pilhas`,
+      auscultadores, berbequim, cadeira, carregador, computador, ecrã, ferramenta, fone de ouvido,
+      furadeira, impressora, lâmpada, parafuso, pilhas`,
   },
   Other: {
     businesses: `

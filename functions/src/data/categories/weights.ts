@@ -3,7 +3,7 @@ import type { BuiltInCategory } from "../../../../contract/extraction";
 /** The support that each clue gives a category. `category/suggestCategory.ts` counts the clues. */
 export const CATEGORY_WEIGHTS = {
   isBrand: 5,
-  containsBrand: 3,
+  containsBrand: 3.5,
   businessTermsInName: 5,
   businessTermsInHeader: 2,
   businessTermsInBody: 0.5,

@@ -6,12 +6,11 @@ export const de: VendorTerms = {
     kontoinhaber, rechnung von, verkauf durch, verkauft von, willkommen bei, willkommen im,
     willkommen in der`,
   sellerLabel: `
-    absender, anbieter, händler, leistungserbringer, lieferant, rechnungsersteller, rechnungssteller, unternehmer,
-    verkäufer`,
+    absender, anbieter, händler, leistungserbringer, lieferant, rechnungsersteller,
+    rechnungssteller, unternehmer, verkäufer`,
   customerLabel: `
     auftraggeber, empfänger, frau, gastname, herr, herrn, käufer, kunde, leistungsempfänger,
-    lieferadresse, lieferanschrift, rechnungsadresse, rechnungsanschrift, rechnungsempfänger,
-    z hd`,
+    lieferadresse, lieferanschrift, rechnungsadresse, rechnungsanschrift, rechnungsempfänger, z hd`,
   boilerplate: `
     artikel, barverkauf, bediener, bedienung, beleg, beschreibung, bewirtungsbeleg, bezeichnung,
     bon nr, datum, duplikat, einzelticket, erwachsene, fahrkarte, fahrschein, gültig, gutschrift,
@@ -24,8 +23,8 @@ export const de: VendorTerms = {
   street: `
     allee, chaussee, damm, gasse, platz, postfach, ring, str, strabe, strasse, straße, ufer, weg`,
   contact: `
-    fon, inh, inhaber, mwst nr, st nr,
-    steuer nr, steuernummer, tel nr, telefax, telefon, uid, uid nr, ust id, ust id nr`,
+    fon, inh, inhaber, mwst nr, st nr, steuer nr, steuernummer, tel nr, telefax, telefon, uid,
+    uid nr, ust id, ust id nr`,
   imprint: `
     amtsgericht, geschäftsführer, handelsregister, hrb, registergericht, sitz der gesellschaft`,
   descriptor: `

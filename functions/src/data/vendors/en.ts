@@ -2,11 +2,11 @@ import type { VendorTerms } from "./vendorTerms";
 
 export const en: VendorTerms = {
   introduction: `
-    account holder, dimiliki, dimiliki oleh, for choosing, for dining at, for dining with, for eating at,
-    for flying, for flying with, for riding with, for shopping, for shopping at,
+    account holder, dimiliki, dimiliki oleh, for choosing, for dining at, for dining with,
+    for eating at, for flying, for flying with, for riding with, for shopping, for shopping at,
     for shopping with, for staying at, for stopping at, for using, for visiting, invoice from,
-    issued by, operated by, owned by, payable to, provided by, receipt from, sold by, supplied by,
-    trading as, welcome to`,
+    issued by, issuing airline, operated by, owned by, payable to, provided by, receipt from,
+    sold by, supplied by, trading as, welcome to`,
   sellerLabel: `
     bill from, billed from, from, issuer, merchant, merchant name, pay to, remit to, seller,
     service provider, supplier, vendor`,
@@ -17,13 +17,13 @@ export const en: VendorTerms = {
     recipient, service address, ship to, shipped to, shipping address, sold to, technical contact`,
   boilerplate: `
     account, amount, approved, auth, bill, cardholder copy, carry out, cash bill, cash sale,
-    cashier, check, chk, code, confirmation, copy, credit note, customer copy, customer receipt, date,
-    day pass, description, details, dine in, duplicate, eat in, guest check, guest copy, id, invoice,
-    item, itinerary, manager, member, merchant copy, mid, number, official receipt, opening hours,
-    operator, order, original, page, paid, passenger receipt, payment, qty, receipt, reference,
-    register, reprint, sale, sales receipt, server, signature, statement, status, store no,
-    subtotal, summary, table, take away, take out, tax invoice, tbl, terminal, ticket, time,
-    to go, trans, transaction, valid`,
+    cashier, check, chk, code, confirmation, copy, credit note, customer copy, customer receipt,
+    date, day pass, description, details, dine in, duplicate, eat in, electronic ticket,
+    guest check, guest copy, id, invoice, item, itinerary, manager, member, merchant copy, mid,
+    number, official receipt, opening hours, operator, order, original, page, paid,
+    passenger receipt, payment, qty, receipt, reference, register, reprint, sale, sales receipt,
+    server, signature, statement, status, store no, subtotal, summary, table, take away, take out,
+    tax invoice, tbl, terminal, ticket, time, to go, trans, transaction, valid`,
   prose: `
     again, are, chance, every, feedback, follow us, for, have, is, like us, open, our, please,
     save, see back, since, survey, tell us, thank, thanks, that, this, today, visit, we, welcome,
@@ -34,8 +34,8 @@ export const en: VendorTerms = {
     route, square, st, ste, street, suite, taman, unit, way`,
   contact: `
     abn, co no, co reg, company no, company reg, ein, email, fax, gst id, gst no, gst reg, ph,
-    phone, reg no, registration no, roc, tax id, tel, telephone,
-    tin, vat id, vat no, vat number, vat reg, website`,
+    phone, reg no, registration no, roc, tax id, tel, telephone, tin, vat id, vat no, vat number,
+    vat reg, website`,
   imprint: `
     incorporated in, registered address, registered in, registered office`,
   descriptor: `

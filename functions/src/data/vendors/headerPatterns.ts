@@ -32,5 +32,5 @@ export const NAME_END_PATTERNS = [
   /\([^)]*\d| ?(?:store )?#| n[o°r][.:] ?\d| \d{4,}/i,
 ];
 
-/** A long number with its label, as Brazilian receipts print before the name. */
-export const LEADING_NUMBER_PATTERN = /^[A-Z]{3,4}:? ?\d[\d./-]{12,} (?=\p{L}{3})/u;
+/** What precedes a name: a labelled tax number in Brazil, and "de" before the owner in Portugal. */
+export const NAME_PREFIX_PATTERN = /^(?:[A-Z]{3,4}:? ?\d[\d./-]{12,}|de:?) (?=\p{L}{3})/u;

@@ -13,14 +13,13 @@ export const pt: VendorTerms = {
   boilerplate: `
     artigo, atendente, bilhete, caixa, chave de acesso, código, comprovante, comprovativo,
     conferência, consulta de mesa, cupom, cupom fiscal, danfe, data, descrição,
-    documento auxiliar, duplicado, endereço, extrato, fatura, fatura recibo, fatura simplificada, folha,
-    município, nf e, nfc e, nfs e, nota fiscal, operador, pagamento, preço, prefeitura, produto,
-    qtd, quantidade, secretaria, série, talão, valor, via cliente, via do cliente`,
+    documento auxiliar, duplicado, endereço, extrato, fatura, fatura recibo, fatura simplificada,
+    folha, município, nf e, nfc e, nfs e, nota fiscal, operador, pagamento, preço, prefeitura,
+    produto, qtd, quantidade, secretaria, série, talão, valor, via cliente, via do cliente`,
   prose: `
     bem vindo, nossa, nosso, obrigada, obrigado, pela, seu, sua, você, volte sempre`,
   street: `
-    alameda, andar, bairro, calçada, cep, estrada, largo, lote, praça, rod, rodovia, rua,
-    travessa`,
+    alameda, andar, bairro, calçada, cep, estrada, largo, lote, praça, rod, rodovia, rua, travessa`,
   contact: `
     cnpj, contribuinte, fone, inscrição estadual, nipc, telefone, telemóvel`,
   imprint: `

@@ -12,6 +12,8 @@ import type { TaggedDocument, TaggedRow } from "../tag/taggedDocument";
 import type { Vendor } from "../vendor/findVendor";
 
 const DEFAULT_CATEGORY = "Other";
+/** A shorter brand inside a longer name is increasingly likely to be a coincidence. */
+const DISTINCTIVE_BRAND_LENGTH = 7;
 const HEADER_ROW_COUNT = 6;
 /** Later rows are mostly terms and conditions. */
 const MAX_ROW_COUNT = 80;
@@ -32,7 +34,10 @@ export function suggestCategory(
     const isBrandCategory = brand !== null && brand.categories.includes(category);
     const features = {
       isBrand: isBrandCategory && brand.isWholeName,
-      containsBrand: isBrandCategory && !brand.isWholeName,
+      containsBrand:
+        isBrandCategory &&
+        !brand.isWholeName &&
+        Math.min(1, brand.name.length / DISTINCTIVE_BRAND_LENGTH),
       businessTermsInName: measureTerms(nameTerms, category, "businesses"),
       businessTermsInHeader: measureTerms(headerTerms, category, "businesses"),
       businessTermsInBody: measureTerms(bodyTerms, category, "businesses"),

@@ -63,7 +63,10 @@ function classifyPricedRow(row: TaggedRow, description: string): RowKind {
 
 function classifyUnpricedRow(row: TaggedRow, description: string): RowKind {
   if (isHeadingRow(row)) return "headings";
-  if (isLabel(row, description)) return TOTAL_ROLES.includes(row.role) ? "summary" : "other";
+  if (isLabel(row, description)) {
+    const labelsNextRow = row.role === "amount" && row.amounts.length === 0;
+    return labelsNextRow || TOTAL_ROLES.includes(row.role) ? "summary" : "other";
+  }
   const isField = row.times.length > 0 || FIELD_PATTERN.test(row.text);
   return description === "" || isField || isHeading(description) ? "other" : "text";
 }

@@ -16,21 +16,22 @@ export function findBlocks(rows: ClassifiedRow[]): Block[] {
   let followsTotal = false;
   for (let endIndex = 0; endIndex <= rows.length; endIndex++) {
     const delimiter = rows[endIndex];
-    if (delimiter && delimiter.kind !== "headings" && delimiter.kind !== "summary") continue;
+    if (delimiter && !isDelimiter(delimiter, rows[endIndex - 1])) continue;
     const blockRows = rows.slice(startIndex, endIndex);
+    const precedesSummary = delimiter?.kind === "summary";
     if (blockRows.some(({ kind }) => kind === "item")) {
-      blocks.push({
-        rows: blockRows,
-        followsHeadings: rows[startIndex - 1]?.kind === "headings",
-        followsTotal,
-        precedesSummary: delimiter?.kind === "summary",
-      });
+      const followsHeadings = rows[startIndex - 1]?.kind === "headings";
+      blocks.push({ rows: blockRows, followsHeadings, followsTotal, precedesSummary });
     }
-    followsTotal ||=
-      blocks.length > 0 &&
-      delimiter?.kind === "summary" &&
-      TOTAL_ROLES.includes(delimiter.row.role);
+    if (blocks.length > 0 && precedesSummary && TOTAL_ROLES.includes(delimiter.row.role)) {
+      followsTotal = true;
+    }
     startIndex = endIndex + 1;
   }
   return blocks;
+}
+
+function isDelimiter({ kind, description }: ClassifiedRow, previous?: ClassifiedRow): boolean {
+  const followsBareLabel = previous?.kind === "summary" && previous.prices.length === 0;
+  return kind === "headings" || kind === "summary" || (followsBareLabel && description === "");
 }

@@ -11,8 +11,23 @@ export interface Factors {
 const PRODUCT_TOLERANCE = 0.01;
 const MAX_FACTOR_COUNT = 10;
 
-/** Finds two numbers in `rows` whose product is `amount`. */
-export function findPrintedFactors(rows: TaggedRow[], amount: number): Factors | null {
+/** Finds two numbers whose product is `amount`, preferably in one row and in `itemRows`. */
+export function findPrintedFactors(
+  amount: number,
+  itemRows: TaggedRow[],
+  nearbyRows: TaggedRow[],
+): Factors | null {
+  const ownPairs = listFactorPairs(amount, itemRows);
+  const nearbyPairs = [...nearbyRows.map((row) => [row]), nearbyRows].flatMap((rows) =>
+    listFactorPairs(amount, rows),
+  );
+  // Any printed 1 times the amount itself is a pair too, so other quantities come first.
+  return (
+    [...ownPairs, ...nearbyPairs].find(({ quantity }) => quantity !== 1) ?? ownPairs[0] ?? null
+  );
+}
+
+function listFactorPairs(amount: number, rows: TaggedRow[]): Factors[] {
   const numbers = rows.flatMap((row) =>
     row.amounts
       .slice(-MAX_FACTOR_COUNT)
@@ -27,7 +42,7 @@ export function findPrintedFactors(rows: TaggedRow[], amount: number): Factors |
       pairs.push({ quantity: quantity.value, unitPrice: Math.sign(amount) * unitPrice.value });
     }
   }
-  return pairs.find(({ quantity }) => quantity !== 1) ?? pairs[0] ?? null;
+  return pairs;
 }
 
 /** Returns the count at the start of `row`, or else in a column of its own. */

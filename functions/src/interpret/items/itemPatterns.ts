@@ -3,7 +3,7 @@ import { splitPhraseList } from "../../data/phraseList";
 
 const UNIT = `(?:${Object.values(QUANTITY_UNITS).flatMap(splitPhraseList).join("|")})`;
 const QUANTITY = String.raw`(?<![\d.,])\d+(?:[.,]\d+)?`;
-const PRICE = String.raw`[$€£]?\s?\d*[.,] ?\d{2,4}`;
+const PRICE = String.raw`[$€£]?\s?\d*[.,] ?\d{2,4}(?:[pc]\b)?(?:/${UNIT}\b)?`;
 
 /** "2 x 4,50", "0.540 kg @ $1.49", or with a two-letter code for the packaging: "2 BJ X 5,48". */
 export const MULTIPLICATION_PATTERN = new RegExp(

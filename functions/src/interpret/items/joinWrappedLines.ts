@@ -32,7 +32,7 @@ function isSecondLine({ row, kind, description }: ClassifiedRow, upper: Classifi
 function isContinuation(lower: ClassifiedRow, { row, description }: ClassifiedRow): boolean {
   const cellIndex = row.cells.findIndex(({ text }) => text.includes(description));
   const cell = row.cells[cellIndex];
-  if (!cell) return false;
+  if (!cell || lower.row.dates.length > 0) return false;
   const characterWidth = (cell.right - cell.left) / cell.text.length;
   const descriptionLeft = cell.left + characterWidth * cell.text.indexOf(description);
   const freeWidth = (row.cells[cellIndex + 1]?.left ?? cell.right) - cell.right;

@@ -35,12 +35,9 @@ export function readItems(blockRows: ClassifiedRow[], column: PriceColumn): Tabl
     const rowIndexes = [priceRow.row.index, descriptionRow.row.index];
     const above = [1, 2].map((offset) => unpairedRowsByIndex.get(Math.min(...rowIndexes) - offset));
     const below = [1, 2].map((offset) => unpairedRowsByIndex.get(Math.max(...rowIndexes) + offset));
-    const nearbyRows = [...new Set([priceRow, descriptionRow, ...below, ...above])].flatMap(
-      (nearby) => nearby?.row ?? [],
-    );
-    const printedFactors =
-      nearbyRows.map((row) => findPrintedFactors([row], amount)).find(Boolean) ??
-      findPrintedFactors(nearbyRows, amount);
+    const itemRows = [...new Set([priceRow.row, descriptionRow.row])];
+    const nearbyRows = [...below, ...above].flatMap((nearby) => nearby?.row ?? []);
+    const printedFactors = findPrintedFactors(amount, itemRows, nearbyRows);
     const item = {
       description: joinWrappedLines(descriptionRow, above[0], below[0]),
       ...(printedFactors ?? deriveFactors(amount, findCount(descriptionRow.row) ?? 1)),

@@ -35,7 +35,10 @@ export function formatName(name: string, brand: BrandMatch | null, language: Lan
       capitalizeWord(spellings?.get(word.toLowerCase()) ?? word),
     )
     .split(" ");
-  if (brand) words.splice(brand.startIndex, brand.endIndex - brand.startIndex, brand.name);
+  // Within a name in mixed case, a brand may be a person's first name.
+  if (brand && (brand.isWholeName || isSingleCase)) {
+    words.splice(brand.startIndex, brand.endIndex - brand.startIndex, brand.name);
+  }
   return words.join(" ");
 }
 

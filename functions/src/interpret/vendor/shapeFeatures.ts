@@ -44,7 +44,9 @@ export function getShapeFeatures(candidate: NameCandidate): Features<VendorFeatu
     nonLetterShare: 1 - countLetters(text) / text.replace(/[ &'.-]/g, "").length,
     isShort: key.length <= MAX_SHORT_KEY_LENGTH,
     excessWordCount: Math.max(0, words.length - MAX_USUAL_WORD_COUNT),
-    lowerCaseWordCount: words.filter((word) => /^\p{Ll}/u.test(word) && !isParticle(word)).length,
+    lowerCaseWordCount: words.filter(
+      (word, index) => /^\p{Ll}/u.test(word) && (index === 0 || !isParticle(word)),
+    ).length,
     misreadProbability: 1 - Math.min(segment.confidence, lastSegment.confidence),
   };
 }

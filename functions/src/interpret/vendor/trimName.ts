@@ -1,7 +1,7 @@
 import { findLegalForm } from "./legalForm";
 import { filterTerms, matchTerms } from "./matchTerms";
 import { createNameKey } from "./nameKey";
-import { LEADING_NUMBER_PATTERN, NAME_END_PATTERNS } from "../../data/vendors/headerPatterns";
+import { NAME_PREFIX_PATTERN, NAME_END_PATTERNS } from "../../data/vendors/headerPatterns";
 import { LEADING_LEGAL_FORM_PATTERN } from "../../data/vendors/legalForms";
 
 export interface TrimmedName {
@@ -20,7 +20,7 @@ const MIN_NAME_LENGTH = 6;
 
 /** Separates the name at the start of `line` from decoration and from the details after it. */
 export function trimName(line: string): TrimmedName {
-  const text = line.replace(LEADING_NUMBER_PATTERN, "").replace(LEADING_DECORATION_PATTERN, "");
+  const text = line.replace(NAME_PREFIX_PATTERN, "").replace(LEADING_DECORATION_PATTERN, "");
   const [, leadingForm] = LEADING_LEGAL_FORM_PATTERN.exec(text) ?? [];
   if (leadingForm) {
     return {

@@ -234,3 +234,15 @@ test("finds no items on a card slip", () => {
     Total                      21.00`;
   expect(readLineItems(text)).toEqual([]);
 });
+
+test("ignores a 1 in another row when the item has its own count", () => {
+  const text = `
+    Till  1
+    Crisps         2            3.40
+    Total                       3.40`;
+  expect(readLineItems(text)).toEqual([["Crisps", 2, 1.7, 3.4]]);
+});
+
+test("finds no items where the only price stands below its label", () => {
+  expect(readLineItems("Norvane\nLyon\nMONTANT\n8,40 EUR\nTicket client")).toEqual([]);
+});

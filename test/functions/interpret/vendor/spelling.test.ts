@@ -18,6 +18,7 @@ test.each([
   ["CAFE LUM1ERE", "Café Lumière"],
   ["BOULANGERIE DE LA GARE", "Boulangerie de la Gare"],
   ["L'ETOILE DU NORD", "L'Étoile du Nord"],
+  ["Ada Morel", "Ada Morel"],
   ["SARL DUPONT ET FILS", "Dupont et Fils SARL"],
   ["ATELIER SAINT-ROCH S.A.R.L.", "Atelier Saint-Roch SARL"],
 ])("writes the French name %s as %s", (text, expectedVendor) => {

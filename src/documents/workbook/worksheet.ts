@@ -1,4 +1,4 @@
-import type { Cell, Sheet } from "@/src/domain/exporting/sheet";
+import { type Cell, countCellLines, type Row, type Sheet } from "@/src/domain/exporting/sheet";
 
 import type { CellStyles } from "./cellStyles";
 import type { SharedStrings } from "./sharedStrings";
@@ -7,6 +7,8 @@ import { getRelationshipId, NAMESPACES, type Relationship } from "./xmlParts";
 const COLUMN_LETTERS = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
 /** In characters: room for a header's filter button, and for a number's group separators. */
 const COLUMN_PADDING = 6;
+const LINE_HEIGHT_POINTS = 15;
+const MAX_ROW_HEIGHT_POINTS = 409;
 const DAY_MS = 86_400_000;
 const SERIAL_EPOCH_MS = Date.parse("1899-12-30");
 /** Excel has no dates before 1900, and counts a 29 February in that year. */
@@ -42,7 +44,7 @@ export function renderWorksheet(sheet: Sheet, tables: WorkbookTables) {
     '<sheetViews><sheetView workbookViewId="0">',
     '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>',
     "</sheetView></sheetViews>",
-    '<sheetFormatPr defaultRowHeight="15"/>',
+    `<sheetFormatPr defaultRowHeight="${LINE_HEIGHT_POINTS}"/>`,
     `<cols>${columnElements.join("")}</cols>`,
     `<sheetData>${renderHeaderRow(sheet, tables)}${renderRows(sheet, tables)}</sheetData>`,
     `<autoFilter ref="${range}"/>`,
@@ -80,9 +82,16 @@ function renderRows({ rows }: Sheet, { strings, styles }: WorkbookTables): strin
       const styleIndex = styles.getCellStyleIndex(cell, startsGroup);
       return renderCell(cell, getCellReference(columnIndex, rowNumber), styleIndex, strings);
     });
-    return `<row r="${rowNumber}">${cellElements.join("")}</row>`;
+    return `<row r="${rowNumber}"${renderHeightAttribute(cells)}>${cellElements.join("")}</row>`;
   });
   return rowElements.join("");
+}
+
+/** Not every viewer fits a row to its wrapped text. */
+function renderHeightAttribute(cells: Row["cells"]): string {
+  const lineCount = Math.max(...cells.map(countCellLines));
+  if (lineCount === 1) return "";
+  return ` ht="${Math.min(lineCount * LINE_HEIGHT_POINTS, MAX_ROW_HEIGHT_POINTS)}"`;
 }
 
 /** No cell has a formula element, so text that starts with "=" stays text. */

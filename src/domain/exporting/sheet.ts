@@ -86,6 +86,14 @@ export function createSheet<Item>(
   return { name, columns, rows };
 }
 
+/** Estimates the lines that `cell` takes once its text is wrapped. */
+export function countCellLines(cell: Cell | null): number {
+  if (cell?.type !== "text") return 1;
+  return cell.value
+    .split("\n")
+    .reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / TEXT_WRAP_CHARACTERS)), 0);
+}
+
 function measureCell(cell: Cell | null | undefined): number {
   if (!cell) return 0;
   return cell.type === "text"

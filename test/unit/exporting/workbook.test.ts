@@ -40,6 +40,12 @@ test("a column is wide enough for its longest amount", async () => {
   expect(worksheet.getColumn("G").width).toBeGreaterThan("-999,999,999.99".length + 3);
 });
 
+test("a row is tall enough for a note of three lines", async () => {
+  const worksheet = await exportWorksheet({ notes: `Lunch\n${"word ".repeat(16)}` });
+
+  expect(worksheet.getRow(2).height).toBe(3 * worksheet.properties.defaultRowHeight);
+});
+
 test.each([
   ["JPY", 2480, 2480, "#,##0"],
   ["EUR", 2480, 24.8, "#,##0.00"],

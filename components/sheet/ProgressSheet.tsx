@@ -29,7 +29,14 @@ export function ProgressSheet({ title, progress }: { title: string; progress: Ta
     <Sheet
       title={title}
       onClose={handleCancel}
-      footer={<Button variant="secondary" label={t("common.cancel")} onPress={handleCancel} />}
+      footer={
+        <Button
+          variant="secondary"
+          label={t("common.cancel")}
+          isDisabled={fraction >= 1}
+          onPress={handleCancel}
+        />
+      }
     >
       <Text variant="figure" isTabular>
         {formatNumber(fraction, { style: "percent" })}

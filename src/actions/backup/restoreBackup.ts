@@ -56,6 +56,7 @@ async function restoreFiles(
   for (const entry of entries) {
     fileUris.set(entry.path, await restoreFile(context, source, entry, advanceProgress));
   }
+  monitor.onProgress(1);
   return fileUris;
 }
 

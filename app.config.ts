@@ -78,7 +78,8 @@ export function createBaseConfig(rootPath: string): ExpoConfig {
 }
 
 export default function createReleaseConfig(): ExpoConfig {
-  const { EXTRACTION_URL: extractionUrl, EAS_PROJECT_ID: projectId } = process.env;
+  const extractionUrl = process.env.EXTRACTION_URL;
+  const projectId = process.env.EAS_PROJECT_ID;
   if (!z.url({ protocol: /^https$/ }).safeParse(extractionUrl).success) {
     throw new Error(
       `EXTRACTION_URL must be the https URL of the deployed function, but is "${extractionUrl ?? ""}"`,

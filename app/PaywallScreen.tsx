@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { Spinner } from "@/components/base/Spinner";
 import { TextButton } from "@/components/base/TextButton";
@@ -20,6 +21,9 @@ import { usePlanPrices } from "@/src/hooks/useSubscription";
 import { useText } from "@/src/hooks/useText";
 import { spacing } from "@/src/theme/metrics";
 
+/** On a shorter screen the plans precede the benefits, so that they show without scrolling. */
+const MIN_FULL_LAYOUT_HEIGHT = 760;
+
 export function PaywallScreen({ route }: StaticScreenProps<{ reason: QuotaKind } | undefined>) {
   const { t } = useText();
   const navigation = useNavigation();
@@ -28,6 +32,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ reason: QuotaKind }
   const [wasProOnOpen] = useState(isPro);
   const { prices, reloadPrices } = usePlanPrices();
   const [plan, setPlan] = useState<Plan>("yearly");
+  const isShortScreen = useSafeAreaFrame().height < MIN_FULL_LAYOUT_HEIGHT;
 
   // Pro can come from Subscribe, Restore or a store event. Going back resumes the gated task.
   useEffect(() => {
@@ -51,7 +56,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ reason: QuotaKind }
       footer={<PurchaseControls plan={plan} displayPrice={prices?.[plan].displayPrice} />}
     >
       <PaywallReasonCard reason={QUOTA_KINDS.find((kind) => kind === route.params?.reason)} />
-      <ProBenefits />
+      {!isShortScreen && <ProBenefits />}
       {prices && <PlanOptions prices={prices} value={plan} onChange={setPlan} />}
       {prices === undefined && (
         <View style={styles.loading}>
@@ -67,6 +72,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ reason: QuotaKind }
           action={{ label: t("common.retry"), onPress: reloadPrices }}
         />
       )}
+      {isShortScreen && <ProBenefits />}
       <View style={styles.legalLinks}>
         <TextButton
           label={t("legal.privacy")}

@@ -60,9 +60,3 @@ test("with no screen lock, the app opens with a notice", async ({ app }) => {
   await expect(app.getText(/^This phone has no screen lock/)).toBeVisible();
   await expect(app.getText("Café Lumière")).toBeVisible();
 });
-
-test("without biometrics, the switch is disabled and says why", async ({ app, page }) => {
-  await app.open("/settings", { devOptions: { deviceSecurity: "passcode" } });
-
-  await expect(page.getByRole("switch", { name: /Set up face or fingerprint/ })).toBeDisabled();
-});

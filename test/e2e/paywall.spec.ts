@@ -1,6 +1,7 @@
 import { addMonths } from "date-fns";
 
 import { EXTRACTION_URL } from "@/dev/addresses";
+import { buildExpense } from "@/test/fixtures/records";
 
 import { leaveAppUntil, setAppState } from "./support/appState";
 import { expect, test } from "./support/fixtures";
@@ -36,6 +37,18 @@ test("a purchase resumes the blocked scan, at priority", async ({ app, page }) =
 
   await expect(app.getField("Total")).toHaveValue("12.40");
   expect(await response.headerValue("X-Scan-Priority")).toBe("pro");
+});
+
+test("a purchase resumes the blocked invoice", async ({ app }) => {
+  await app.open("/", {
+    state: { ...state, expenses: [buildExpense({ date: `${monthKey}-01` })] },
+  });
+  await app.getButton("New invoice").click();
+  await expect(app.getText("You have used your 3 free invoices")).toBeVisible();
+
+  await app.getButton("Subscribe").click();
+
+  await expect(app.getHeading("New invoice")).toBeVisible();
 });
 
 test("each unsuccessful purchase has its own message", async ({ app }) => {

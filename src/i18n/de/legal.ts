@@ -1,12 +1,12 @@
 import type { legal as english } from "@/src/i18n/en/legal";
 
 export const legal: typeof english = {
-  title: "Datenschutz und Bedingungen",
+  title: "Rechtliches",
   privacy: "Datenschutz",
   terms: "Bedingungen",
   records: {
     title: "Deine Daten bleiben bei dir",
-    text: "Plumslip hat keine Konten. Ausgaben, Belege, Rechnungen und Kunden liegen auf diesem Gerät, und wir haben keine Kopie. Das Backup deines Handys kann sie enthalten. Exportierte oder geteilte Dateien gehen dorthin, wohin du sie sendest.",
+    text: "Plumslip hat keine Konten. Ausgaben, Belege, Rechnungen und Kunden liegen auf diesem Gerät, und wir haben keine Kopie. Die Sicherung deines Telefons kann sie enthalten. Exportierte oder geteilte Dateien gehen dorthin, wohin du sie sendest.",
   },
   scans: {
     title: "Was ein Scan sendet",
@@ -18,11 +18,11 @@ export const legal: typeof english = {
   },
   tracking: {
     title: "Kein Tracking",
-    text: "Es gibt keine Nutzungsanalyse und keine Werbenetzwerke. Die einzige Anzeige ist unsere eigene für Pro. Der Store wickelt die Zahlung ab, dein Handy prüft Gesicht oder Fingerabdruck; Plumslip sieht beides nicht.",
+    text: "Es gibt keine Nutzungsanalyse und keine Werbenetzwerke. Die einzige Anzeige ist unsere eigene für Pro. Der Store wickelt die Zahlung ab, dein Telefon prüft Gesicht oder Fingerabdruck; Plumslip sieht beides nicht.",
   },
   erasing: {
     title: "Daten löschen",
-    text: "Das Zurücksetzen in den Einstellungen löscht deine Daten und Dateien von diesem Gerät. Backups und geteilte Dateien bleiben, wo du sie abgelegt hast.",
+    text: "Das Zurücksetzen in den Einstellungen löscht deine Daten und Dateien von diesem Gerät. Sicherungen und geteilte Dateien bleiben, wo du sie abgelegt hast.",
   },
   subscription: {
     title: "Das Pro-Abo",
@@ -37,7 +37,7 @@ export const legal: typeof english = {
     text: "Das automatische Auslesen kann Fehler machen, prüfe daher jeden Beleg vor dem Speichern. Plumslip leistet keine Steuer- oder Rechtsberatung. Für deine Rechnungen, Steuererklärungen und die Aufbewahrung der Originale bist du verantwortlich.",
   },
   backups: {
-    title: "Lege ein Backup an",
-    text: "Deine Daten gehören dir. Da wir keine Kopie haben, können wir sie von einem verlorenen oder gelöschten Handy nicht zurückholen. Deine Verbraucherrechte bleiben unberührt.",
+    title: "Lege eine Sicherung an",
+    text: "Deine Daten gehören dir. Da wir keine Kopie haben, können wir sie von einem verlorenen oder gelöschten Telefon nicht zurückholen. Deine Verbraucherrechte bleiben unberührt.",
   },
 };

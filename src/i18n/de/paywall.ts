@@ -9,9 +9,9 @@ export const paywall: typeof english = {
   },
   limit: {
     overline: "Monatslimit",
-    scans: "Du hast deine %{limit} Gratis-Scans genutzt",
-    exports: "Du hast deine %{limit} Gratis-Exporte genutzt",
-    invoices: "Du hast deine %{limit} Gratis-Rechnungen genutzt",
+    scans: "%{limit} Gratis-Scans aufgebraucht",
+    exports: "%{limit} Gratis-Exporte aufgebraucht",
+    invoices: "%{limit} Gratis-Rechnungen aufgebraucht",
     reset: "Die Zählung beginnt am %{date} neu.",
   },
   benefits: {

@@ -27,13 +27,13 @@ export const settings: typeof english = {
   },
   data: "Deine Daten",
   privacyNote:
-    "Deine Daten bleiben auf diesem Gerät und in seinen Backups. Scans werden nur zum Auslesen gesendet.",
+    "Deine Daten bleiben auf diesem Gerät und in seinen Sicherungen. Scans werden nur zum Auslesen gesendet.",
   lock: {
     title: "App-Sperre",
     biometrics: "Biometrie beim Start und nach einer Minute Pause",
     passcode: "Ohne Biometrie öffnet sie sich mit deinem Gerätecode",
-    none: "Dieses Handy hat keine Displaysperre, daher öffnet sich Plumslip ohne Abfrage.",
-    unavailable: "Richte zuerst Gesicht oder Fingerabdruck auf deinem Handy ein",
+    none: "Dieses Telefon hat keine Displaysperre, daher öffnet sich Plumslip ohne Abfrage.",
+    unavailable: "Richte zuerst Gesicht oder Fingerabdruck auf deinem Telefon ein",
     changePrompt: "Bestätige, dass du es bist",
     unchanged: "Nicht bestätigt. Die App-Sperre bleibt unverändert.",
     locked: "Deine Daten sind gesperrt.",

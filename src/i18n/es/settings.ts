@@ -18,7 +18,7 @@ export const settings: typeof english = {
   language: "Idioma",
   defaultCurrency: "Moneda predeterminada",
   business: "Negocio",
-  profile: "Perfil del negocio",
+  profile: "Datos del negocio",
   profileHelp: "Tus datos en las facturas",
   clients: "Clientes",
   clientCount: {

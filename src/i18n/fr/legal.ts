@@ -1,7 +1,7 @@
 import type { legal as english } from "@/src/i18n/en/legal";
 
 export const legal: typeof english = {
-  title: "Confidentialité et conditions",
+  title: "Informations légales",
   privacy: "Confidentialité",
   terms: "Conditions",
   records: {

@@ -22,7 +22,7 @@ export const legal: typeof english = {
   },
   erasing: {
     title: "Apagar seus dados",
-    text: "Redefinir os dados em Configurações apaga seus registros e arquivos deste aparelho. Backups e arquivos compartilhados continuam onde você os deixou.",
+    text: "Redefinir os dados em Ajustes apaga seus registros e arquivos deste aparelho. Backups e arquivos compartilhados continuam onde você os deixou.",
   },
   subscription: {
     title: "A assinatura Pro",

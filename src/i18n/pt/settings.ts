@@ -1,7 +1,7 @@
 import type { settings as english } from "@/src/i18n/en/settings";
 
 export const settings: typeof english = {
-  title: "Configurações",
+  title: "Ajustes",
   plan: {
     overline: "Seu plano",
     free: "Grátis",
@@ -17,8 +17,8 @@ export const settings: typeof english = {
   general: "Geral",
   language: "Idioma",
   defaultCurrency: "Moeda padrão",
-  business: "Empresa",
-  profile: "Perfil da empresa",
+  business: "Negócio",
+  profile: "Dados do negócio",
   profileHelp: "Seus dados nas faturas",
   clients: "Clientes",
   clientCount: {
@@ -33,7 +33,7 @@ export const settings: typeof english = {
     biometrics: "Rosto ou digital ao abrir e após um minuto fora",
     passcode: "Sem biometria, abre com o seu código",
     none: "Este celular não tem bloqueio de tela, então o Plumslip abre sem pedir nada.",
-    unavailable: "Cadastre antes o rosto ou a digital nas configurações do celular",
+    unavailable: "Cadastre antes o rosto ou a digital nos ajustes do celular",
     changePrompt: "Confirme que é você",
     unchanged: "Sem confirmação, o bloqueio não foi alterado.",
     locked: "Seus registros estão bloqueados.",

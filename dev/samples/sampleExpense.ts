@@ -1,6 +1,5 @@
-import { parseISO } from "date-fns";
-
 import type { SavedExpense } from "@/src/domain/expenses/expense";
+import { parseISO } from "date-fns";
 
 import { COUNTRIES } from "./countries";
 import { calculatePurchaseTotals, type Purchase } from "./purchase";

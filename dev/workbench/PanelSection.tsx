@@ -1,8 +1,7 @@
-import type { ComponentProps } from "react";
-import { View } from "react-native";
-
 import { ChipGroup } from "@/components/base/ChipGroup";
 import { Text } from "@/components/base/Text";
+import type { ComponentProps } from "react";
+import { View } from "react-native";
 
 /** A labelled group of chips. */
 export function PanelSection({

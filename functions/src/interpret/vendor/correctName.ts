@@ -6,8 +6,6 @@ import { createNameKey } from "./nameKey";
 import type { NameCandidate } from "./proposeNames";
 import type { Segment } from "./segments";
 
-/** A line whose least certain character reaches this probability keeps its letters. */
-const MIN_RELIABLE_CONFIDENCE = 0.9;
 /** Shorter texts are often one edit away from an unrelated word. */
 const MIN_REPRINTED_KEY_LENGTH = 6;
 const MIN_GENERIC_KEY_LENGTH = 8;
@@ -31,7 +29,7 @@ export function correctName(
 ): string {
   if (segment.minConfidence === 1 || findBrand(text, country)?.isWholeName) return text;
   const name = text.split(" ").map(replaceMisreadDigits).join(" ");
-  if (segment.minConfidence >= MIN_RELIABLE_CONFIDENCE) return name;
+  if (segment.isReliable) return name;
 
   const clearerSegments = segments.filter((other) => other.minConfidence > segment.minConfidence);
   return (

@@ -1,4 +1,4 @@
-import { hasTerm, matchTerms, type TermMatch } from "./matchTerms";
+import { hasTerm, matchTerms, matchTermsApproximately, type TermMatch } from "./matchTerms";
 import { createNameKey } from "./nameKey";
 import { findDomain } from "./webDomain";
 import { ADDRESS_PATTERNS } from "../../data/vendors/headerPatterns";
@@ -12,6 +12,8 @@ export interface Segment extends Bounds {
   row: TaggedRow;
   confidence: number;
   minConfidence: number;
+  /** False where a character may have been misread. */
+  isReliable: boolean;
   terms: TermMatch[];
   /** The main label of a web or email address: "example" for www.example.co.uk. */
   domain: string | null;
@@ -26,6 +28,8 @@ export interface Segment extends Bounds {
 const HEADER_ROW_COUNT = 50;
 const FOOTER_ROW_COUNT = 15;
 const MAX_SEGMENT_COUNT = 200;
+
+const MIN_RELIABLE_CONFIDENCE = 0.9;
 
 /** Distances as multiples of the text height. */
 const MAX_WORD_GAP = 1.5;
@@ -85,7 +89,9 @@ function groupCells(cells: Cell[]): Cell[][] {
 
 function createSegment(row: TaggedRow, cells: Cell[]): Segment {
   const text = cells.map((cell) => cell.text).join(" ");
-  const terms = matchTerms(text);
+  const minConfidence = Math.min(...cells.map((cell) => cell.minConfidence));
+  const isReliable = minConfidence >= MIN_RELIABLE_CONFIDENCE;
+  const terms = isReliable ? matchTerms(text) : matchTermsApproximately(text);
   return {
     text,
     key: createNameKey(text),
@@ -98,7 +104,8 @@ function createSegment(row: TaggedRow, cells: Cell[]): Segment {
     centerY: row.centerY,
     height: Math.max(...cells.map(({ height }) => height)),
     confidence: Math.min(...cells.map(({ confidence }) => confidence)),
-    minConfidence: Math.min(...cells.map(({ minConfidence }) => minConfidence)),
+    minConfidence,
+    isReliable,
   };
 }
 

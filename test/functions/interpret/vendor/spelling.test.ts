@@ -85,6 +85,11 @@ describe("a misread logo", () => {
   });
 });
 
+test("a misread greeting is not taken for the name", () => {
+  const rows = [{ text: "WELCOHE", scale: 2, confidence: 0.89 }, "Norvane", ...ENGLISH_ROWS];
+  expect(interpretRows(rows).vendor).toBe("Norvane");
+});
+
 test("a clearly read name is not changed to a similar brand", () => {
   expect(interpretRows([{ text: "STARDUCKS", confidence: 0.99 }, ...ENGLISH_ROWS]).vendor).toBe(
     "Starducks",

@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 
 import { EXTRACTION_URL } from "./addresses";
 import { createBrowserServices } from "./browser/browserServices";
+import { preserveCoveredScreenLayout } from "./browser/coveredScreens";
 import { EmptyAdSlot } from "./EmptyAdSlot";
 import { localBilling } from "./localBilling";
 import { DevWorkbench, shouldShowWorkbench } from "./workbench/DevWorkbench";
@@ -22,4 +23,5 @@ const services = {
 };
 const Root = isBrowser && shouldShowWorkbench() ? DevWorkbench : App;
 
+if (isBrowser) preserveCoveredScreenLayout();
 registerRootComponent(() => <Root services={services} />);

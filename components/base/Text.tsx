@@ -27,6 +27,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
+        styles.text,
         styles[variant],
         { color: colors[color], textAlign: align },
         isTabular && styles.tabular,
@@ -39,5 +40,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,
+  // Lets a long word wrap inside a row instead of pushing its neighbours out.
+  text: { minWidth: 0 },
   tabular: { fontVariant: ["tabular-nums"] },
 });

@@ -40,7 +40,10 @@ module.exports = defineConfig([
   globalIgnores(["**/dist", "**/generated", "**/.expo", "**/.cache", "test-results"]),
   expoConfig,
   {
-    settings: { "import/resolver": { typescript: { project: "tsconfig.json" } } },
+    settings: {
+      "import/internal-regex": "^@/",
+      "import/resolver": { typescript: { project: "tsconfig.json" } },
+    },
     rules: {
       "import/no-restricted-paths": ["error", { zones: importZones }],
       "import/order": [

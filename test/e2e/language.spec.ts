@@ -1,0 +1,55 @@
+import { de } from "@/src/i18n/de";
+import { en } from "@/src/i18n/en";
+import { flattenMessages } from "@/test/fixtures/messages";
+import { listScreens } from "@/test/fixtures/screens";
+
+import { expect, test } from "./support/fixtures";
+import { openWithScreenState } from "./support/screens";
+
+function listWords(text) {
+  return (
+    text
+      .replace(/%\{\w+\}/g, " ")
+      .toLowerCase()
+      .match(/\p{L}{3,}/gu) ?? []
+  );
+}
+
+function collectWords(messages) {
+  return new Set(flattenMessages(messages).flatMap(([, text]) => listWords(text)));
+}
+
+// A workbook's first sheet is named Summary in every language.
+const GERMAN_WORDS = collectWords(de).add("summary");
+const ENGLISH_WORDS = collectWords(en);
+
+/** Returns the page's text, accessibility labels and placeholders. */
+function readInterfaceText(page) {
+  return page.evaluate(() => {
+    const labels = [...document.querySelectorAll("[aria-label], [placeholder]")].flatMap(
+      ({ ariaLabel, placeholder }) => [ariaLabel, placeholder],
+    );
+    return [document.body.innerText, ...labels].join(" ");
+  });
+}
+
+test("acceptance 11: language switches the interface", async ({ app, page }) => {
+  test.slow();
+  await openWithScreenState({ app, page }, "/settings");
+
+  await app.getButton(/^Language/).click();
+  await app.getRadio("Deutsch").click();
+  await expect(app.getHeading("Einstellungen")).toBeVisible();
+
+  for (const { name, path, text } of listScreens("de")) {
+    await page.goto(path);
+    await expect(app.getText(text).first()).toBeVisible();
+    const words = listWords(await readInterfaceText(page));
+    expect
+      .soft(
+        words.filter((word) => ENGLISH_WORDS.has(word) && !GERMAN_WORDS.has(word)),
+        `English words on ${name}`,
+      )
+      .toEqual([]);
+  }
+});

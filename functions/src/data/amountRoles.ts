@@ -63,6 +63,7 @@ export const AMOUNT_ROLE_RULES: AmountRoleRule[] = [
   { role: "grandTotal", sequence: [["grandTotal"]] },
   { role: "gross", sequence: [["gross"]] },
   { role: "net", sequence: [["net"]] },
+  { role: "subtotal", sequence: [["subtotal"], ["tax"]] },
   { role: "tax", sequence: [["tax", "localTax"]] },
   { role: "fee", sequence: [["fee"]] },
   { role: "subtotal", sequence: [["subtotal"]] },

@@ -44,6 +44,7 @@ export const DATE_LABEL_WEIGHTS: Partial<Record<Keyword, number>> = {
   endDate: 1.5,
   startDate: -2.5,
   dueDate: -4,
+  due: -4,
 };
 
 export const DATE_WEIGHTS = {
@@ -87,9 +88,10 @@ export const TOTAL_LABEL_WEIGHTS: Record<AmountRole, number> = {
   net: 1,
   cash: 1,
   rounding: 0.5,
+  fee: 0.5,
   count: 0,
   tax: 0,
-  fee: 0,
+
   unitPrice: -1,
   tip: -2,
   discount: -3,
@@ -108,6 +110,8 @@ export const TOTAL_WEIGHTS = {
   isStructured: 12,
   logRowCount: 1.2,
   isAlsoPayment: 1,
+  /** Cash that is not a round sum, with no change given. */
+  isExactCash: 1.5,
   isLargest: 1,
   isBelowLabeledTotal: -1,
   isOneOfSeveralItems: -1.4,

@@ -22,5 +22,5 @@ function estimateErrorProbability(cell: Cell): number {
 }
 
 function getDigits({ text }: Reading): string {
-  return text.replace(/\D/g, "");
+  return text.replace(/O(?=\d)/g, "0").replace(/\D/g, "");
 }

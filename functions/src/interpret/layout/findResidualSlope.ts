@@ -4,7 +4,7 @@ const SLOPE_STEP = 0.01;
 const MAX_STEP_COUNT = 7;
 /** Vertical offset, in text heights, at which two lines no longer count as aligned. */
 const ALIGNMENT_RANGE = 0.4;
-/** The share of its alignment that a slope forfeits per step, which keeps evenly spaced rows in place. */
+/** The penalty on each step, without which evenly spaced rows could shift by a whole row. */
 const STEP_PENALTY = 0.04;
 
 /**

@@ -9,6 +9,7 @@ import type { LabeledAmount } from "../labelAmounts";
 interface AmountStatistics {
   largestValue: number;
   largestLabeledTotal: number;
+  hasChange: boolean;
 }
 
 const MAX_REPETITION_COUNT = 4;
@@ -25,13 +26,14 @@ export function collectStatistics(index: AmountIndex): AmountStatistics {
   return {
     largestValue: Math.max(0, ...listMagnitudes(possibleTotals)),
     largestLabeledTotal: Math.max(0, ...listMagnitudes(labeledTotals)),
+    hasChange: amounts.some(({ role }) => role === "change"),
   };
 }
 
 /** Describes how and where `value` is printed. */
 export function describeOccurrences(
   value: number,
-  { largestValue, largestLabeledTotal }: AmountStatistics,
+  { largestValue, largestLabeledTotal, hasChange }: AmountStatistics,
   { index, currency, itemSums, minorUnit, taxRowIndexes }: AmountContext,
 ): TotalFeatures {
   const occurrences = index.getOccurrences(value);
@@ -52,6 +54,7 @@ export function describeOccurrences(
     label: labelWeight,
     logRowCount: Math.log2(Math.min(MAX_REPETITION_COUNT, Math.max(1, rows.length))),
     isAlsoPayment: index.hasRole(value, TOTAL_ROLES) && index.hasRole(value, PAYMENT_ROLES),
+    isExactCash: !hasChange && !Number.isInteger(value) && index.hasRole(value, ["cash"]),
     isLargest: value === largestValue,
     isTall: supporting.some(({ cell }) => cell.height >= MIN_TALL_HEIGHT),
     isBelowLabeledTotal: !hasOwnLabel && value < largestLabeledTotal,

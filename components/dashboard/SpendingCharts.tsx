@@ -1,4 +1,4 @@
-import { Fragment, useState } from "react";
+import { Fragment, useDeferredValue, useState } from "react";
 
 import { Chip } from "@/components/base/Chip";
 import { ChipGroup } from "@/components/base/ChipGroup";
@@ -20,7 +20,8 @@ export function SpendingCharts({ month, months }: SpendingChartsProps) {
   const { t } = useText();
   const openExpenses = useOpenExpenses();
   const [chosenCurrency, setChosenCurrency] = useState<string>();
-  const { monthKey, currencies } = month;
+  // The month's name and totals respond first; the charts follow in a later render.
+  const { monthKey, currencies } = useDeferredValue(month);
   const spending = currencies.find(({ currency }) => currency === chosenCurrency) ?? currencies[0];
   if (!spending) return null;
 

@@ -67,9 +67,8 @@ function TrendBar({ point, currency, isSelected, onPress }: TrendBarProps) {
   const { formatMoney, formatMonth } = useText();
   const progress = useChartProgress();
   const { monthKey, total, barFraction } = point;
-  const heightStyle = useAnimatedStyle(() => ({
-    height: Math.max(MIN_BAR_HEIGHT, barFraction * MAX_BAR_HEIGHT * progress.get()),
-  }));
+  const height = Math.max(MIN_BAR_HEIGHT, barFraction * MAX_BAR_HEIGHT);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: progress.get() }] }));
 
   return (
     <Pressable
@@ -80,7 +79,9 @@ function TrendBar({ point, currency, isSelected, onPress }: TrendBarProps) {
       style={({ pressed }) => [styles.column, pressed && pressedStyle]}
     >
       <View style={styles.track}>
-        <Animated.View style={[styles.bar, isSelected && styles.selectedBar, heightStyle]} />
+        <Animated.View
+          style={[styles.bar, isSelected && styles.selectedBar, { height }, scaleStyle]}
+        />
       </View>
       <Text
         variant="caption"
@@ -102,6 +103,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bars: { flexDirection: "row", marginHorizontal: -spacing.sm },
   column: { flex: 1, alignItems: "center", gap: spacing.xs },
   track: { width: "60%", height: MAX_BAR_HEIGHT, justifyContent: "flex-end" },
-  bar: { borderRadius: spacing.xs, backgroundColor: colors.border },
+  bar: { transformOrigin: "bottom", borderRadius: spacing.xs, backgroundColor: colors.border },
   selectedBar: { backgroundColor: colors.primary },
 }));

@@ -1,5 +1,6 @@
 import sharp from "sharp";
 
+import { EXTRACTION_URL } from "@/dev/addresses";
 import { buildExpense } from "@/test/fixtures/records";
 
 import { expect, test } from "./support/fixtures";
@@ -35,12 +36,13 @@ test("acceptance 9: offline capture saves a draft", async ({ app, context, page 
   await app.getButton(/Draft/).click();
   expect((await app.readState()).usage).toEqual([]);
 
-  // With the reconnect event hidden, it is the tap on Retry that starts the upload.
-  await page.evaluate(() =>
-    addEventListener("online", (event) => event.stopImmediatePropagation(), true),
-  );
+  // Reconnecting starts the upload by itself. It is held until Retry has been tapped as well.
+  const heldRoutes = [];
+  await page.route(EXTRACTION_URL, (route) => heldRoutes.push(route));
   await context.setOffline(false);
-  await app.getButton("Retry").or(app.getText("Ready to review")).click();
+  await app.getButton("Retry").click();
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await heldRoutes[0].continue();
   await app.getButton("Review and save").click();
 
   await expect(app.getField("Total")).toHaveValue("12.40");

@@ -1,9 +1,10 @@
 import "@expo/metro-runtime";
 
-import { App } from "@/app/App";
-import { createDeviceServices } from "@/src/services/device/deviceServices";
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
+
+import { App } from "@/app/App";
+import { createDeviceServices } from "@/src/services/device/deviceServices";
 
 import { EXTRACTION_URL } from "./addresses";
 import { createBrowserServices } from "./browser/browserServices";

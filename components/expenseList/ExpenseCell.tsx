@@ -30,8 +30,9 @@ export function ExpenseCell({ expense, layout }: ExpenseCellProps) {
   const [wasLongPress, setWasLongPress] = useState(false);
 
   function handlePress() {
-    if (wasLongPress) return;
-    if (isChecked === undefined) navigation.navigate("ExpenseDetail", { expenseId: expense.id });
+    if (wasLongPress) setWasLongPress(false);
+    else if (isChecked === undefined)
+      navigation.navigate("ExpenseDetail", { expenseId: expense.id });
     else if (isChecked) deselectIds([expense.id]);
     else selectIds([expense.id]);
   }

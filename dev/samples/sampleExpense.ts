@@ -1,5 +1,6 @@
-import type { SavedExpense } from "@/src/domain/expenses/expense";
 import { parseISO } from "date-fns";
+
+import type { SavedExpense } from "@/src/domain/expenses/expense";
 
 import { COUNTRIES } from "./countries";
 import { calculatePurchaseTotals, type Purchase } from "./purchase";

@@ -1,3 +1,6 @@
+import { useFonts } from "expo-font";
+import { ScrollView, View } from "react-native";
+
 import { ICON_FONT_ASSETS } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
 import { Notice } from "@/components/content/Notice";
@@ -5,8 +8,6 @@ import type { Services } from "@/src/services/interfaces/services";
 import { spacing } from "@/src/theme/metrics";
 import { createThemedStyles } from "@/src/theme/theme";
 import { FONT_ASSETS } from "@/src/theme/typography";
-import { useFonts } from "expo-font";
-import { ScrollView, View } from "react-native";
 
 import { OptionsCard } from "./OptionsCard";
 import { PhoneFrame } from "./PhoneFrame";

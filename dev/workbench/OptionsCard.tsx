@@ -1,7 +1,7 @@
-import { Chip } from "@/components/base/Chip";
-import { Card } from "@/components/list/Card";
 import { useEffect, useState } from "react";
 
+import { Chip } from "@/components/base/Chip";
+import { Card } from "@/components/list/Card";
 import { readDevOptions, updateDevOptions } from "@/dev/devOptions";
 import { type DevOptions, devOptionsSchema } from "@/dev/devOptionsSchema";
 

@@ -1,7 +1,8 @@
-import { ChipGroup } from "@/components/base/ChipGroup";
-import { Text } from "@/components/base/Text";
 import type { ComponentProps } from "react";
 import { View } from "react-native";
+
+import { ChipGroup } from "@/components/base/ChipGroup";
+import { Text } from "@/components/base/Text";
 
 /** A labelled group of chips. */
 export function PanelSection({

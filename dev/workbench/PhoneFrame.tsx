@@ -1,9 +1,10 @@
+import type { Ref } from "react";
+import { View } from "react-native";
+
 import { ProgressBar } from "@/components/base/ProgressBar";
 import { Text } from "@/components/base/Text";
 import { radius, spacing } from "@/src/theme/metrics";
 import { createThemedStyles } from "@/src/theme/theme";
-import type { Ref } from "react";
-import { View } from "react-native";
 
 import type { FrameState } from "./useAppFrame";
 

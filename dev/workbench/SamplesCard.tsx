@@ -1,14 +1,13 @@
 import { Chip } from "@/components/base/Chip";
 import { Card } from "@/components/list/Card";
-import { createEmptyStore } from "@/src/actions/launch";
-import { updateSettings } from "@/src/actions/updateSettings";
-
 import { loadSampleRecords, SAMPLE_SETS, type SampleSet } from "@/dev/samples/loadSampleRecords";
 import {
   captureSampleReceipt,
   SAMPLE_RECEIPTS,
   type SampleReceipt,
 } from "@/dev/samples/sampleReceipts";
+import { createEmptyStore } from "@/src/actions/launch";
+import { updateSettings } from "@/src/actions/updateSettings";
 
 import { PanelSection } from "./PanelSection";
 import type { StoreTask } from "./useAppFrame";

@@ -1,7 +1,8 @@
+import { useRef, useState } from "react";
+
 import type { ActionContext } from "@/src/actions/actionContext";
 import { openStore } from "@/src/actions/launch";
 import type { Services } from "@/src/services/interfaces/services";
-import { useRef, useState } from "react";
 
 export type FrameState =
   { status: "running"; url: string; error?: string } | { status: "stopped"; progress: number };

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 
 import {
   type ExpenseFilter,
@@ -11,9 +11,10 @@ import {
   searchExpenses,
   type SearchResult,
 } from "@/src/domain/expenses/expenseSearch";
+import { groupByMonth } from "@/src/domain/expenses/monthGroups";
 
 import { useDrafts } from "./useDrafts";
-import { useMonthGroups } from "./useSpending";
+import { useSavedExpenses } from "./useSpending";
 import { useStore } from "./useStore";
 
 /** The filter starts from the route's `params`. Edits last until a navigation brings new ones. */
@@ -41,6 +42,7 @@ export function useExpenseSearch(filter: ExpenseFilter): SearchResult {
 
 // A hook of its own, so that the compiler memoises the index apart from the filter.
 function useIndexedMonths(): IndexedMonth[] {
-  const months = useMonthGroups();
-  return indexVendors(months);
+  // Deferred, so that building the index delays neither the tab's first frame nor a save.
+  const savedExpenses = useDeferredValue(useSavedExpenses(), []);
+  return indexVendors(groupByMonth(savedExpenses));
 }

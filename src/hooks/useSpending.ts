@@ -1,9 +1,5 @@
 import type { SavedExpense } from "@/src/domain/expenses/expense";
-import {
-  createSavedExpenseSelector,
-  groupByMonth,
-  type MonthGroup,
-} from "@/src/domain/expenses/monthGroups";
+import { createSavedExpenseSelector } from "@/src/domain/expenses/monthGroups";
 import { listLatestInMonth, listRecentlySaved } from "@/src/domain/expenses/recentExpenses";
 import { type MonthSpending, summarizeSpending } from "@/src/domain/spending/spending";
 
@@ -14,11 +10,6 @@ const selectSavedExpenses = createSavedExpenseSelector();
 /** Does not re-render when only drafts change. */
 export function useSavedExpenses(): readonly SavedExpense[] {
   return useStore((state) => selectSavedExpenses(state.expenses));
-}
-
-export function useMonthGroups(): MonthGroup[] {
-  const savedExpenses = useSavedExpenses();
-  return groupByMonth(savedExpenses);
 }
 
 export function useSpending(): MonthSpending[] {

@@ -1,4 +1,6 @@
 // Runs inside the HTML view. scripts/buildAssets.ts bundles it with pdf.js.
+// The polyfills are for the oldest supported web view, that of iOS 16.4.
+import "core-js/actual/array-buffer/transfer-to-fixed-length";
 import "core-js/actual/iterator";
 import { getDocumentProxy, registerImageDecoders } from "unpdf";
 

@@ -22,6 +22,7 @@ export function PdfView({ fileUri, mode, onFinish }: PdfViewProps) {
   const { HtmlView } = useServices();
   const html = usePdfViewerHtml(fileUri, mode);
   const [viewerMessage, setViewerMessage] = useState<PdfViewerMessage>();
+  const [restartCount, setRestartCount] = useState(0);
   const message = html === null ? FAILED_MESSAGE : viewerMessage;
 
   const notifyFinish = useEffectEvent((finalMessage: PdfViewerMessage) => onFinish?.(finalMessage));
@@ -29,14 +30,22 @@ export function PdfView({ fileUri, mode, onFinish }: PdfViewProps) {
     if (message) notifyFinish(message);
   }, [message]);
 
+  function restartViewer() {
+    setViewerMessage(undefined);
+    setRestartCount(restartCount + 1);
+  }
+
   if (message?.type === "failed") return <DocumentPlaceholder />;
   return (
     <>
       {html && (
         <HtmlView
+          key={restartCount}
           html={html}
           label={t("common.document.title")}
           onMessage={(json) => setViewerMessage(JSON.parse(json) as PdfViewerMessage)}
+          // A PDF that exhausts the memory while it renders would do so again.
+          onTerminate={message ? restartViewer : () => setViewerMessage(FAILED_MESSAGE)}
         />
       )}
       {!message && <Spinner isOverlay />}

@@ -1,12 +1,11 @@
-import { MAX_UPLOAD_BYTES } from "@/contract/extraction";
 import { createPdfViewerHtml } from "@/src/documents/pdfViewer/viewerHtml";
 import type { PdfViewerMode } from "@/src/domain/pdfViewerProtocol";
 
 import type { ActionContext } from "./actionContext";
 import { readFile } from "./files";
 
-// The viewer holds several copies of the PDF in memory.
-const MAX_VIEWABLE_BYTES = 2 * MAX_UPLOAD_BYTES;
+// Android's web view loads the page as a base64 data URL, and ignores one longer than 20 MiB.
+export const MAX_VIEWABLE_BYTES = 9 * 1024 * 1024;
 
 /** Returns null when the stored PDF is missing or too large to show. */
 export async function loadPdfViewerHtml(

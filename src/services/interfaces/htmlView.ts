@@ -5,6 +5,8 @@ export interface HtmlViewProps {
   label: string;
   /** Receives what the page passes to `window.ReactNativeWebView.postMessage`. */
   onMessage: (message: string) => void;
+  /** The system has ended the page's process. The view stays blank until it is mounted again. */
+  onTerminate: () => void;
 }
 
 /** Fills its parent with a self-contained page that cannot navigate. */

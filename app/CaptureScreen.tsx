@@ -17,7 +17,7 @@ import { spacing } from "@/src/theme/metrics";
 export function CaptureScreen() {
   const { t } = useText();
   const navigation = useNavigation();
-  const { startImport, progress } = useReceiptImport();
+  const { startImport, activeSource, progress } = useReceiptImport();
   if (progress) return <ImportProgress {...progress} />;
 
   return (
@@ -33,6 +33,7 @@ export function CaptureScreen() {
           icon="images-outline"
           title={t("scan.capture.photos")}
           subtitle={t("scan.capture.photosHelp", { limit: MAX_PHOTOS_PER_PICK })}
+          isBusy={activeSource === "photo"}
           onPress={() => startImport("photo")}
         />
         <MenuRow
@@ -42,6 +43,7 @@ export function CaptureScreen() {
             megabytes: MAX_UPLOAD_MEGABYTES,
             pages: MAX_PDF_PAGES,
           })}
+          isBusy={activeSource === "pdf"}
           onPress={() => startImport("pdf")}
         />
       </ListCard>

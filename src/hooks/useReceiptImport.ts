@@ -9,14 +9,18 @@ import { useServices } from "./useSession";
 
 export const MAX_PHOTOS_PER_PICK = 100;
 
+type ImportSource = "photo" | "pdf";
+
 /** Picks photos or PDFs, makes a draft of each and opens Review. */
 export function useReceiptImport() {
   const { pickers } = useServices();
   const { captureReceipt, pickPhotos } = useScanActions();
   const openReview = useOpenReview();
   const [progress, setProgress] = useState<{ doneCount: number; totalCount: number } | null>(null);
+  const [lastSource, setLastSource] = useState<ImportSource>();
 
-  async function importReceipts(source: "photo" | "pdf") {
+  async function importReceipts(source: ImportSource) {
+    setLastSource(source);
     const uris =
       source === "pdf"
         ? await pickers.pickPdfs()
@@ -31,8 +35,13 @@ export function useReceiptImport() {
   }
 
   const importTask = useAsyncTask(
-    (source: "photo" | "pdf") => importReceipts(source).finally(() => setProgress(null)),
+    (source: ImportSource) => importReceipts(source).finally(() => setProgress(null)),
     "scan.capture.failed",
   );
-  return { startImport: importTask.run, progress };
+  return {
+    startImport: importTask.run,
+    /** Includes the time that a picker takes to download and copy the files. */
+    activeSource: importTask.isRunning ? lastSource : undefined,
+    progress,
+  };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { Directory, File, Paths } from "expo-file-system";
+import { readDirectoryAsync } from "expo-file-system/legacy";
 
 import { deviceFileSystem } from "@/src/services/device/fileSystem";
 import { createMediaStore } from "@/src/services/device/mediaStore";
@@ -69,7 +70,17 @@ test("an aborted write leaves no file", async () => {
 
   await writer.abort();
 
-  expect(await deviceFileSystem.listFiles("cache/aborted")).toEqual([]);
+  expect(new Directory(Paths.cache, "aborted").list()).toEqual([]);
+});
+
+test("a directory is listed by the asynchronous native call", async () => {
+  await deviceFileSystem.writeBase64("cache/listed/first.jpg", "");
+  readDirectoryAsync.mockImplementation(async (uri) =>
+    new Directory(uri).list().map(({ name }) => name),
+  );
+
+  expect(await deviceFileSystem.listFiles("cache/listed")).toEqual(["first.jpg"]);
+  expect(readDirectoryAsync).toHaveBeenCalledTimes(1);
 });
 
 test("chunks that were written can be read from any offset", async () => {

@@ -1,5 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
 import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
+import { Platform } from "react-native";
 
 import { devicePickers } from "@/src/services/device/pickers";
 
@@ -22,6 +24,19 @@ test("a cancelled pick gives no files", async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await devicePickers.pickPdfs()).toEqual([]);
+});
+
+test("only on Android, the app and not the picker copies a document", async () => {
+  const source = new File(Paths.cache, "backup.zip");
+  source.write("backup");
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: source.uri }] });
+
+  const [uri] = await devicePickers.pickAnyFile();
+
+  const [{ copyToCacheDirectory = true }] = getDocumentAsync.mock.lastCall;
+  expect(copyToCacheDirectory).toBe(Platform.OS === "ios");
+  expect(uri === source.uri).toBe(copyToCacheDirectory);
+  expect(await new File(uri).text()).toBe("backup");
 });
 
 test.each([

@@ -1,11 +1,8 @@
 import type { ActionContext } from "@/src/actions/actionContext";
+import { removeMediaFiles } from "@/src/actions/files";
 import { listMediaFiles } from "@/src/actions/listMediaFiles";
-import { yieldToEventLoop } from "@/src/actions/progress";
 import { updateSettings } from "@/src/actions/updateSettings";
 import { listReferencedFiles, selectUserRecords } from "@/src/domain/backup/userRecords";
-import { splitIntoBatches } from "@/src/domain/batches";
-
-const REMOVAL_BATCH_SIZE = 100;
 
 /**
  * Removes what a restore or reset left behind: old storage keys, unreferenced media and the cache.
@@ -24,10 +21,7 @@ async function removeObsoleteData(context: ActionContext): Promise<void> {
 
   const referencedFiles = new Set(listReferencedFiles(selectUserRecords(store.getState())));
   const obsoleteFiles = [...storedFiles].filter((fileUri) => !referencedFiles.has(fileUri));
-  for (const batch of splitIntoBatches(obsoleteFiles, REMOVAL_BATCH_SIZE)) {
-    await Promise.all(batch.map((fileUri) => services.media.remove(fileUri)));
-    await yieldToEventLoop();
-  }
+  const areAllRemoved = await removeMediaFiles(context, obsoleteFiles);
   await services.fileSystem.clearCache();
-  await updateSettings(context, { isCleanupPending: false });
+  if (areAllRemoved) await updateSettings(context, { isCleanupPending: false });
 }

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { readDirectoryAsync } from "expo-file-system/legacy";
 
 import type { AppPath, FileSystem } from "@/src/services/interfaces/fileSystem";
 
@@ -73,7 +74,8 @@ export const deviceFileSystem: FileSystem = {
 
   async listFiles(path) {
     const directory = new Directory(...splitPath(path));
-    return directory.exists ? directory.list().map(({ name }) => name) : [];
+    // `directory.list()` parses each file's URL on the JavaScript thread, which takes seconds.
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
 
   removeFile: async (path) => deleteIfPresent(new File(...splitPath(path))),

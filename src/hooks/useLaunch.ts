@@ -17,16 +17,29 @@ export interface FailedLaunch {
 
 type LaunchState = { status: "loading" } | { status: "ready"; session: Session } | FailedLaunch;
 
+// Android can destroy and recreate the activity, which mounts the app again in the same JavaScript
+// runtime. With a second store, the first one's scan queue would write stale records over new ones.
+const sessionByServices = new WeakMap<Services, Session>();
+
 function createLaunchState(services: Services, result: LaunchResult): LaunchState {
   if (!result.ok) return { status: "failed", failure: result.reason };
-  return { status: "ready", session: createSession({ services, store: result.store }) };
+  const session = createSession({ services, store: result.store });
+  sessionByServices.set(services, session);
+  return { status: "ready", session };
+}
+
+async function openOrResumeSession(services: Services): Promise<LaunchState> {
+  const session = sessionByServices.get(services);
+  if (!session) return createLaunchState(services, await openStore(services));
+  session.clock.setState({ now: services.getNow() });
+  return { status: "ready", session };
 }
 
 export function useLaunch(services: Services) {
   const [launch, setLaunch] = useState<LaunchState>({ status: "loading" });
 
   useEffect(() => {
-    void openStore(services).then((result) => setLaunch(createLaunchState(services, result)));
+    void openOrResumeSession(services).then(setLaunch);
   }, [services]);
 
   async function retryLaunch() {

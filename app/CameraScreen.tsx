@@ -7,7 +7,7 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { ImportProgress } from "@/components/scan/ImportProgress";
 import { ReceiptCamera } from "@/components/scan/ReceiptCamera";
-import { useOnForeground } from "@/src/hooks/useOnForeground";
+import { useOnAppState } from "@/src/hooks/useOnAppState";
 import { useReceiptImport } from "@/src/hooks/useReceiptImport";
 import { useServices } from "@/src/hooks/useSession";
 import { useText } from "@/src/hooks/useText";
@@ -21,7 +21,7 @@ export function CameraScreen() {
   const importPhotos = () => startImport("photo");
 
   // The user may come back from the system settings with the permission granted.
-  useOnForeground(refreshPermission);
+  useOnAppState("active", refreshPermission);
 
   if (progress) return <ImportProgress {...progress} />;
   if (permission?.granted && !isUnavailable) {

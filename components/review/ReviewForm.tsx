@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { toast } from "sonner-native";
 
 import { Button } from "@/components/base/Button";
 import { TextButton } from "@/components/base/TextButton";
@@ -12,10 +11,12 @@ import { DiscardChangesSheet } from "@/components/sheet/DiscardChangesSheet";
 import type { DraftExpense, Expense } from "@/src/domain/expenses/expense";
 import type { ExpenseFields } from "@/src/domain/expenses/expenseForm";
 import { MAX_NOTES_LENGTH } from "@/src/domain/fieldSchemas";
+import { showToast } from "@/src/hooks/showToast";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useExpenseActions } from "@/src/hooks/useExpenseActions";
 import { useExpenseForm } from "@/src/hooks/useExpenseForm";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
+import { useOnAppState } from "@/src/hooks/useOnAppState";
 import { useText } from "@/src/hooks/useText";
 
 import { AmountFields } from "./AmountFields";
@@ -46,20 +47,26 @@ export function ReviewForm({
   onNext,
 }: ReviewFormProps) {
   const { t } = useText();
-  const { saveExpense } = useExpenseActions();
+  const { saveDraft, saveExpense } = useExpenseActions();
   const [original] = useState(initialExpense);
   const form = useExpenseForm(original);
   const isStoredDraft = original.status === "draft" && !isNew;
   const guard = useLeaveGuard(isStoredDraft || form.isDirty);
 
+  // The system can end an app in the background without notice.
+  const saveDraftTask = useAsyncTask(saveDraft);
+  useOnAppState("background", () => {
+    if (isStoredDraft && form.wasEdited) void saveDraftTask.run(original, form.fields);
+  });
+
   const saveTask = useAsyncTask((onSuccess: () => void) => {
     async function saveFields(fields: ExpenseFields) {
       await saveExpense(original, fields);
-      toast.success(t("scan.review.saved"));
+      showToast("success", t("scan.review.saved"));
       guard.allowLeave();
       onSuccess();
     }
-    return form.handleSubmit(saveFields, () => toast.error(t("common.fixErrors")))();
+    return form.handleSubmit(saveFields, () => showToast("error", t("common.fixErrors")))();
   });
 
   const title = original.status === "saved" ? "editTitle" : isNew ? "newTitle" : "title";

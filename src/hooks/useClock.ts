@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 
 import { getLocalDay } from "@/src/domain/dates";
 
-import { useOnForeground } from "./useOnForeground";
+import { useOnAppState } from "./useOnAppState";
 import { useSession } from "./useSession";
 
 const MINUTE_MS = 60_000;
@@ -22,7 +22,7 @@ export function useClockUpdates(): void {
   const { clock, services } = useSession();
   const now = useClock((instant) => instant);
 
-  useOnForeground(() => clock.setState({ now: services.getNow() }));
+  useOnAppState("active", () => clock.setState({ now: services.getNow() }));
   useEffect(() => {
     const delayMs = MINUTE_MS - (now.getTime() % MINUTE_MS);
     const timer = setTimeout(() => clock.setState({ now: services.getNow() }), delayMs);

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import type { DeviceSecurity } from "@/src/services/interfaces/biometrics";
 
-import { useOnForeground } from "./useOnForeground";
+import { useOnAppState } from "./useOnAppState";
 import { useServices } from "./useSession";
 
 /** Returns undefined while loading. Follows changes made in the system's settings. */
@@ -13,7 +13,7 @@ export function useDeviceSecurity(): DeviceSecurity | undefined {
   useEffect(() => {
     biometrics.getDeviceSecurity().then(setSecurity, console.error);
   }, [biometrics]);
-  useOnForeground(() => biometrics.getDeviceSecurity().then(setSecurity, console.error));
+  useOnAppState("active", () => biometrics.getDeviceSecurity().then(setSecurity, console.error));
 
   return security;
 }

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 import { refreshEntitlement } from "@/src/actions/subscription";
 
-import { useOnForeground } from "./useOnForeground";
+import { useOnAppState } from "./useOnAppState";
 import { type Session, useSession } from "./useSession";
 
 function startRefresh(session: Session): void {
@@ -12,7 +12,7 @@ function startRefresh(session: Session): void {
 /** Queries the app store at launch, on foreground and after each store event. */
 export function useEntitlementRefresh(): void {
   const session = useSession();
-  useOnForeground(() => startRefresh(session));
+  useOnAppState("active", () => startRefresh(session));
   useEffect(() => {
     startRefresh(session);
     return session.services.billing.subscribeToUpdates(() => startRefresh(session));

@@ -34,6 +34,8 @@ export function useExpenseForm(original: Expense) {
     resolver: zodResolver(createExpenseSchema(decimalSeparator)),
   });
   const { isDirty } = useFormState({ control });
+  const [wasEdited, setWasEdited] = useState(false);
+  if (isDirty && !wasEdited) setWasEdited(true);
   const values = useWatch({ control, compute: (allValues: ExpenseValues) => allValues });
   const { fields, errors } = parseExpense(values, decimalSeparator);
 
@@ -56,6 +58,8 @@ export function useExpenseForm(original: Expense) {
     control,
     handleSubmit,
     isDirty,
+    /** Stays true after an edit is undone, as the stored draft may already hold that edit. */
+    wasEdited,
     fields,
     /** Follows each keystroke, whereas the fields show their errors only after Save. */
     liveErrors: errors,

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { useOnForeground } from "./useOnForeground";
+import { useOnAppState } from "./useOnAppState";
 import { useIsPro } from "./useQuota";
 import { useSession } from "./useSession";
 
@@ -9,7 +9,7 @@ export function useScanQueueTriggers(): void {
   const { scanQueue, services } = useSession();
   const isPro = useIsPro();
 
-  useOnForeground(scanQueue.run);
+  useOnAppState("active", scanQueue.run);
   useEffect(() => services.subscribeToReconnect(scanQueue.run), [scanQueue, services]);
   useEffect(() => {
     void scanQueue.run();

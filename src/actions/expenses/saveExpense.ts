@@ -27,15 +27,19 @@ export async function saveDraft(
   original: DraftExpense,
   fields: DraftFields,
 ): Promise<void> {
-  await store.commit((state) => [
-    putRecord("expenses", {
-      ...mergeFields(state, original, fields, services.getNow()),
-      status: "draft",
-      scan: { state: "manual" },
-      uncertainFields: original.uncertainFields.filter((name) => fields[name] === original[name]),
-      isCurrencyAssumed: original.isCurrencyAssumed && fields.currency === original.currency,
-    }),
-  ]);
+  await store.commit((state) => {
+    // The form stays mounted for a moment after its draft has been saved or deleted.
+    if (state.expenses.get(original.id)?.status !== "draft") return [];
+    return [
+      putRecord("expenses", {
+        ...mergeFields(state, original, fields, services.getNow()),
+        status: "draft",
+        scan: { state: "manual" },
+        uncertainFields: original.uncertainFields.filter((name) => fields[name] === original[name]),
+        isCurrencyAssumed: original.isCurrencyAssumed && fields.currency === original.currency,
+      }),
+    ];
+  });
 }
 
 function mergeFields(state: StoreState, original: Expense, fields: DraftFields, now: Date) {

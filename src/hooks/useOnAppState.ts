@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 
-/** Calls `listener` each time the app becomes active again. */
-export function useOnForeground(listener: () => void): void {
+/** Calls `listener` each time the app enters `targetState`. */
+export function useOnAppState(targetState: "active" | "background", listener: () => void): void {
   const notifyListener = useEffectEvent(listener);
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") notifyListener();
+      if (state === targetState) notifyListener();
     });
     return () => subscription.remove();
-  }, []);
+  }, [targetState]);
 }

@@ -53,7 +53,12 @@ const RootStack = createNativeStackNavigator({
       linking: "expenses/:expenseId",
       getId: ({ params }) => params.expenseId,
     }),
-    DocumentViewer: { screen: DocumentViewerScreen, linking: "document/:fileUri" },
+    DocumentViewer: {
+      screen: DocumentViewerScreen,
+      linking: "document/:fileUri",
+      // Since iOS 26 a swipe anywhere goes back, which would include panning a zoomed receipt.
+      options: { fullScreenGestureEnabled: false },
+    },
     Export: { screen: ExportScreen, linking: "export" },
     ExportPreview: { screen: ExportPreviewScreen, linking: "export/preview" },
     InvoiceEditor: { screen: InvoiceEditorScreen, linking: "invoice-editor" },

@@ -45,6 +45,7 @@ function CurrencyList({ value, onChange }: CurrencyListProps) {
         data={searchCurrencies(query, language, [value, defaultCurrency])}
         keyExtractor={({ code }) => code}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: { code, name } }) => (
           <OptionRow

@@ -29,6 +29,8 @@ export function ScrollScreen({ header, children, footer, isForm }: ScrollScreenP
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        // The number pad on iOS has no key that closes it.
+        keyboardDismissMode="interactive"
         contentContainerStyle={[
           styles.content,
           isForm && styles.form,

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
+import { useScreenWakeLock } from "@/src/hooks/useScreenWakeLock";
 import { useText } from "@/src/hooks/useText";
 
 import { ScanProgress } from "./ScanProgress";
@@ -15,6 +16,7 @@ export function ImportProgress({
   totalCount: number;
 }) {
   const { t } = useText();
+  useScreenWakeLock();
   return (
     <ScrollScreen header={<ScreenHeader leading="close" title={t("scan.capture.title")} />}>
       <View style={styles.centered}>

@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { Button } from "@/components/base/Button";
 import { ProgressBar } from "@/components/base/ProgressBar";
 import { Text } from "@/components/base/Text";
+import { useScreenWakeLock } from "@/src/hooks/useScreenWakeLock";
 import type { TaskProgress } from "@/src/hooks/useTaskProgress";
 import { useText } from "@/src/hooks/useText";
 
@@ -14,6 +15,7 @@ const CANCEL_DELAY_MS = 500;
 /** Covers the screen during a long task. Closing it cancels the task. */
 export function ProgressSheet({ title, progress }: { title: string; progress: TaskProgress }) {
   const { t, formatNumber } = useText();
+  useScreenWakeLock();
   const { fraction } = progress;
   const [isCancellable, setIsCancellable] = useState(false);
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { Portal } from "@gorhom/portal";
 import { type ReactNode, useEffect } from "react";
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
   Easing,
@@ -12,11 +12,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/base/IconButton";
 import { Text } from "@/components/base/Text";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useHardwareBack } from "@/src/hooks/useHardwareBack";
 import { useText } from "@/src/hooks/useText";
 import { durationMs, MAX_CONTENT_WIDTH, PAGE_GUTTER, radius, spacing } from "@/src/theme/metrics";
 import { createThemedStyles } from "@/src/theme/theme";
 
+import { SheetBody } from "./SheetBody";
 import { useSheetRegistration } from "./SheetHost";
 
 interface SheetProps {
@@ -35,6 +37,7 @@ interface SheetProps {
 /** A bottom sheet that is open for as long as it is mounted. */
 export function Sheet(props: SheetProps) {
   useSheetRegistration();
+  useAnnouncement(props.title);
   useHardwareBack(true, props.onClose);
   useEffect(() => Keyboard.dismiss(), []);
   return (
@@ -59,7 +62,11 @@ function SheetPanel({ title, onClose, children, footer, hasOwnScrolling }: Sheet
   }));
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.overlay}
+    >
       <Animated.View style={[styles.scrim, fadeStyle]}>
         <Pressable
           aria-hidden
@@ -81,22 +88,12 @@ function SheetPanel({ title, onClose, children, footer, hasOwnScrolling }: Sheet
         ]}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.fill}>
+          <Text role="heading" aria-live="polite" variant="heading" style={styles.fill}>
             {title}
           </Text>
           <IconButton variant="plain" icon="close" label={t("common.close")} onPress={onClose} />
         </View>
-        {hasOwnScrolling ? (
-          children
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
-        )}
+        {hasOwnScrolling ? children : <SheetBody>{children}</SheetBody>}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
@@ -129,6 +126,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: PAGE_GUTTER,
     paddingRight: spacing.xs,
   },
-  body: { gap: spacing.md, paddingHorizontal: PAGE_GUTTER, paddingVertical: spacing.xs },
   footer: { gap: spacing.xs, paddingTop: spacing.sm, paddingHorizontal: PAGE_GUTTER },
 }));

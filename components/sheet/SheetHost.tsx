@@ -1,4 +1,5 @@
 import { PortalProvider } from "@gorhom/portal";
+import { useNavigation } from "@react-navigation/native";
 import {
   createContext,
   type Dispatch,
@@ -18,10 +19,18 @@ const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> 
  */
 export function SheetHost({ children }: { children: ReactNode }) {
   const [openSheetCount, setOpenSheetCount] = useState(0);
+  const hasOpenSheet = openSheetCount > 0;
+
+  // iOS's back swipe would close the screen under the sheet, with the sheet's text or running task.
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !hasOpenSheet });
+  }, [hasOpenSheet, navigation]);
+
   return (
     <SetOpenSheetCountContext value={setOpenSheetCount}>
       <PortalProvider>
-        <View aria-hidden={openSheetCount > 0} collapsable={false} style={styles.screen}>
+        <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.screen}>
           {children}
         </View>
       </PortalProvider>

@@ -1,8 +1,7 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
-import { Linking } from "react-native";
 
-import { App } from "@/app/App";
+import { findTexts, mountApp } from "@/test/device/support/mountApp";
 import { createTestContext } from "@/test/doubles/testContext";
 import { listScreens, RECEIPT_FILE_URI, SCREEN_STATE } from "@/test/fixtures/screens";
 
@@ -20,11 +19,8 @@ async function renderApp(
   services.biometrics.authenticate.mockResolvedValue(false);
   services.storage.shouldFailRead = () => isStorageBroken;
   useCameraPermissions.mockReturnValue([{ granted: isCameraGranted }, jest.fn(), jest.fn()]);
-  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`plumslip:/${path}`);
-  render(<App services={services} />);
+  mountApp(services, path);
 }
-
-const findTexts = (text) => screen.findAllByText(text, {}, { timeout: 30_000 });
 
 test.each(listScreens())("$name renders", async ({ path, text }) => {
   await renderApp(path);

@@ -1,11 +1,12 @@
 import { act, render, screen } from "@testing-library/react-native";
-import { AppState, BackHandler, Platform, Text } from "react-native";
+import { BackHandler, Platform, Text } from "react-native";
 
 import { LockGate } from "@/components/lock/LockGate";
 import { LockRow } from "@/components/settings/LockRow";
 import { createSession, SessionContext } from "@/src/hooks/useSession";
 import { LocalizerContext } from "@/src/hooks/useText";
 import { createLocalizer } from "@/src/i18n/localizer";
+import { emitAppState } from "@/test/device/support/appState";
 import { createTestContext } from "@/test/doubles/testContext";
 
 const LOCKED_STATE = { settings: { lockEnabled: true } };
@@ -22,12 +23,6 @@ async function renderLockGate(context, children = <Text>Café Lumière</Text>) {
   );
   // Lets the launch prompt resolve.
   await act(async () => undefined);
-}
-
-function emitAppState(appState) {
-  return act(async () => {
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener(appState);
-  });
 }
 
 test.each([true, false])(

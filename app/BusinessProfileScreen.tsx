@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useFormState } from "react-hook-form";
-import { toast } from "sonner-native";
 
 import { Button } from "@/components/base/Button";
 import { Text } from "@/components/base/Text";
@@ -13,6 +12,7 @@ import { LogoPicker } from "@/components/profile/LogoPicker";
 import { PaymentFields } from "@/components/profile/PaymentFields";
 import { DiscardChangesSheet } from "@/components/sheet/DiscardChangesSheet";
 import { type ProfileFields, requiresCertification } from "@/src/domain/invoices/profileForm";
+import { showToast } from "@/src/hooks/showToast";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useProfileActions } from "@/src/hooks/useInvoiceActions";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
@@ -29,12 +29,12 @@ export function BusinessProfileScreen() {
 
   async function saveFields(fields: ProfileFields) {
     await updateProfile(fields);
-    toast.success(t("invoices.profile.saved"));
+    showToast("success", t("invoices.profile.saved"));
     guard.allowLeave();
     if (navigation.isFocused()) navigation.goBack();
   }
   const saveTask = useAsyncTask(() =>
-    handleSubmit(saveFields, () => toast.error(t("common.fixErrors")))(),
+    handleSubmit(saveFields, () => showToast("error", t("common.fixErrors")))(),
   );
 
   return (

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { toast } from "sonner-native";
 
 import { Button } from "@/components/base/Button";
 import { Icon } from "@/components/base/Icon";
@@ -15,6 +14,7 @@ import {
   createCustomCategory,
   MAX_CATEGORY_COUNT,
 } from "@/src/domain/category";
+import { showToast } from "@/src/hooks/showToast";
 import { useServices } from "@/src/hooks/useSession";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
@@ -31,7 +31,7 @@ export function CategoriesScreen() {
     if (categories.length < MAX_CATEGORY_COUNT) {
       setEditedCategory(createCustomCategory(createId(), categories));
     } else {
-      toast.error(t("settings.categories.limit", { limit: MAX_CATEGORY_COUNT }));
+      showToast("error", t("settings.categories.limit", { limit: MAX_CATEGORY_COUNT }));
     }
   }
 

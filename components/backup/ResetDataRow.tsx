@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { toast } from "sonner-native";
 
 import { MenuRow } from "@/components/list/MenuRow";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
+import { showToast } from "@/src/hooks/showToast";
 import { useBackupActions } from "@/src/hooks/useBackupActions";
 import { useText } from "@/src/hooks/useText";
 
@@ -17,7 +17,7 @@ export function ResetDataRow() {
 
   async function handleConfirm() {
     await resetData();
-    toast.success(t("backup.reset.done"));
+    showToast("success", t("backup.reset.done"));
     closeSheet();
   }
 

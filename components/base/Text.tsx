@@ -26,6 +26,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // React Native maps `aria-live` for a View, but not for a Text.
+      accessibilityLiveRegion={props["aria-live"] === "off" ? "none" : props["aria-live"]}
       style={[
         styles.text,
         styles[variant],

@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
-import { toast } from "sonner-native";
 
 import { Button } from "@/components/base/Button";
 import { TextButton } from "@/components/base/TextButton";
@@ -14,6 +13,7 @@ import {
   createCategoryFormSchema,
   MAX_CATEGORY_NAME_LENGTH,
 } from "@/src/domain/categoryForm";
+import { showToast } from "@/src/hooks/showToast";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useCategoryActions } from "@/src/hooks/useCategoryActions";
 import { useStore } from "@/src/hooks/useStore";
@@ -49,10 +49,10 @@ export function CategoryFormSheet({ category, expenseCount, onClose }: CategoryF
   async function saveName({ name }: CategoryValues) {
     const outcome = await saveCategory(renameCategory(category, name, localizer));
     if (!outcome.ok) {
-      toast.error(t("settings.categories.limit", { limit: MAX_CATEGORY_COUNT }));
+      showToast("error", t("settings.categories.limit", { limit: MAX_CATEGORY_COUNT }));
       return;
     }
-    toast.success(t("settings.categories.saved"));
+    showToast("success", t("settings.categories.saved"));
     onClose();
   }
   const saveTask = useAsyncTask(() => handleSubmit(saveName)());

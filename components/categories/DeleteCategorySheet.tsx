@@ -1,7 +1,6 @@
-import { toast } from "sonner-native";
-
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { type Category, OTHER_CATEGORY_ID } from "@/src/domain/category";
+import { showToast } from "@/src/hooks/showToast";
 import { useCategory } from "@/src/hooks/useCategory";
 import { useCategoryActions } from "@/src/hooks/useCategoryActions";
 import { useText } from "@/src/hooks/useText";
@@ -25,7 +24,7 @@ export function DeleteCategorySheet({
 
   async function confirmDeletion() {
     await deleteCategory(category.id);
-    toast.success(t("settings.categories.deleted"));
+    showToast("success", t("settings.categories.deleted"));
     onDeleted();
   }
 

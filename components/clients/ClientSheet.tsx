@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
-import { toast } from "sonner-native";
 
 import { Button } from "@/components/base/Button";
 import { TextButton } from "@/components/base/TextButton";
@@ -15,6 +14,7 @@ import {
   formatClient,
 } from "@/src/domain/invoices/clientForm";
 import { countInvoicesByClient } from "@/src/domain/invoices/clientList";
+import { showToast } from "@/src/hooks/showToast";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useClientActions } from "@/src/hooks/useInvoiceActions";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
@@ -44,7 +44,7 @@ export function ClientSheet({ client, onClose }: { client: Client; onClose: () =
   async function saveFields(fields: ClientFields) {
     const outcome = await updateClient(client.id, fields);
     if (!outcome.ok) return setError("name", { message: outcome.reason }, { shouldFocus: true });
-    toast.success(t("invoices.clients.saved"));
+    showToast("success", t("invoices.clients.saved"));
     onClose();
   }
   const saveTask = useAsyncTask(() => handleSubmit(saveFields)());

@@ -1,7 +1,6 @@
-import { toast } from "sonner-native";
-
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import type { Client } from "@/src/domain/invoices/client";
+import { showToast } from "@/src/hooks/showToast";
 import { useClientActions } from "@/src/hooks/useInvoiceActions";
 import { useText } from "@/src/hooks/useText";
 
@@ -16,8 +15,8 @@ export function DeleteClientSheet({ client, onClose }: DeleteClientSheetProps) {
 
   async function confirmDelete() {
     const outcome = await deleteClient(client.id);
-    if (outcome.ok) toast.success(t("invoices.clients.deleted"));
-    else toast.error(t("invoices.clients.inUse"));
+    if (outcome.ok) showToast("success", t("invoices.clients.deleted"));
+    else showToast("error", t("invoices.clients.inUse"));
     onClose();
   }
 

@@ -4,6 +4,7 @@ import { Icon, type IconName } from "@/components/base/Icon";
 import { IconTile } from "@/components/base/IconTile";
 import { Text } from "@/components/base/Text";
 import { type TextAction, TextButton } from "@/components/base/TextButton";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { COLORS_BY_TONE, type Tone } from "@/src/theme/colors";
 import { pressedStyle, radius, spacing } from "@/src/theme/metrics";
 import { useTheme } from "@/src/theme/theme";
@@ -19,6 +20,7 @@ interface NoticeProps {
 }
 
 export function Notice({ icon, title, message, tone = "info", onPress, action }: NoticeProps) {
+  useAnnouncement(!onPress && (tone === "warning" || tone === "danger") ? title : undefined);
   const { colors } = useTheme();
   const { foreground, background } = COLORS_BY_TONE[tone];
   const style = [styles.notice, { backgroundColor: colors[background] }];

@@ -1,7 +1,6 @@
-import { toast } from "sonner-native";
-
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import type { Expense } from "@/src/domain/expenses/expense";
+import { showToast } from "@/src/hooks/showToast";
 import { useExpenseActions } from "@/src/hooks/useExpenseActions";
 import { useText } from "@/src/hooks/useText";
 
@@ -17,7 +16,7 @@ export function DeleteExpenseSheet({ expense, onDeleted, onClose }: DeleteExpens
 
   async function deleteExpense() {
     await deleteExpenses([expense.id]);
-    toast.success(t("scan.detail.deleted"));
+    showToast("success", t("scan.detail.deleted"));
     onClose();
     onDeleted();
   }

@@ -28,6 +28,7 @@ export function PickerField({
       <Pressable
         role="button"
         aria-label={`${frameProps.label}: ${text}`}
+        accessibilityHint={frameProps.error ?? frameProps.warning ?? frameProps.hint}
         onPress={() => onPress()}
         style={({ pressed }) => [boxStyle, pressed && pressedStyle]}
       >

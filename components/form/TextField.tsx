@@ -68,6 +68,7 @@ export function TextField<Values extends FieldValues, Output>({
         <TextInput
           ref={registerInput}
           aria-label={label}
+          accessibilityHint={error ?? warning ?? hint}
           value={value}
           maxLength={MAX_NAME_LENGTH}
           onChangeText={handleChange}

@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useFormState } from "react-hook-form";
-import { toast } from "sonner-native";
 
 import { Button } from "@/components/base/Button";
 import { TextField } from "@/components/form/TextField";
@@ -11,6 +10,7 @@ import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { DiscardChangesSheet } from "@/components/sheet/DiscardChangesSheet";
 import { MAX_NOTES_LENGTH } from "@/src/domain/fieldSchemas";
 import type { InvoiceFields } from "@/src/domain/invoices/invoiceForm";
+import { showToast } from "@/src/hooks/showToast";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useInvoiceActions } from "@/src/hooks/useInvoiceActions";
 import { type InvoiceFormSource, useInvoiceForm } from "@/src/hooks/useInvoiceForm";
@@ -39,13 +39,13 @@ export function InvoiceEditor({ original, template }: InvoiceFormSource) {
   const guard = useLeaveGuard(isDirty);
 
   function reportErrors() {
-    toast.error(t("common.fixErrors"));
+    showToast("error", t("common.fixErrors"));
   }
 
   async function saveFields(fields: InvoiceFields) {
     const outcome = await saveInvoice(invoiceId, fields);
     if (outcome.ok) {
-      toast.success(t("invoices.editor.saved"));
+      showToast("success", t("invoices.editor.saved"));
       guard.allowLeave();
       navigation.dispatch(StackActions.popTo("InvoiceDetail", { invoiceId }));
     } else if (outcome.reason === "duplicateNumber") {

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { toast } from "sonner-native";
 
 import { Button } from "@/components/base/Button";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import type { Invoice } from "@/src/domain/invoices/invoice";
+import { showToast } from "@/src/hooks/showToast";
 import { useInvoiceActions } from "@/src/hooks/useInvoiceActions";
 import { useText } from "@/src/hooks/useText";
 
@@ -20,7 +20,7 @@ export function DeleteInvoiceButton({
 
   async function confirmDelete() {
     await deleteInvoice(invoice.id);
-    toast.success(t("invoices.detail.deleted"));
+    showToast("success", t("invoices.detail.deleted"));
     setIsConfirming(false);
     onDeleted();
   }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { BlurView } from "expo-blur";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Platform, Pressable, StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
@@ -14,6 +14,9 @@ const TABS = [
   { name: "Expenses", icon: "receipt" },
   { name: "Invoices", icon: "document-text" },
 ] as const satisfies { name: string; icon: IconName }[];
+
+// iOS has no trait for "tab", so VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -42,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             return (
               <Pressable
                 key={name}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={isSelected}
                 onPress={() => selectTab(name)}
                 style={({ pressed }) => [

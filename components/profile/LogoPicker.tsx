@@ -1,11 +1,11 @@
 import { Pressable, View } from "react-native";
-import { toast } from "sonner-native";
 
 import { IconTile } from "@/components/base/IconTile";
 import { Spinner } from "@/components/base/Spinner";
 import { Text } from "@/components/base/Text";
 import { TextButton } from "@/components/base/TextButton";
 import { StoredImage } from "@/components/documents/StoredImage";
+import { showToast } from "@/src/hooks/showToast";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useProfileActions } from "@/src/hooks/useInvoiceActions";
 import { useStore } from "@/src/hooks/useStore";
@@ -23,7 +23,7 @@ export function LogoPicker() {
 
   const saveTask = useAsyncTask(async (uri: string) => {
     await saveLogo(uri);
-    toast.success(t("invoices.profile.logoSaved"));
+    showToast("success", t("invoices.profile.logoSaved"));
   }, "invoices.profile.logoFailed");
   const pickTask = useAsyncTask(async () => {
     const [uri] = await pickPhotos("logo", 1);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { ProgressBar } from "@/components/base/ProgressBar";
 import { Spinner } from "@/components/base/Spinner";
 import { Text } from "@/components/base/Text";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { spacing } from "@/src/theme/metrics";
 
 interface ScanProgressProps {
@@ -12,6 +13,7 @@ interface ScanProgressProps {
 }
 
 export function ScanProgress({ title, message, fraction }: ScanProgressProps) {
+  useAnnouncement(title);
   return (
     <View aria-live="polite" style={styles.container}>
       <Spinner />

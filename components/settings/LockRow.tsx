@@ -1,6 +1,5 @@
-import { toast } from "sonner-native";
-
 import { SwitchRow } from "@/components/list/SwitchRow";
+import { showToast } from "@/src/hooks/showToast";
 import { useAppLock } from "@/src/hooks/useAppLock";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useDeviceSecurity } from "@/src/hooks/useDeviceSecurity";
@@ -17,7 +16,7 @@ export function LockRow() {
 
   const changeTask = useAsyncTask(async (lockEnabled: boolean) => {
     const result = await appLock.setEnabled(lockEnabled);
-    if (result === "denied") toast.info(t("settings.lock.unchanged"));
+    if (result === "denied") showToast("info", t("settings.lock.unchanged"));
   });
 
   return (

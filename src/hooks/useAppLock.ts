@@ -5,6 +5,7 @@ import { useStore as useZustandStore } from "zustand";
 
 import { type AppLock, createAppLock } from "@/src/actions/appLock";
 
+import { showToast } from "./showToast";
 import { useAsyncTask } from "./useAsyncTask";
 import { useSession } from "./useSession";
 import { useStore } from "./useStore";
@@ -33,7 +34,7 @@ export function useLockGate() {
     const result = await appLock.unlock();
     setWasDenied(result === "denied");
     if (result === "unprotected")
-      toast.warning(t("settings.lock.none"), { duration: UNPROTECTED_NOTICE_MS });
+      showToast("warning", t("settings.lock.none"), { duration: UNPROTECTED_NOTICE_MS });
   });
   const promptToUnlock = useEffectEvent(unlockTask.run);
 

@@ -1,8 +1,8 @@
 import { useRef, useState } from "react";
-import { toast } from "sonner-native";
 
 import type { MessageKey } from "@/src/i18n/messageKey";
 
+import { showToast } from "./showToast";
 import { useText } from "./useText";
 
 /**
@@ -24,7 +24,7 @@ export function useAsyncTask<Parameters extends unknown[]>(
     setIsRunning(true);
     await task(...parameters).catch((error: unknown) => {
       console.error(error);
-      toast.error(t(errorKey));
+      showToast("error", t(errorKey));
     });
     isRunningRef.current = false;
     setIsRunning(false);

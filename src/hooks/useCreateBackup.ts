@@ -1,5 +1,4 @@
-import { toast } from "sonner-native";
-
+import { showToast } from "./showToast";
 import { useAsyncTask } from "./useAsyncTask";
 import { useBackupActions } from "./useBackupActions";
 import { useTaskProgress } from "./useTaskProgress";
@@ -16,7 +15,7 @@ export function useCreateBackup() {
     if (!backupFile) return;
     await shareBackup(backupFile);
     const missingCount = backupFile.manifest.missingFiles.length;
-    if (missingCount > 0) toast.warning(t("backup.missingFiles", { count: missingCount }));
+    if (missingCount > 0) showToast("warning", t("backup.missingFiles", { count: missingCount }));
   }, "backup.create.failed");
 
   return { startBackup: run, isRunning, progress };

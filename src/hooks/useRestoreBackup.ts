@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { toast } from "sonner-native";
 
 import type { VerifiedBackup } from "@/src/actions/backup/verifyBackup";
 import type { BackupRefusalReason } from "@/src/domain/backup/backupFormat";
 
+import { showToast } from "./showToast";
 import { useAsyncTask } from "./useAsyncTask";
 import { useBackupActions } from "./useBackupActions";
 import { useServices } from "./useSession";
@@ -36,7 +36,7 @@ export function useRestoreBackup() {
     setPendingBackup(null);
     await restoration.runWithProgress(async (monitor) => {
       await restoreBackup(backup, monitor);
-      toast.success(t("backup.restore.done"));
+      showToast("success", t("backup.restore.done"));
     });
   }, "backup.restore.failed");
 

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { toast } from "sonner-native";
 
 import type { Plan } from "@/contract/subscription";
 import {
@@ -9,6 +8,7 @@ import {
   type RestoreStatus,
 } from "@/src/actions/subscription";
 
+import { showToast } from "./showToast";
 import { useActions } from "./useActions";
 import { useAsyncTask } from "./useAsyncTask";
 import { useAsyncValue } from "./useAsyncValue";
@@ -44,7 +44,7 @@ export function useSubscriptionTasks() {
   const actions = useActions(ACTIONS);
 
   function showStatus(status: PurchaseStatus | RestoreStatus) {
-    toast[TOAST_TYPE_BY_STATUS[status]](t(`paywall.outcome.${status}`));
+    showToast(TOAST_TYPE_BY_STATUS[status], t(`paywall.outcome.${status}`));
   }
 
   const purchaseTask = useAsyncTask((plan: Plan) => actions.purchasePlan(plan).then(showStatus));

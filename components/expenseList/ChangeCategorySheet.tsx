@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { toast } from "sonner-native";
 
 import { Button } from "@/components/base/Button";
 import { Text } from "@/components/base/Text";
 import { CategoryField } from "@/components/review/CategoryField";
 import { Sheet } from "@/components/sheet/Sheet";
 import type { Expense } from "@/src/domain/expenses/expense";
+import { showToast } from "@/src/hooks/showToast";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useExpenseActions } from "@/src/hooks/useExpenseActions";
 import { useText } from "@/src/hooks/useText";
@@ -25,7 +25,7 @@ export function ChangeCategorySheet({ expenses, onChanged, onClose }: ChangeCate
 
   const changeTask = useAsyncTask(async () => {
     await changeCategory(savedIds, categoryId);
-    toast.success(t("expenses.changeCategory.done"));
+    showToast("success", t("expenses.changeCategory.done"));
     onChanged();
   });
 

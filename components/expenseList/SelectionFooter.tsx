@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { toast } from "sonner-native";
 
 import { Button } from "@/components/base/Button";
 import { IconButton } from "@/components/base/IconButton";
 import { Footer } from "@/components/layout/Footer";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
+import { showToast } from "@/src/hooks/showToast";
 import { useExpenseActions } from "@/src/hooks/useExpenseActions";
 import { useExpenseSelection, useSelectedExpenses } from "@/src/hooks/useExpenseSelection";
 import { useText } from "@/src/hooks/useText";
@@ -28,7 +28,7 @@ export function SelectionFooter() {
 
   async function deleteSelection(expenseIds: string[]) {
     await deleteExpenses(expenseIds);
-    toast.success(t("scan.detail.deleted"));
+    showToast("success", t("scan.detail.deleted"));
     setSelectedIds(null);
   }
 

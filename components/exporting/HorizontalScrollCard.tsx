@@ -32,8 +32,10 @@ export function HorizontalScrollCard({ label, contentWidth, children }: Horizont
 
   return (
     <>
-      <View role="group" aria-label={label} style={styles.card}>
+      <View style={styles.card}>
         <Animated.ScrollView
+          role="group"
+          aria-label={label}
           horizontal
           bounces={false}
           tabIndex={0}

@@ -43,6 +43,8 @@ export function SheetTable({ sheet }: { sheet: Sheet }) {
       />
       <FlashList
         data={rows}
+        role="group"
+        aria-label={name}
         tabIndex={0}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (

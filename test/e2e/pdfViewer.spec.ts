@@ -23,7 +23,7 @@ async function renderThumbnail(context, pdfBytes, removedBuiltIns) {
   const page = await context.newPage();
   for (const name of removedBuiltIns) await page.evaluate(`delete ${name}`);
   await page.evaluate("window.ReactNativeWebView = { postMessage(json) { window.json = json } }");
-  await page.setContent(createPdfViewerHtml(new Uint8Array(pdfBytes).buffer, "thumbnail"));
+  await page.setContent(createPdfViewerHtml(pdfBytes.toString("base64"), "thumbnail"));
   return JSON.parse(await (await page.waitForFunction(() => window.json)).jsonValue());
 }
 

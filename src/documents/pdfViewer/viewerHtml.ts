@@ -1,5 +1,3 @@
-import { encode } from "base64-arraybuffer";
-
 import viewerScript from "@/assets/generated/pdfViewerScript.json";
 import { PDF_ELEMENT_ID, type PdfViewerMode } from "@/src/domain/pdfViewerProtocol";
 
@@ -12,14 +10,14 @@ const SCROLLING_CSS =
 const FITTED_CSS =
   "body { margin: 0; overflow: hidden } img { display: block; width: 100vw; height: 100vh; object-fit: contain }";
 
-export function createPdfViewerHtml(pdfBytes: ArrayBuffer, mode: PdfViewerMode): string {
+export function createPdfViewerHtml(pdfBase64: string, mode: PdfViewerMode): string {
   return `<!doctype html>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=6">
 <style>${mode === "document" ? SCROLLING_CSS : FITTED_CSS}</style>
 <body>
-<script id="${PDF_ELEMENT_ID}" type="text/plain" data-mode="${mode}">${encode(pdfBytes)}</script>
+<script id="${PDF_ELEMENT_ID}" type="text/plain" data-mode="${mode}">${pdfBase64}</script>
 <script type="module">${viewerScript}</script>
 </body>`;
 }

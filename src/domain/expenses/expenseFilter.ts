@@ -63,14 +63,19 @@ export function toggleFilterCategory(filter: ExpenseFilter, categoryId: string):
 /** A draft without a date is outside every date range. `vendorKey` comes from `getVendorKey`. */
 export function createExpenseMatcher({ query, categoryIds, currency, from, to }: ExpenseFilter) {
   const words = createSearchKey(query).split(" ").filter(Boolean);
+  // Many expenses share a vendor, so each vendor is searched only once.
+  const isMatchByVendorKey = new Map<string, boolean>();
+
+  function matchVendor(vendorKey: string): boolean {
+    const isMatch = words.every((word) => vendorKey.includes(word));
+    isMatchByVendorKey.set(vendorKey, isMatch);
+    return isMatch;
+  }
+
   return (expense: Expense, vendorKey: string): boolean =>
     (from === null || (expense.date !== null && expense.date >= from)) &&
     (to === null || (expense.date !== null && expense.date <= to)) &&
     (currency === null || expense.currency === currency) &&
     (categoryIds.length === 0 || categoryIds.includes(expense.categoryId)) &&
-    (words.length === 0 || includesAllWords(vendorKey, words));
-}
-
-function includesAllWords(text: string, words: readonly string[]): boolean {
-  return words.every((word) => text.includes(word));
+    (words.length === 0 || (isMatchByVendorKey.get(vendorKey) ?? matchVendor(vendorKey)));
 }

@@ -44,6 +44,6 @@ export const VENDOR_WEIGHTS = {
 export type VendorFeature = keyof typeof VENDOR_WEIGHTS;
 
 /** A document whose best candidate scores lower is taken not to show its vendor. */
-export const MIN_VENDOR_SCORE = -1.5;
+export const MIN_VENDOR_SCORE = -1;
 /** The score at which a candidate without rivals is as likely wrong as right. */
 export const EVEN_ODDS_SCORE = 1;

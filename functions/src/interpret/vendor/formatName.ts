@@ -28,7 +28,7 @@ export function isParticle(word: string): boolean {
 /** Restores the case and accents of `name`. Mixed case is the vendor's own, and is kept. */
 export function formatName(name: string, brand: BrandMatch | null, language: LanguageCode): string {
   // OCR misreads the case of single letters, so one in lower case does not make a mixed case.
-  const isSingleCase = !/\p{Ll}.*\p{Ll}/u.test(name) || name === name.toLowerCase();
+  const isSingleCase = !/\p{Lu}\p{Ll}{2}/u.test(name);
   const spellings = SPELLINGS_BY_LANGUAGE.get(language);
   const words = (isSingleCase ? convertToTitleCase(name) : name)
     .replace(/\p{Lu}\p{Ll}+/gu, (word) =>

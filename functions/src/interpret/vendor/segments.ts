@@ -29,7 +29,7 @@ const HEADER_ROW_COUNT = 50;
 const FOOTER_ROW_COUNT = 15;
 const MAX_SEGMENT_COUNT = 200;
 
-const MIN_RELIABLE_CONFIDENCE = 0.9;
+const MIN_RELIABLE_CONFIDENCE = 0.98;
 
 /** Distances as multiples of the text height. */
 const MAX_WORD_GAP = 1.5;

@@ -78,10 +78,10 @@ test.each(["T0TAL", "TOTAI", "TOIAL", "T O T A L", "TOTALDUE"])(
   },
 );
 
-test.each(["52-00", "52:00", "52 00", "5200"])(
+test.each(["64-00", "64:00", "64 00", "6400"])(
   "reads %s as the total that the sum confirms",
   (total) => {
-    expect(interpretText(`Subtotal  49.06\nTax  2.94\nTotal  ${total}`).total).toBe(52);
+    expect(interpretText(`Subtotal  59.26\nTax  4.74\nTotal  ${total}`).total).toBe(64);
   },
 );
 
@@ -100,6 +100,12 @@ test("computes and flags a total that is cut off", () => {
   const result = interpretText("Subtotal  20.00\nTax  1.65\nTotal");
   expect(result.total).toBe(21.65);
   expect(result.uncertain).toContain("total");
+});
+
+test("flags a total that a tip follows", () => {
+  expect(interpretText("Subtotal  20.00\nTax  1.65\nTotal  21.65\nTip  4.00").uncertain).toContain(
+    "total",
+  );
 });
 
 describe("refunds", () => {

@@ -55,7 +55,7 @@ const STRICT_FORMATS: FormatDefinition[] = [
 const LOOSE_FORMATS: FormatDefinition[] = [
   // 23,09. 2026
   [YEAR_LAST, ["(\\d\\d|\\b\\d)", PAIR, FULL_YEAR].join(MIXED_SEPARATOR)],
-  // 0013/30/2026, where a code touches the date
+  // 4719/23/2026, where a code touches the date
   [YEAR_LAST, `(?<=\\d\\d)(\\d)/${FIELD}/${FULL_YEAR}`],
   // 23709/2026 and 2309.2026
   [YEAR_LAST, START + [PAIR + ONE_INTACT, PAIR, FULL_YEAR].join(`${MISREAD_SEPARATOR}?`)],
@@ -66,7 +66,7 @@ const LOOSE_FORMATS: FormatDefinition[] = [
   // 23,09,26 14:33
   [ANY_ORDER, START + [PAIR, PAIR, `${PAIR}(?=\\W{0,3}\\d\\d?:\\d\\d)`].join(MIXED_SEPARATOR)],
   // 471123/09/261433
-  [ANY_ORDER, `${PAIR}/${PAIR}/(?!2[08]\\d\\d)${PAIR}`],
+  [ANY_ORDER, `${PAIR}/${PAIR}/(?!2[08]\\d)${PAIR}`],
   // 20260923 and 23092026
   [YEAR_FIRST, `\\b${FULL_YEAR}${PAIR}${PAIR}${END}`],
   [YEAR_LAST, `\\b${PAIR}${PAIR}${FULL_YEAR}${END}`],

@@ -5,7 +5,7 @@ import type { Tokens } from "./tokenizeText";
 import { getHorizontalExtent, type Row } from "../layout/row";
 import { getMatchSpan, maskSpans } from "../text/spans";
 
-/** Digits at the end of a row with a misread or missing separator: 43:82, 185 38, 40.4, 1200. */
+/** Digits at the end of a row with a misread or missing separator: 12:50, 12 50, 12.5, 1250. */
 const DAMAGED_PRICE_PATTERN =
   /(?<![\d.,:/#-])(\d{1,6})(?:[ :;-](\d\d)|[.,](\d[., ]?\d?)\d?)?[^\d%]{0,2}$/;
 

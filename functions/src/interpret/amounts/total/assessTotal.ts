@@ -19,7 +19,7 @@ export function assessTotal(
     ? features.isUnprinted && labeledCells.some(isClearlyRead)
     : facts.some(({ total }) => total !== undefined);
 
-  const lastRowIndex = index.getOccurrences(value).at(-1)?.row.index ?? 0;
+  const lastRowIndex = index.getOccurrences(value).at(-1)?.row.index ?? -1;
   const unreadCells = unreadTotalRows
     .filter((row) => row.index > lastRowIndex)
     .flatMap((row) => row.cells.slice(-1));
@@ -28,8 +28,16 @@ export function assessTotal(
     !features.isStructured &&
     !index.hasRole(value, [...TOTAL_ROLES, ...PAYMENT_ROLES]);
 
+  // The total that includes a tip is often handwritten.
+  const precedesTip =
+    cells.length > 0 &&
+    filterByRole(index.amounts, ["tip"]).some(
+      (tip) => tip.value > 0 && tip.row.index > lastRowIndex && tip.row.rates.length === 0,
+    );
+
   let confidence = sumProbabilities(combinations, ({ total }) => total === best.total);
-  if (isDerived || sourcesDisagree || precedesUnreadTotal) confidence *= DOUBT_FACTOR;
+  if (isDerived || sourcesDisagree || precedesUnreadTotal || precedesTip)
+    confidence *= DOUBT_FACTOR;
   else if (!isConfirmed(best)) confidence *= estimateReadConfidence(cells);
   return { confidence, sourceCells: [...cells, ...labeledCells, ...unreadCells] };
 }

@@ -104,7 +104,7 @@ function listWholeNets({ amounts, getOccurrences, listValues }: AmountIndex): nu
   const nets = listValues(NET_ROLES).filter((net) =>
     getOccurrences(net).some(({ row }) => row.prices.length === 1),
   );
-  // Tills that print "Food 38.00" instead of a subtotal put it just above the tax.
+  // Tills that print "Food 25.00" instead of a subtotal put it just above the tax.
   const previous = amounts[amounts.findIndex(({ role }) => role === "tax") - 1];
   return previous?.role === null ? [...nets, previous.value] : nets;
 }

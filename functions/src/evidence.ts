@@ -20,7 +20,7 @@ export interface Page {
 /** A run of text without a wide gap. A printed row with columns gives several lines. */
 export interface TextLine extends Reading {
   box: Box;
-  /** Different readings of the same pixels from a second recognition pass. */
+  /** Readings of the same line from other crops. They may equal the first one. */
   alternatives?: Reading[];
 }
 

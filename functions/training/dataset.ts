@@ -3,6 +3,7 @@ import { mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { deserialize, serialize } from "node:v8";
 
+import { BODY_STYLE, type LineStyle } from "./lineStyles";
 import { Random } from "./random";
 import { renderLine } from "./syntheticImage";
 import { generateText } from "./syntheticText";
@@ -36,14 +37,20 @@ export interface Sample {
 
 export type FeatureStatistics = { mean: number; deviation: number }[];
 
-export async function loadDataset(lineCount: number) {
+export async function loadDataset(styles: LineStyle[]) {
   const model = await loadFeatureModel();
   const statistics = await computeCached("statistics", () => measureFeatures(model));
   const samples: Sample[] = [];
-  for (let seed = 1; samples.length < lineCount; seed++) {
-    const shard = await computeCached(`shard${seed}`, () => generateShard(model, statistics, seed));
-    samples.push(...shard);
-    console.log(`Loaded ${samples.length} of ${lineCount} lines`);
+  for (const style of styles) {
+    for (let index = 0; index < style.lineCount / SHARD_SIZE; index++) {
+      const shardName = `${style.name}${index + 1}`;
+      const random = new Random(style.firstSeed + index);
+      const shard = await computeCached(shardName, () =>
+        generateShard(model, statistics, style, random),
+      );
+      samples.push(...shard);
+      console.log(`Loaded shard ${shardName}`);
+    }
   }
   return { samples, statistics };
 }
@@ -67,9 +74,9 @@ async function loadFeatureModel(): Promise<ImageModel> {
   return loadImageModel(encodeImageModel(graph, "frames"), 1);
 }
 
-async function generateLine(model: ImageModel, random: Random) {
-  const text = generateText(random);
-  const output = await model(await renderLine(text, random));
+async function generateLine(model: ImageModel, style: LineStyle, random: Random) {
+  const text = generateText(style.maxTextLength, random);
+  const output = await model(await renderLine(text, style, random));
   const frames = Array.from({ length: output.length / FRAME_LENGTH }, (_, index) =>
     output.subarray(index * FRAME_LENGTH, (index + 1) * FRAME_LENGTH),
   );
@@ -80,7 +87,7 @@ async function measureFeatures(model: ImageModel): Promise<FeatureStatistics> {
   const random = new Random(0);
   const frames: Float32Array[] = [];
   for (let count = 0; count < STATISTICS_LINE_COUNT; count++) {
-    frames.push(...(await generateLine(model, random)).frames);
+    frames.push(...(await generateLine(model, BODY_STYLE, random)).frames);
   }
   return Array.from({ length: FEATURE_COUNT }, (_, featureIndex) => {
     const values = frames.map((frame) => frame[featureIndex] ?? 0);
@@ -90,11 +97,15 @@ async function measureFeatures(model: ImageModel): Promise<FeatureStatistics> {
   });
 }
 
-async function generateShard(model: ImageModel, statistics: FeatureStatistics, seed: number) {
-  const random = new Random(seed);
+async function generateShard(
+  model: ImageModel,
+  statistics: FeatureStatistics,
+  style: LineStyle,
+  random: Random,
+) {
   const samples: Sample[] = [];
   while (samples.length < SHARD_SIZE) {
-    const { text, frames } = await generateLine(model, random);
+    const { text, frames } = await generateLine(model, style, random);
     const features = new Int8Array(frames.length * FEATURE_COUNT);
     const stockLogits = new Float32Array(frames.length * ALPHABET.length);
     frames.forEach((frame, frameIndex) => {

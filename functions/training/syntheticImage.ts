@@ -1,5 +1,6 @@
 import sharp from "sharp";
 
+import type { LineStyle } from "./lineStyles";
 import type { Random } from "./random";
 import { cropBox } from "../src/read/image/cropBox";
 import { createPipeline, type GrayImage, renderPipeline } from "../src/read/image/grayImage";
@@ -16,9 +17,13 @@ const DOCUMENT_FONTS =
 const HAIR_SPACE = "\u200a";
 
 /** Draws `text` as the recognizer would receive it from a worn, photographed receipt. */
-export async function renderLine(text: string, random: Random): Promise<GrayImage> {
+export async function renderLine(
+  text: string,
+  style: LineStyle,
+  random: Random,
+): Promise<GrayImage> {
   const fontSize = random.sampleItem([20, 24, 32]);
-  const ink = await renderInk(text, fontSize, random);
+  const ink = await renderInk(text, style, fontSize, random);
   const paper = printOnPaper(addNeighborLines(ink, fontSize, random), random);
   const isScan = random.sampleBoolean(0.4);
   const scale = isScan ? 1 : random.sampleUniform(12 / fontSize, 1);
@@ -32,15 +37,23 @@ export async function renderLine(text: string, random: Random): Promise<GrayImag
     height: textHeight * random.sampleUniform(1.1, random.sampleItem([1.6, 1.8, 2.2])),
     angle: (random.sampleUniform(-0.15, 0.15) * ink.height) / Math.max(ink.width, 3 * ink.height),
   };
-  const frameCount = Math.max(4, Math.round((text.length + 0.7) * random.sampleUniform(1.6, 2.9)));
+  const framesPerCharacter = random.sampleUniform(...style.framesPerCharacter);
+  const frameCount = Math.max(4, Math.round((text.length + 0.7) * framesPerCharacter));
   return cropBox(photo, box, frameCount * FRAME_WIDTH, LINE_HEIGHT);
 }
 
 /** Returns ink coverage from 0 to 255, cropped to the glyphs. */
-async function renderInk(text: string, fontSize: number, random: Random): Promise<GrayImage> {
+async function renderInk(
+  text: string,
+  style: LineStyle,
+  fontSize: number,
+  random: Random,
+): Promise<GrayImage> {
   const family = random.sampleItem(random.sampleBoolean(0.6) ? RECEIPT_FONTS : DOCUMENT_FONTS);
   const font = `${family}, ${random.sampleItem(["", "", "", "", "Bold", "Bold", "Italic"])} ${fontSize}`;
-  const letterSpacing = random.sampleBoolean(0.3) ? random.sampleInteger(-40, 130) * fontSize : 0;
+  const letterSpacing = random.sampleBoolean(0.3)
+    ? random.sampleInteger(-40, style.maxLetterSpacing) * fontSize
+    : 0;
   // Printer fonts often set punctuation at the left of its cell, which looks like a space after it.
   const punctuationGap = random.sampleBoolean(0.25) ? HAIR_SPACE : "";
   const content = text

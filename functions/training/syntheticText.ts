@@ -5,7 +5,6 @@ import { ALPHABET } from "../src/read/ocr/alphabet";
 
 const DIGITS = "0123456789";
 const CAPITALS = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
-const MAX_LINE_LENGTH = 34;
 
 const DICTIONARY_WORDS = ["american-english", "ngerman", "french", "spanish", "portuguese"]
   .flatMap((name) => readFileSync(`/usr/share/dict/${name}`, "utf8").split("\n"))
@@ -55,12 +54,12 @@ const TOKEN_GENERATORS: TokenGenerator[] = [
 ];
 
 /** A line of the kind that receipts print, in any of the five languages. */
-export function generateText(random: Random): string {
+export function generateText(maxLength: number, random: Random): string {
   if (random.sampleBoolean(0.2)) return generateAmount(random);
   const tokens = Array.from({ length: random.sampleInteger(1, 4) }, () =>
     random.sampleItem(TOKEN_GENERATORS)(random),
   );
-  const text = tokens.join(" ").slice(0, MAX_LINE_LENGTH).trim();
+  const text = tokens.join(" ").slice(0, maxLength).trim();
   return random.sampleBoolean(0.45) ? text.toUpperCase() : text;
 }
 

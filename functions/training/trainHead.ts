@@ -4,16 +4,16 @@ import { writeFile } from "node:fs/promises";
 import { loadDataset } from "./dataset";
 import { encodeHead } from "./encodeHead";
 import { createHead, trainOnBatch } from "./headNetwork";
+import { BODY_STYLE, HEADING_STYLE } from "./lineStyles";
 import { Random } from "./random";
 import { HEAD_PATH } from "../scripts/models/recognizer";
 
-const LINE_COUNT = 60_000;
 const EPOCH_COUNT = 4;
 const BATCH_SIZE = 32;
 const PEAK_LEARNING_RATE = 0.001;
 
 async function trainHead(): Promise<void> {
-  const { samples, statistics } = await loadDataset(LINE_COUNT);
+  const { samples, statistics } = await loadDataset([HEADING_STYLE, BODY_STYLE]);
   const random = new Random(0);
   const head = await createHead(random);
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {

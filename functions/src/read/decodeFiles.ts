@@ -2,6 +2,7 @@ import type { DecodedDocument } from "./decodedDocument";
 import { ExtractionError } from "../extractionError";
 import { decodeSlices } from "./image/decodeSlices";
 import { decodePdf } from "./pdf/decodePdf";
+import type { PdfiumRunner } from "./pdf/pdfium";
 
 /** JPEG, PNG and WebP. libvips also decodes formats such as SVG, which must not reach it. */
 const IMAGE_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
@@ -9,7 +10,7 @@ const IMAGE_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const HEADER_BYTES = 1024;
 
 export async function decodeFiles(
-  pdfiumModule: WebAssembly.Module,
+  runPdfium: PdfiumRunner,
   files: Uint8Array[],
 ): Promise<DecodedDocument> {
   const [firstFile] = files;
@@ -20,7 +21,7 @@ export async function decodeFiles(
   if (files.length > 1) {
     throw new ExtractionError("unsupportedType", "A PDF must be the only file of a request.");
   }
-  return decodePdf(pdfiumModule, firstFile);
+  return runPdfium((pdfium) => decodePdf(pdfium, firstFile));
 }
 
 function detectFileType(file: Uint8Array): "image" | "pdf" {

@@ -2,12 +2,12 @@ import { readFile } from "node:fs/promises";
 
 import type { DecodedDocument } from "./decodedDocument";
 import { decodeFiles } from "./decodeFiles";
-import { loadImageModel } from "./ocr/imageModel";
+import { loadImageModel, type OcrModels } from "./ocr/imageModel";
 import { getModelPath, type ModelName } from "./ocr/modelFiles";
-import { type OcrModels, readImage } from "./ocr/readImage";
+import { readImage } from "./ocr/readImage";
 import type { BoxReader } from "./ocr/recognizeText";
 import { rereadLine } from "./ocr/rereadLine";
-import { compilePdfium } from "./pdf/pdfium";
+import { loadPdfium } from "./pdf/pdfium";
 import { loadQrDecoder, readQrPayloads } from "./qrCodes";
 import type { Evidence, LineReference } from "../evidence";
 
@@ -30,15 +30,15 @@ export async function createDocumentReader(options: {
 }): Promise<DocumentReader> {
   const loadModel = async (name: ModelName) =>
     loadImageModel(await readFile(getModelPath(name)), options.threadCount);
-  const [detector, recognizer, pdfiumModule] = await Promise.all([
+  const [detector, recognizer, runPdfium] = await Promise.all([
     loadModel("detector"),
     loadModel("recognizer"),
-    compilePdfium(),
+    loadPdfium(),
     loadQrDecoder(),
   ]);
   return {
     readDocument: async (files) =>
-      readPages({ detector, recognizer }, await decodeFiles(pdfiumModule, files)),
+      readPages({ detector, recognizer }, await decodeFiles(runPdfium, files)),
   };
 }
 

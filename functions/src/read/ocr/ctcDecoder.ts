@@ -1,9 +1,6 @@
 import { ALPHABET, BLANK_INDEX, SPACE_INDEX } from "./alphabet";
 import type { Reading } from "../../evidence";
 
-/** A gap spreads its probability over several frames, so a space rarely wins a single one. */
-const MIN_SPACE_PROBABILITY = 0.25;
-
 /** Greedy CTC decoding of `probabilities`, which has one row of `ALPHABET.length` per frame. */
 export function decodeFrames(probabilities: Float32Array): Reading {
   let text = "";
@@ -11,7 +8,7 @@ export function decodeFrames(probabilities: Float32Array): Reading {
   let previousIndex = BLANK_INDEX;
   for (let offset = 0; offset < probabilities.length; offset += ALPHABET.length) {
     const frame = probabilities.subarray(offset, offset + ALPHABET.length);
-    const classIndex = selectClass(frame);
+    const classIndex = findMostLikelyClass(frame);
     const probability = frame[classIndex] ?? 0;
     const isRepeat = classIndex === previousIndex;
     if (!isRepeat) text += ALPHABET[classIndex];
@@ -31,11 +28,10 @@ export function decodeFrames(probabilities: Float32Array): Reading {
   };
 }
 
-function selectClass(frame: Float32Array): number {
+function findMostLikelyClass(frame: Float32Array): number {
   let bestIndex = 0;
   for (let index = 1; index < frame.length; index++) {
     if ((frame[index] ?? 0) > (frame[bestIndex] ?? 0)) bestIndex = index;
   }
-  const isGap = bestIndex === BLANK_INDEX && (frame[SPACE_INDEX] ?? 0) > MIN_SPACE_PROBABILITY;
-  return isGap ? SPACE_INDEX : bestIndex;
+  return bestIndex;
 }

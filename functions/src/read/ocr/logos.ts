@@ -12,8 +12,9 @@ const HEADER_LINE_COUNT = 4;
 const MIN_LOGO_HEIGHT = 1.4;
 const MAX_COVERED_WIDTH_SHARE = 0.8;
 const MIN_CONFIDENCE_TO_ADD = 0.7;
-const MIN_CONFIDENCE_TO_REPLACE = 0.9;
-const MIN_LOGO_LENGTH = 3;
+const HIGH_CONFIDENCE = 0.9;
+/** Large text without a word is usually a handwritten filing number. */
+const WORD_PATTERN = /\p{L}{3}/u;
 
 /** Finds large text at the top of the page that `lines`, ordered top to bottom, do not cover. */
 export async function detectLogos(
@@ -35,7 +36,9 @@ export async function detectLogos(
   return detections
     .flatMap((detection) => detection.boxes)
     .filter((box) => {
-      const coveredWidth = findFragments(lines, box).reduce((sum, line) => sum + line.box.width, 0);
+      const coveredWidth = findFragments(lines, box)
+        .filter(isConfident)
+        .reduce((sum, line) => sum + line.box.width, 0);
       const isInHeader = box.centerY + box.height / 2 < height;
       return (
         isInHeader && box.height >= minHeight && coveredWidth < MAX_COVERED_WIDTH_SHARE * box.width
@@ -43,13 +46,14 @@ export async function detectLogos(
     });
 }
 
-/** Puts `logo` in place of its fragments, if it is legible and holds more text than they do. */
+/** Puts `logo` in place of its fragments, if it reads better or holds more text than they do. */
 export function mergeLogo(lines: TextLine[], logo: TextLine): TextLine[] {
   const fragments = findFragments(lines, logo.box);
-  const minConfidence = fragments.length > 0 ? MIN_CONFIDENCE_TO_REPLACE : MIN_CONFIDENCE_TO_ADD;
+  const minConfidence = fragments.length > 0 ? HIGH_CONFIDENCE : MIN_CONFIDENCE_TO_ADD;
+  if (logo.confidence < minConfidence || !WORD_PATTERN.test(logo.text)) return lines;
   // A single extra letter is usually an emblem beside the name.
-  const minLetterCount = Math.max(MIN_LOGO_LENGTH, countLetters(fragments) + 2);
-  if (logo.confidence < minConfidence || countLetters([logo]) < minLetterCount) return lines;
+  const minExtraLength = fragments.every(isConfident) ? 2 : 0;
+  if (countAlphanumerics([logo]) < countAlphanumerics(fragments) + minExtraLength) return lines;
   return [...lines.filter((line) => !fragments.includes(line)), logo].sort(
     (a, b) => a.box.centerY - b.box.centerY,
   );
@@ -63,6 +67,10 @@ function findFragments(lines: TextLine[], logoBox: Box): TextLine[] {
   );
 }
 
-function countLetters(lines: TextLine[]): number {
-  return lines.flatMap((line) => line.text.match(/\p{L}/gu) ?? []).length;
+function isConfident(line: TextLine): boolean {
+  return line.confidence >= HIGH_CONFIDENCE;
+}
+
+function countAlphanumerics(lines: TextLine[]): number {
+  return lines.flatMap((line) => line.text.match(/[\p{L}\d]/gu) ?? []).length;
 }

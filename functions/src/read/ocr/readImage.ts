@@ -1,21 +1,12 @@
-import { chooseDetectionScale, chooseRetryScale } from "./detectionScale";
-import { detectText } from "./detectText";
-import type { ImageModel } from "./imageModel";
+import type { OcrModels } from "./imageModel";
 import { detectLogos, mergeLogo } from "./logos";
-import { findTextAngle } from "./orientation";
-import { chooseWidthScale, limitToFrameBudget, selectSampleBoxes } from "./recognitionPlan";
-import { type BoxReader, createBoxReader } from "./recognizeText";
+import { orientImage } from "./orientation";
+import { chooseWidthScale, limitToFrameBudget } from "./recognitionPlan";
+import type { BoxReader } from "./recognizeText";
 import type { Box, Page, TextLine } from "../../evidence";
-import { type GrayImage, rotateImage } from "../image/grayImage";
+import type { GrayImage } from "../image/grayImage";
 
-/** Below 10 degrees, rotated boxes follow the text well enough without a second detection. */
-const MAX_SKEW = Math.PI / 18;
 const MIN_LINE_CONFIDENCE = 0.4;
-
-export interface OcrModels {
-  detector: ImageModel;
-  recognizer: ImageModel;
-}
 
 export interface OcrPage {
   page: Page;
@@ -29,33 +20,13 @@ export async function readImage(
   source: GrayImage,
   pageIndex: number,
 ): Promise<OcrPage> {
-  const sourceSurvey = await surveyImage(models, source);
-  const angle = await findTextAngle(
-    sourceSurvey.readBox,
-    sourceSurvey.detection,
-    sourceSurvey.sampleLines,
-  );
-  const { image, readBox, detection, sampleLines } =
-    Math.abs(angle) <= MAX_SKEW
-      ? sourceSurvey
-      : await surveyImage(models, await rotateImage(source, -angle));
-
-  let lines = await readLines(readBox, limitToFrameBudget(detection.boxes, pageIndex), sampleLines);
+  const { image, readBox, detection, sampleLines } = await orientImage(models, source);
+  const boxes = limitToFrameBudget(detection.boxes, pageIndex);
+  let lines = await readLines(readBox, boxes, sampleLines);
   for (const box of await detectLogos(models.detector, image, lines)) {
     lines = mergeLogo(lines, await readBox(box));
   }
   return { page: { width: image.width, height: image.height, source: "ocr", lines }, readBox };
-}
-
-/** Detects the lines of `image` and reads a sample of them. */
-async function surveyImage({ detector, recognizer }: OcrModels, image: GrayImage) {
-  let detection = await detectText(detector, image, chooseDetectionScale(image));
-  const retryScale = chooseRetryScale(image, detection.boxes);
-  if (retryScale !== null) detection = await detectText(detector, image, retryScale);
-  const readBox = createBoxReader(recognizer, image);
-  const sampleBoxes = selectSampleBoxes(detection.boxes);
-  const sampleLines = await Promise.all(sampleBoxes.map((box) => readBox(box)));
-  return { image, readBox, detection, sampleLines };
 }
 
 /** Returns the legible lines from top to bottom. */

@@ -3,7 +3,7 @@ import type { Box, Reading } from "../../evidence";
 
 /** `margin` is added to the box's width, in line heights, to recover a clipped first or last digit. */
 const CROP_VARIANTS = [
-  { margin: 0.8, heightScale: 1, widthScale: 1.3 },
+  { margin: 0.7, heightScale: 0.9, widthScale: 0.9 },
   { margin: 0.4, heightScale: 0.8, widthScale: 1 },
 ];
 

@@ -1,8 +1,8 @@
 import { readXmlAttachments } from "./attachments";
 import { readGlyphs } from "./glyphs";
 import { hasReliableTextLayer, mayShowQrCode } from "./pageContent";
-import { listPageObjects, type PageObject } from "./pageObjects";
-import { instantiatePdfium, type Pdfium } from "./pdfium";
+import { listPageObjects } from "./pageObjects";
+import type { Pdfium } from "./pdfium";
 import { loadPage, type PdfPage, renderPage } from "./pdfPage";
 import { joinGlyphs } from "./textLines";
 import { MAX_PDF_PAGES } from "../../../../contract/extraction";
@@ -13,30 +13,30 @@ const FPDF_ERR_PASSWORD = 4;
 /** Per page. An A4 scan at 1200 dpi has 139 million pixels. */
 const MAX_IMAGE_PIXELS = 150_000_000;
 
-export async function decodePdf(
-  module: WebAssembly.Module,
-  file: Uint8Array,
-): Promise<DecodedDocument> {
-  const pdfium = await instantiatePdfium(module);
+export function decodePdf(pdfium: Pdfium, file: Uint8Array): DecodedDocument {
+  const runtime = pdfium.pdfium;
   try {
-    const document = openDocument(pdfium, file);
+    const filePointer = runtime.wasmExports.malloc(file.length);
+    runtime.HEAPU8.set(file, filePointer);
+    const document = openDocument(pdfium, filePointer, file.length);
     const pages = Array.from({ length: countPages(pdfium, document) }, (_, pageIndex) => {
       const page = loadPage(pdfium, document, pageIndex);
       const decodedPage = decodePage(page);
       pdfium.FPDF_ClosePage(page.handle);
       return decodedPage;
     });
-    return { pages, embeddedXml: readXmlAttachments(pdfium, document) };
+    const embeddedXml = readXmlAttachments(pdfium, document);
+    pdfium.FPDF_CloseDocument(document);
+    runtime.wasmExports.free(filePointer);
+    return { pages, embeddedXml };
   } catch (error) {
     if (!(error instanceof WebAssembly.RuntimeError)) throw error;
     throw new ExtractionError("corruptFile", "The PDF is invalid or exceeds the memory limit.");
   }
 }
 
-function openDocument(pdfium: Pdfium, file: Uint8Array): number {
-  const pointer = pdfium.pdfium.wasmExports.malloc(file.length);
-  pdfium.pdfium.HEAPU8.set(file, pointer);
-  const document = pdfium.FPDF_LoadMemDocument(pointer, file.length, "");
+function openDocument(pdfium: Pdfium, filePointer: number, byteCount: number): number {
+  const document = pdfium.FPDF_LoadMemDocument(filePointer, byteCount, "");
   if (document !== 0) return document;
   throw pdfium.FPDF_GetLastError() === FPDF_ERR_PASSWORD
     ? new ExtractionError("passwordProtected", "The PDF requires a password.")

@@ -1,5 +1,6 @@
-import { readOutputBuffer } from "./pdfium";
+import { MATRIX_BYTES, readOutputBuffer, RECTANGLE_BYTES } from "./pdfium";
 import type { PdfPage } from "./pdfPage";
+import { clampValue } from "../numbers";
 
 /** A character and its bounds in points, with the origin at the top left of the displayed page. */
 export interface Glyph {
@@ -13,6 +14,7 @@ export interface Glyph {
 /** Stands for a glyph whose font does not map it to Unicode. */
 export const UNMAPPED_TEXT = "\ufffd";
 const MAX_GLYPH_COUNT = 30_000;
+const GEOMETRY_BYTES = RECTANGLE_BYTES + MATRIX_BYTES;
 const MAX_BASELINE_SLOPE = 0.1;
 /** FPDF_PageToDevice returns integers, so it is asked for hundredths of a point. */
 const DEVICE_UNITS_PER_POINT = 100;
@@ -20,19 +22,10 @@ const PROBE_DISTANCE = 1000;
 
 /** Returns the page's spaces and left-to-right glyphs in content order. */
 export function readGlyphs(page: PdfPage): Glyph[] {
-  const { pdfium } = page;
   const { origin, transformVector } = readDisplayTransform(page);
-  const textPage = pdfium.FPDFText_LoadPage(page.handle);
-  const glyphCount = Math.min(pdfium.FPDFText_CountChars(textPage), MAX_GLYPH_COUNT);
   const glyphs: Glyph[] = [];
-  for (let index = 0; index < glyphCount; index++) {
-    const text = decodeCharacter(pdfium.FPDFText_GetUnicode(textPage, index));
-    const [left = 0, top = 0, right = 0, bottom = 0, a = 1, b = 0] = new Float32Array(
-      readOutputBuffer(pdfium, 40, (pointer) => {
-        pdfium.FPDFText_GetLooseCharBox(textPage, index, pointer);
-        pdfium.FPDFText_GetMatrix(textPage, index, pointer + 16);
-      }),
-    );
+  for (const { text, geometry } of readCharacters(page)) {
+    const [left = 0, top = 0, right = 0, bottom = 0, a = 1, b = 0] = geometry;
     const baseline = transformVector(a, b);
     if (text !== " " && Math.abs(baseline.y) > MAX_BASELINE_SLOPE * baseline.x) continue;
     const start = transformVector(left, top);
@@ -45,8 +38,26 @@ export function readGlyphs(page: PdfPage): Glyph[] {
       bottom: origin.y + Math.max(start.y, end.y),
     });
   }
-  pdfium.FPDFText_ClosePage(textPage);
   return glyphs;
+}
+
+/** Each `geometry` is the character's FS_RECTF followed by its FS_MATRIX, in PDF user space. */
+function readCharacters({ pdfium, handle }: PdfPage) {
+  const textPage = pdfium.FPDFText_LoadPage(handle);
+  const count = clampValue(pdfium.FPDFText_CountChars(textPage), 0, MAX_GLYPH_COUNT);
+  const buffer = readOutputBuffer(pdfium, count * GEOMETRY_BYTES, (pointer) => {
+    for (let index = 0; index < count; index++) {
+      const geometryPointer = pointer + index * GEOMETRY_BYTES;
+      pdfium.FPDFText_GetLooseCharBox(textPage, index, geometryPointer);
+      pdfium.FPDFText_GetMatrix(textPage, index, geometryPointer + RECTANGLE_BYTES);
+    }
+  });
+  const characters = Array.from({ length: count }, (_, index) => ({
+    text: decodeCharacter(pdfium.FPDFText_GetUnicode(textPage, index)),
+    geometry: new Float32Array(buffer, index * GEOMETRY_BYTES),
+  }));
+  pdfium.FPDFText_ClosePage(textPage);
+  return characters;
 }
 
 function decodeCharacter(code: number): string {

@@ -1,4 +1,4 @@
-import { type Pdfium, readOutputBuffer } from "./pdfium";
+import { MATRIX_BYTES, type Pdfium, readOutputBuffer, RECTANGLE_BYTES } from "./pdfium";
 import type { PdfPage } from "./pdfPage";
 
 /** One drawing operation. `width` and `height` are in points on the page. */
@@ -32,7 +32,7 @@ function flattenObject(pdfium: Pdfium, object: number, scale: number): PageObjec
     ).flat();
   }
   const [left = 0, bottom = 0, right = 0, top = 0] = new Float32Array(
-    readOutputBuffer(pdfium, 16, (pointer) =>
+    readOutputBuffer(pdfium, RECTANGLE_BYTES, (pointer) =>
       pdfium.FPDFPageObj_GetBounds(object, pointer, pointer + 4, pointer + 8, pointer + 12),
     ),
   );
@@ -50,7 +50,9 @@ function readKind(pdfium: Pdfium, object: number, type: number): PageObject["kin
 
 function readScale(pdfium: Pdfium, form: number): number {
   const [a = 1, b = 0, c = 0, d = 1] = new Float32Array(
-    readOutputBuffer(pdfium, 24, (pointer) => pdfium.FPDFPageObj_GetMatrix(form, pointer)),
+    readOutputBuffer(pdfium, MATRIX_BYTES, (pointer) =>
+      pdfium.FPDFPageObj_GetMatrix(form, pointer),
+    ),
   );
   return Math.sqrt(Math.abs(a * d - b * c));
 }

@@ -6,18 +6,34 @@ import { init, type WrappedPdfiumModule } from "@embedpdf/pdfium";
 
 export type Pdfium = WrappedPdfiumModule;
 
+/** Sizes of PDFium's FS_RECTF and FS_MATRIX structs. */
+export const RECTANGLE_BYTES = 16;
+export const MATRIX_BYTES = 24;
+
 /** A few kilobytes of compressed PDF streams can expand to gigabytes. */
 const MAX_HEAP_BYTES = 256 * 1024 * 1024;
+const MAX_REUSED_HEAP_BYTES = 64 * 1024 * 1024;
 
-export async function compilePdfium(): Promise<WebAssembly.Module> {
-  return WebAssembly.compile(await readFile(require.resolve("@embedpdf/pdfium/pdfium.wasm")));
-}
+/** Runs a synchronous `task`, which must free what it allocates unless it throws. */
+export type PdfiumRunner = <T>(task: (pdfium: Pdfium) => T) => Promise<T>;
 
 /**
- * Each document gets its own instance. A WebAssembly heap never shrinks and is undefined after a
- * trap, so dropping the instance is the only complete way to free it.
+ * A WebAssembly heap never shrinks and is undefined after a trap, so the instance is replaced
+ * whenever a task has thrown or has made the heap large.
  */
-export async function instantiatePdfium(module: WebAssembly.Module): Promise<Pdfium> {
+export async function loadPdfium(): Promise<PdfiumRunner> {
+  const binary = await readFile(require.resolve("@embedpdf/pdfium/pdfium.wasm"));
+  const module = await WebAssembly.compile(binary);
+  const idleInstances: Pdfium[] = [];
+  return async (task) => {
+    const pdfium = idleInstances.pop() ?? (await instantiatePdfium(module));
+    const result = task(pdfium);
+    if (pdfium.pdfium.HEAPU8.length <= MAX_REUSED_HEAP_BYTES) idleInstances.push(pdfium);
+    return result;
+  };
+}
+
+async function instantiatePdfium(module: WebAssembly.Module): Promise<Pdfium> {
   const pdfium = await init({
     instantiateWasm(imports, receiveInstance) {
       const instance = new WebAssembly.Instance(module, limitHeapGrowth(imports));

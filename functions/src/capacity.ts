@@ -2,8 +2,9 @@ import type { HttpsOptions } from "firebase-functions/https";
 
 import type { QueueLimits } from "./pool/jobQueue";
 
-export const WORKER_COUNT = 2;
-export const THREADS_PER_WORKER = 1;
+// Scans rarely overlap, so both cores work on one scan. A second worker would double the memory.
+export const WORKER_COUNT = 1;
+export const THREADS_PER_WORKER = 2;
 
 export const QUEUE_LIMITS: QueueLimits = { perInstall: 4, perAddress: 10, total: 16 };
 export const RETRY_AFTER_SECONDS = 10;

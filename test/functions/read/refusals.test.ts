@@ -18,9 +18,9 @@ function expectRefusal(files, code) {
 }
 
 /** Returns a small JPEG whose frame header declares the given size. */
-async function createJpegWithDeclaredSize(width, height) {
-  const jpeg = await createBlankImage(8, 8).jpeg().toBuffer();
-  const frameOffset = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
+async function createJpegWithDeclaredSize(width, height, { progressive = false } = {}) {
+  const jpeg = await createBlankImage(8, 8).jpeg({ progressive }).toBuffer();
+  const frameOffset = jpeg.indexOf(Buffer.from([0xff, progressive ? 0xc2 : 0xc0]));
   jpeg.writeUInt16BE(height, frameOffset + 5);
   jpeg.writeUInt16BE(width, frameOffset + 7);
   return jpeg;
@@ -70,7 +70,18 @@ test("refuses six pages", async () => {
 });
 
 test("refuses an image with too many pixels from its header", async () => {
-  await expectRefusal([await createJpegWithDeclaredSize(30_000, 30_000)], "tooManyPixels");
+  await expectRefusal([await createJpegWithDeclaredSize(9000, 9000)], "tooManyPixels");
+});
+
+test("refuses an image that is too wide", async () => {
+  await expectRefusal([await createJpegWithDeclaredSize(60_000, 20)], "tooManyPixels");
+});
+
+test("refuses a progressive image at a lower pixel count", async () => {
+  await expectRefusal(
+    [await createJpegWithDeclaredSize(6000, 6000, { progressive: true })],
+    "tooManyPixels",
+  );
 });
 
 test("counts the pixels of all slices together", async () => {

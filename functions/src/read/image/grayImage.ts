@@ -3,6 +3,9 @@ import sharp, { type Sharp } from "sharp";
 // libvips would otherwise keep recent documents in its operation cache.
 sharp.cache(false);
 
+/** The canvas around a long strip at 45 degrees is many times larger than the strip. */
+const MAX_CANVAS_PIXELS = 20_000_000;
+
 /** Row-major pixels, one byte each. */
 export interface GrayImage {
   pixels: Uint8Array;
@@ -28,6 +31,13 @@ export function resizeImage(image: GrayImage, width: number, height: number): Pr
 
 /** Rotates clockwise by `angle` radians, on a white canvas that holds the whole result. */
 export function rotateImage(image: GrayImage, angle: number): Promise<GrayImage> {
-  const degrees = Math.round((angle * 180) / Math.PI);
-  return renderPipeline(createPipeline(image).rotate(degrees, { background: "white" }));
+  const { width, height } = image;
+  const cos = Math.abs(Math.cos(angle));
+  const sin = Math.abs(Math.sin(angle));
+  const canvasPixelCount = (width * cos + height * sin) * (width * sin + height * cos);
+  const scale = Math.min(1, Math.sqrt(MAX_CANVAS_PIXELS / canvasPixelCount));
+  const pipeline = createPipeline(image)
+    .resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: "fill" })
+    .rotate(Math.round((angle * 180) / Math.PI), { background: "white" });
+  return renderPipeline(pipeline);
 }

@@ -5,7 +5,7 @@ import "core-js/actual/iterator";
 import { extractText } from "unpdf";
 
 import { decodePdf } from "@/functions/src/read/pdf/decodePdf";
-import { compilePdfium } from "@/functions/src/read/pdf/pdfium";
+import { loadPdfium } from "@/functions/src/read/pdf/pdfium";
 import { loadQrDecoder, readQrPayloads } from "@/functions/src/read/qrCodes";
 
 /** Returns the text of each page, with single spaces between words. */
@@ -17,7 +17,8 @@ export async function readPageTexts(bytes) {
 /** Renders the first page and returns the payloads of the QR codes in that image. */
 export async function decodeQrCodes(bytes) {
   await loadQrDecoder();
-  const { pages } = await decodePdf(await compilePdfium(), bytes);
+  const runPdfium = await loadPdfium();
+  const { pages } = await runPdfium((pdfium) => decodePdf(pdfium, bytes));
   return readQrPayloads(pages[0].image);
 }
 

@@ -39,7 +39,7 @@ export function DashboardScreen() {
         <TabHeader title={t("common.tabs.Dashboard")}>
           <IconButton
             icon="settings-outline"
-            label={t("dashboard.settings")}
+            label={t("settings.title")}
             onPress={() => navigation.navigate("Settings")}
           />
         </TabHeader>

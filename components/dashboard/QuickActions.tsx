@@ -27,7 +27,7 @@ export function QuickActions({ monthKey }: { monthKey: string }) {
       />
       <QuickAction
         icon="document-text-outline"
-        label={t("dashboard.actions.newInvoice")}
+        label={t("invoices.new")}
         onPress={() => runWithInvoiceQuota(() => navigation.navigate("InvoiceEditor"))}
       />
       <QuickAction

@@ -37,6 +37,6 @@ function describeContents(prepared: PreparedExport, { t, formatNumber }: Localiz
   }
   return [
     t("exporting.receiptCount", { count: prepared.receipts.size }),
-    t("exporting.invoiceCount", { count: prepared.invoicePaths.size }),
+    t("invoices.count", { count: prepared.invoicePaths.size }),
   ].join(" · ");
 }

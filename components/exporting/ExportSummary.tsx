@@ -40,7 +40,7 @@ function formatSummary({ request, records }: ExportSummaryProps, { t }: Localize
 
   const detailText =
     request.format === "pack"
-      ? t("exporting.invoiceCount", { count: records.invoices.length })
+      ? t("invoices.count", { count: records.invoices.length })
       : t("exporting.sheetCount", { count: countSheets(records, mode) });
   return `${expenseText} · ${detailText}`;
 }

@@ -63,8 +63,7 @@ interface MonthRowProps {
 function MonthRow({ month, isChecked, onChange }: MonthRowProps) {
   const { t, formatMonth, formatMoney } = useText();
   const counts = [t("common.expenseCount", { count: month.expenseCount })];
-  if (month.invoiceCount > 0)
-    counts.push(t("exporting.invoiceCount", { count: month.invoiceCount }));
+  if (month.invoiceCount > 0) counts.push(t("invoices.count", { count: month.invoiceCount }));
 
   return (
     <ListRow

@@ -45,7 +45,6 @@ export function InvoiceEditor({ original, template }: InvoiceFormSource) {
   async function saveFields(fields: InvoiceFields) {
     const outcome = await saveInvoice(invoiceId, fields);
     if (outcome.ok) {
-      showToast("success", t("invoices.editor.saved"));
       guard.allowLeave();
       navigation.dispatch(StackActions.popTo("InvoiceDetail", { invoiceId }));
     } else if (outcome.reason === "duplicateNumber") {

@@ -16,13 +16,13 @@ export function BusinessRows() {
     <ListCard hasTiles>
       <MenuRow
         icon="storefront-outline"
-        title={t("settings.profile")}
+        title={t("invoices.profile.title")}
         subtitle={businessName || t("settings.profileHelp")}
         onPress={() => navigation.navigate("BusinessProfile")}
       />
       <MenuRow
         icon="people-outline"
-        title={t("settings.clients")}
+        title={t("invoices.clients.title")}
         subtitle={t("settings.clientCount", { count: clientCount })}
         onPress={() => navigation.navigate("Clients")}
       />

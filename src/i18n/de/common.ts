@@ -77,6 +77,8 @@ export const common: typeof english = {
   document: {
     title: "Dokument",
     open: "Dokument im Vollbild öffnen",
+    zoomIn: "Vergrößern",
+    zoomOut: "Verkleinern",
     unavailable: "Diese Datei fehlt oder kann nicht angezeigt werden.",
   },
   discardChanges: {

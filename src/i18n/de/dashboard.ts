@@ -1,7 +1,6 @@
 import type { dashboard as english } from "@/src/i18n/en/dashboard";
 
 export const dashboard: typeof english = {
-  settings: "Einstellungen",
   month: {
     previous: "Vorheriger Monat",
     next: "Nächster Monat",
@@ -20,7 +19,6 @@ export const dashboard: typeof english = {
   },
   actions: {
     scan: "Scannen",
-    newInvoice: "Neue Rechnung",
   },
   drafts: {
     title: {

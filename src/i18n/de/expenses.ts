@@ -13,7 +13,7 @@ export const expenses: typeof english = {
     title: "Entwürfe",
     unnamed: "Neuer Beleg",
     waiting: "Wartet aufs Auslesen",
-    held: "Über dem Gratislimit",
+    held: "Über dem Gratis-Limit",
     rejected: "Nicht lesbar",
   },
   filter: {

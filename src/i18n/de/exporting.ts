@@ -18,10 +18,6 @@ export const exporting: typeof english = {
     one: "%{count} Beleg",
     other: "%{count} Belege",
   },
-  invoiceCount: {
-    one: "%{count} Rechnung",
-    other: "%{count} Rechnungen",
-  },
   exportsLeft: "Noch %{remaining} von %{limit} Gratis-Exporten im Monat",
   draftsLeftOut: {
     one: "%{count} Entwurf ist nicht enthalten",

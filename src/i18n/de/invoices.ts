@@ -67,7 +67,6 @@ export const invoices: typeof english = {
     proFormaHelp: "Das PDF heißt „Proforma-Rechnung“",
     useProfile: "Meine aktuellen Firmendaten verwenden",
     useProfileHelp: "Sie wurden seit dem Speichern dieser Rechnung geändert.",
-    saved: "Rechnung gespeichert",
   },
   missingSeller: {
     title: "Ergänze deine Firmendaten",
@@ -88,7 +87,7 @@ export const invoices: typeof english = {
     paidDate: "Bezahlt am",
     share: "PDF teilen",
     markPaid: "Als bezahlt markieren",
-    markUnpaid: "Als unbezahlt markieren",
+    markUnpaid: "Als offen markieren",
     remind: "Erinnerung senden",
     remindHelp: "Höflich und in der Sprache des Kunden",
     duplicate: "Duplizieren",
@@ -111,9 +110,9 @@ export const invoices: typeof english = {
     noMatch: "Kein Kunde passt. Versuche einen Teil des Namens oder der E-Mail.",
     emptyTitle: "Noch keine Kunden",
     emptyMessage: "Speichere eine Rechnung, und ihr Kunde steht hier für die nächste bereit.",
-    choose: "Kunde wählen",
+    choose: "Kunden wählen",
     manage: "Kunden verwalten",
-    editTitle: "Kunde bearbeiten",
+    editTitle: "Kunden bearbeiten",
     editHelp: "Änderungen gelten für neue Rechnungen. Gespeicherte bleiben, wie sie sind.",
     saved: "Kunde gespeichert",
     inUse:

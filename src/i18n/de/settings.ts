@@ -18,9 +18,7 @@ export const settings: typeof english = {
   language: "Sprache",
   defaultCurrency: "Standardwährung",
   business: "Unternehmen",
-  profile: "Firmenprofil",
   profileHelp: "Deine Angaben auf Rechnungen",
-  clients: "Kunden",
   clientCount: {
     one: "%{count} Kunde",
     other: "%{count} Kunden",

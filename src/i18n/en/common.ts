@@ -75,6 +75,8 @@ export const common = {
   document: {
     title: "Document",
     open: "Open the document full screen",
+    zoomIn: "Zoom in",
+    zoomOut: "Zoom out",
     unavailable: "This file is missing or cannot be shown.",
   },
   discardChanges: {

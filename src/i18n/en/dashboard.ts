@@ -1,5 +1,4 @@
 export const dashboard = {
-  settings: "Settings",
   month: {
     previous: "Previous month",
     next: "Next month",
@@ -18,7 +17,6 @@ export const dashboard = {
   },
   actions: {
     scan: "Scan",
-    newInvoice: "New invoice",
   },
   drafts: {
     title: {

@@ -16,10 +16,6 @@ export const exporting = {
     one: "%{count} receipt",
     other: "%{count} receipts",
   },
-  invoiceCount: {
-    one: "%{count} invoice",
-    other: "%{count} invoices",
-  },
   exportsLeft: "%{remaining} of %{limit} free exports left this month",
   draftsLeftOut: {
     one: "%{count} draft is left out",

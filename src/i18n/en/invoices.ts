@@ -65,7 +65,6 @@ export const invoices = {
     proFormaHelp: "Titles the PDF “Pro forma invoice”",
     useProfile: "Use my current business details",
     useProfileHelp: "They have changed since this invoice was saved.",
-    saved: "Invoice saved",
   },
   missingSeller: {
     title: "Add your business details",

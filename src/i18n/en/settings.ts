@@ -16,9 +16,7 @@ export const settings = {
   language: "Language",
   defaultCurrency: "Default currency",
   business: "Business",
-  profile: "Business profile",
   profileHelp: "Your details on invoices",
-  clients: "Clients",
   clientCount: {
     one: "%{count} client",
     other: "%{count} clients",

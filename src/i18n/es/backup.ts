@@ -40,7 +40,7 @@ export const backup: typeof english = {
     current: "Ahora",
     incoming: "Copia",
     replaces:
-      "La copia reemplaza todos los registros de este teléfono, con tus categorías y tu perfil de empresa. Se mantienen tu plan, el idioma y el bloqueo.",
+      "La copia reemplaza todos los registros de este teléfono, con tus categorías y los datos de tu negocio. Se mantienen tu plan, el idioma y el bloqueo.",
     lostCount: {
       one: "Se perderá %{count} registro",
       other: "Se perderán %{count} registros",
@@ -74,7 +74,7 @@ export const backup: typeof english = {
     continue: "Continuar",
     checkBackup: "Comprueba que guardaste el archivo fuera de la app.",
     message:
-      "Se borrarán tus gastos, recibos, facturas, clientes, categorías y tu perfil de empresa, y las facturas volverán a numerarse desde 1. No se puede deshacer. Tu plan se mantiene.",
+      "Se borrarán tus gastos, recibos, facturas, clientes, categorías y los datos de tu negocio, y las facturas volverán a numerarse desde 1. No se puede deshacer. Tu plan se mantiene.",
   },
   keepOpen: "Mantén Plumslip abierta hasta que termine.",
 };

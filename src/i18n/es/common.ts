@@ -77,6 +77,8 @@ export const common: typeof english = {
   document: {
     title: "Documento",
     open: "Abrir el documento a pantalla completa",
+    zoomIn: "Ampliar",
+    zoomOut: "Reducir",
     unavailable: "Falta el archivo o no se puede mostrar.",
   },
   discardChanges: {

@@ -1,7 +1,6 @@
 import type { dashboard as english } from "@/src/i18n/en/dashboard";
 
 export const dashboard: typeof english = {
-  settings: "Ajustes",
   month: {
     previous: "Mes anterior",
     next: "Mes siguiente",
@@ -20,7 +19,6 @@ export const dashboard: typeof english = {
   },
   actions: {
     scan: "Escanear",
-    newInvoice: "Nueva factura",
   },
   drafts: {
     title: {

@@ -46,8 +46,8 @@ export const expenses: typeof english = {
       one: "%{count} seleccionado",
       other: "%{count} seleccionados",
     },
-    selectAll: "Marcar todos",
-    deselectAll: "Desmarcar todos",
+    selectAll: "Todos",
+    deselectAll: "Ninguno",
   },
   changeCategory: {
     title: "Cambiar categoría",

@@ -18,10 +18,6 @@ export const exporting: typeof english = {
     one: "%{count} recibo",
     other: "%{count} recibos",
   },
-  invoiceCount: {
-    one: "%{count} factura",
-    other: "%{count} facturas",
-  },
   exportsLeft: "Exportaciones gratis restantes este mes: %{remaining} de %{limit}",
   draftsLeftOut: {
     one: "%{count} borrador queda fuera",
@@ -43,7 +39,7 @@ export const exporting: typeof english = {
   },
   pack: {
     title: "Paquete para la gestoría",
-    help: "Un ZIP con el libro, los recibos y las facturas",
+    help: "Un ZIP con el Excel, los recibos y las facturas",
     progress: "Empaquetando tus documentos",
     missingTitle: {
       one: "Falta el archivo de %{count} recibo",
@@ -75,7 +71,7 @@ export const exporting: typeof english = {
     receipt: "Recibo",
     number: "Número",
     client: "Cliente",
-    clientTaxId: "NIF del cliente",
+    clientTaxId: "ID fiscal del cliente",
     issueDate: "Fecha de emisión",
     dueDate: "Vencimiento",
     paidDate: "Fecha de cobro",

@@ -23,7 +23,7 @@ export const scan: typeof english = {
     message: "Este mes. Pro no tiene límite.",
   },
   camera: {
-    hint: "Encaja todo el recibo entre las esquinas",
+    hint: "Encuadra todo el recibo entre las esquinas",
     shutter: "Hacer foto",
     torchOn: "Encender la luz",
     torchOff: "Apagar la luz",
@@ -77,9 +77,9 @@ export const scan: typeof english = {
     unread: "%{count} sin leer",
   },
   flags: {
-    uncertain: "No es seguro. Mira el recibo.",
+    uncertain: "Lectura dudosa. Mira el recibo.",
     notFound: "No aparece en el recibo.",
-    assumedCurrency: "No aparece; se usa la habitual.",
+    assumedCurrency: "No aparece; se usa la predeterminada.",
     futureDate: "Esta fecha es futura.",
   },
   review: {

@@ -18,9 +18,7 @@ export const settings: typeof english = {
   language: "Idioma",
   defaultCurrency: "Moneda predeterminada",
   business: "Negocio",
-  profile: "Datos del negocio",
   profileHelp: "Tus datos en las facturas",
-  clients: "Clientes",
   clientCount: {
     one: "%{count} cliente",
     other: "%{count} clientes",

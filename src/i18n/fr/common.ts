@@ -77,6 +77,8 @@ export const common: typeof english = {
   document: {
     title: "Document",
     open: "Ouvrir le document en plein écran",
+    zoomIn: "Agrandir",
+    zoomOut: "Réduire",
     unavailable: "Ce fichier est absent ou ne peut pas être affiché.",
   },
   discardChanges: {

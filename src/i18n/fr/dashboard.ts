@@ -1,7 +1,6 @@
 import type { dashboard as english } from "@/src/i18n/en/dashboard";
 
 export const dashboard: typeof english = {
-  settings: "Réglages",
   month: {
     previous: "Mois précédent",
     next: "Mois suivant",
@@ -20,7 +19,6 @@ export const dashboard: typeof english = {
   },
   actions: {
     scan: "Scanner",
-    newInvoice: "Nouvelle facture",
   },
   drafts: {
     title: {
@@ -34,7 +32,7 @@ export const dashboard: typeof english = {
   },
   categories: {
     title: "Par catégorie",
-    taxIncluded: "Dont taxes",
+    taxIncluded: "Dont TVA",
   },
   trend: "Évolution sur six mois",
   recentlySaved: "Derniers ajouts",

@@ -46,8 +46,8 @@ export const expenses: typeof english = {
       one: "%{count} sélectionnée",
       other: "%{count} sélectionnées",
     },
-    selectAll: "Tout cocher",
-    deselectAll: "Tout décocher",
+    selectAll: "Toutes",
+    deselectAll: "Aucune",
   },
   changeCategory: {
     title: "Changer de catégorie",

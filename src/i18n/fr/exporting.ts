@@ -18,10 +18,6 @@ export const exporting: typeof english = {
     one: "%{count} justificatif",
     other: "%{count} justificatifs",
   },
-  invoiceCount: {
-    one: "%{count} facture",
-    other: "%{count} factures",
-  },
   exportsLeft: "Exports gratuits restants ce mois-ci : %{remaining} sur %{limit}",
   draftsLeftOut: {
     one: "%{count} brouillon n’est pas inclus",
@@ -78,7 +74,7 @@ export const exporting: typeof english = {
     issueDate: "Date d’émission",
     dueDate: "Échéance",
     paidDate: "Payée le",
-    taxRate: "Taux de taxe (%)",
+    taxRate: "Taux de TVA (%)",
     file: "Fichier",
   },
 };

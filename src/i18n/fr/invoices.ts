@@ -7,7 +7,7 @@ export const invoices: typeof english = {
     other: "%{count} factures",
   },
   status: {
-    unpaid: "À payer",
+    unpaid: "Non payée",
     overdue: "En retard",
     paid: "Payée",
   },
@@ -15,7 +15,7 @@ export const invoices: typeof english = {
     filterLabel: "Filtrer par statut",
     filters: {
       all: "Toutes",
-      unpaid: "À payer",
+      unpaid: "Non payées",
       overdue: "En retard",
       paid: "Payées",
     },
@@ -67,7 +67,6 @@ export const invoices: typeof english = {
     proFormaHelp: "Le PDF s’intitule « Facture pro forma »",
     useProfile: "Utiliser mes coordonnées actuelles",
     useProfileHelp: "Elles ont changé depuis l’enregistrement de cette facture.",
-    saved: "Facture enregistrée",
   },
   missingSeller: {
     title: "Ajoutez vos coordonnées",
@@ -88,7 +87,7 @@ export const invoices: typeof english = {
     share: "Partager le PDF",
     markPaid: "Marquer comme payée",
     markUnpaid: "Marquer comme non payée",
-    remind: "Envoyer un rappel",
+    remind: "Envoyer une relance",
     remindHelp: "Un mot courtois dans la langue du client",
     duplicate: "Dupliquer",
     duplicateHelp: "Mêmes lignes, nouveaux numéro et dates",

@@ -18,9 +18,7 @@ export const settings: typeof english = {
   language: "Langue",
   defaultCurrency: "Devise par défaut",
   business: "Entreprise",
-  profile: "Profil d’entreprise",
   profileHelp: "Vos coordonnées sur les factures",
-  clients: "Clients",
   clientCount: {
     one: "%{count} client",
     other: "%{count} clients",

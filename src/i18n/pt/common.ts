@@ -19,8 +19,8 @@ export const common: typeof english = {
   saveFailed: "Não foi possível salvar. Verifique o espaço livre e tente novamente.",
   fixErrors: "Ainda não foi salvo. Verifique os campos em vermelho.",
   chooseDate: "Escolher",
-  clearSearch: "Limpar pesquisa",
-  searchCurrencies: "Pesquisar moedas",
+  clearSearch: "Limpar busca",
+  searchCurrencies: "Buscar moedas",
   noCurrencyFound: "Nenhuma moeda encontrada. Tente o código de três letras.",
   tabs: {
     Dashboard: "Painel",
@@ -33,7 +33,7 @@ export const common: typeof english = {
     Transport: "Transporte",
     Office: "Escritório",
     Software: "Software",
-    Utilities: "Contas de consumo",
+    Utilities: "Contas fixas",
     Equipment: "Equipamentos",
     Other: "Outros",
   },
@@ -77,6 +77,8 @@ export const common: typeof english = {
   document: {
     title: "Documento",
     open: "Abrir o documento em tela cheia",
+    zoomIn: "Ampliar",
+    zoomOut: "Reduzir",
     unavailable: "O arquivo não foi encontrado ou não pode ser exibido.",
   },
   discardChanges: {
@@ -93,11 +95,11 @@ export const common: typeof english = {
   recovery: {
     title: "Não foi possível abrir seus registros",
     unreadable:
-      "Não foi possível ler uma parte. Nada foi alterado. Tente de novo ou reinicie o telefone antes.",
+      "Não foi possível ler uma parte. Nada foi alterado. Tente de novo ou reinicie o celular antes.",
     newerVersion:
       "Foram salvos por uma versão mais recente do Plumslip. Nada foi alterado. Atualize o app para abri-los.",
     missing:
-      "O armazenamento aparece vazio, embora o Plumslip já tenha sido usado. Os arquivos dos recibos estão intactos. Reinicie o telefone e tente de novo.",
+      "O armazenamento aparece vazio, embora o Plumslip já tenha sido usado. Os arquivos dos recibos estão intactos. Reinicie o celular e tente de novo.",
     retryFailed: "Ainda não foi possível abri-los.",
     startEmpty: "Começar do zero",
     startEmptyTitle: "Começar sem seus registros?",

@@ -1,7 +1,6 @@
 import type { dashboard as english } from "@/src/i18n/en/dashboard";
 
 export const dashboard: typeof english = {
-  settings: "Configurações",
   month: {
     previous: "Mês anterior",
     next: "Próximo mês",
@@ -20,7 +19,6 @@ export const dashboard: typeof english = {
   },
   actions: {
     scan: "Escanear",
-    newInvoice: "Nova fatura",
   },
   drafts: {
     title: {

@@ -46,8 +46,8 @@ export const expenses: typeof english = {
       one: "%{count} selecionada",
       other: "%{count} selecionadas",
     },
-    selectAll: "Marcar todas",
-    deselectAll: "Desmarcar todas",
+    selectAll: "Todas",
+    deselectAll: "Nenhuma",
   },
   changeCategory: {
     title: "Alterar categoria",

@@ -18,10 +18,6 @@ export const exporting: typeof english = {
     one: "%{count} recibo",
     other: "%{count} recibos",
   },
-  invoiceCount: {
-    one: "%{count} fatura",
-    other: "%{count} faturas",
-  },
   exportsLeft: "Exportações grátis restantes no mês: %{remaining} de %{limit}",
   draftsLeftOut: {
     one: "%{count} rascunho fica de fora",

@@ -67,7 +67,6 @@ export const invoices: typeof english = {
     proFormaHelp: "O PDF leva o título “Fatura pró-forma”",
     useProfile: "Usar meus dados atuais",
     useProfileHelp: "Eles mudaram desde que esta fatura foi salva.",
-    saved: "Fatura salva",
   },
   missingSeller: {
     title: "Adicione os dados do seu negócio",

@@ -65,8 +65,8 @@ export const scan: typeof english = {
     tooManyPages: "Ele tem mais de %{pages} páginas.",
     tooManyPixels: "A resolução é alta demais.",
     nothingReadable: "Nenhum recibo foi identificado.",
-    conversionFailed: "A imagem está danificada ou em um formato que este telefone não abre.",
-    fileMissing: "O arquivo não está mais neste telefone.",
+    conversionFailed: "A imagem está danificada ou em um formato que este celular não abre.",
+    fileMissing: "O arquivo não está mais neste celular.",
     badRequest: "O serviço de leitura não aceitou o envio.",
   },
   batch: {
@@ -90,7 +90,7 @@ export const scan: typeof english = {
       one: "%{count} campo para conferir",
       other: "%{count} campos para conferir",
     },
-    duplicate: "Possível duplicata",
+    duplicate: "Possível duplicidade",
     duplicateMessage: "Você já salvou %{amount} em %{date}. Salve para manter as duas.",
     viewDuplicate: "Ver essa despesa",
     sumMismatch:

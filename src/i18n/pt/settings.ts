@@ -18,9 +18,7 @@ export const settings: typeof english = {
   language: "Idioma",
   defaultCurrency: "Moeda padrão",
   business: "Negócio",
-  profile: "Dados do negócio",
   profileHelp: "Seus dados nas faturas",
-  clients: "Clientes",
   clientCount: {
     one: "%{count} cliente",
     other: "%{count} clientes",

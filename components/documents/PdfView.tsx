@@ -1,12 +1,17 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { type ComponentRef, useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { Spinner } from "@/components/base/Spinner";
-import type { PdfViewerMessage, PdfViewerMode } from "@/src/domain/pdfViewerProtocol";
+import type {
+  PdfViewerMessage,
+  PdfViewerMode,
+  PdfZoomCommand,
+} from "@/src/domain/pdfViewerProtocol";
 import { usePdfViewerHtml } from "@/src/hooks/useMedia";
 import { useServices } from "@/src/hooks/useSession";
 import { useText } from "@/src/hooks/useText";
 
 import { DocumentPlaceholder } from "./DocumentPlaceholder";
+import { MAX_ZOOM, ZoomButtons } from "./ZoomButtons";
 
 const FAILED_MESSAGE: PdfViewerMessage = { type: "failed" };
 
@@ -23,6 +28,8 @@ export function PdfView({ fileUri, mode, onFinish }: PdfViewProps) {
   const html = usePdfViewerHtml(fileUri, mode);
   const [viewerMessage, setViewerMessage] = useState<PdfViewerMessage>();
   const [restartCount, setRestartCount] = useState(0);
+  const [scale, setScale] = useState(1);
+  const viewRef = useRef<ComponentRef<typeof HtmlView>>(null);
   const message = html === null ? FAILED_MESSAGE : viewerMessage;
 
   const notifyFinish = useEffectEvent((finalMessage: PdfViewerMessage) => onFinish?.(finalMessage));
@@ -33,6 +40,12 @@ export function PdfView({ fileUri, mode, onFinish }: PdfViewProps) {
   function restartViewer() {
     setViewerMessage(undefined);
     setRestartCount(restartCount + 1);
+    setScale(1);
+  }
+
+  function zoomPages(nextScale: number) {
+    viewRef.current?.postMessage(JSON.stringify({ scale: nextScale } satisfies PdfZoomCommand));
+    setScale(nextScale);
   }
 
   if (message?.type === "failed") return <DocumentPlaceholder />;
@@ -41,6 +54,7 @@ export function PdfView({ fileUri, mode, onFinish }: PdfViewProps) {
       {html && (
         <HtmlView
           key={restartCount}
+          ref={viewRef}
           html={html}
           label={t("common.document.title")}
           onMessage={(json) => setViewerMessage(JSON.parse(json) as PdfViewerMessage)}
@@ -49,6 +63,9 @@ export function PdfView({ fileUri, mode, onFinish }: PdfViewProps) {
         />
       )}
       {!message && <Spinner isOverlay />}
+      {message && mode === "document" && (
+        <ZoomButtons scale={scale} maxScale={MAX_ZOOM} onChange={zoomPages} />
+      )}
     </>
   );
 }

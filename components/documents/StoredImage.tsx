@@ -6,7 +6,7 @@ import { useMediaUri } from "@/src/hooks/useMedia";
 
 interface StoredImageProps extends Pick<
   ImageProps,
-  "contentFit" | "contentPosition" | "allowDownscaling"
+  "contentFit" | "contentPosition" | "allowDownscaling" | "onLoad"
 > {
   fileUri: string | null;
   /** Shown when `fileUri` is null, missing or not decodable. */

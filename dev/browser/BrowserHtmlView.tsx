@@ -1,10 +1,14 @@
+import { useEffect, useImperativeHandle, useRef } from "react";
+
 import type { HtmlViewProps } from "@/src/services/interfaces/htmlView";
-import { useEffect, useRef } from "react";
 
 const BRIDGE_SCRIPT = `<script>window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, "*") };</script>`;
 
-export function BrowserHtmlView({ html, label, onMessage }: HtmlViewProps) {
+export function BrowserHtmlView({ ref, html, label, onMessage }: HtmlViewProps) {
   const frameRef = useRef<HTMLIFrameElement>(null);
+  useImperativeHandle(ref, () => ({
+    postMessage: (message) => frameRef.current?.contentWindow?.postMessage(message, "*"),
+  }));
 
   useEffect(() => {
     function handleMessage({ source, data }: MessageEvent<string>) {

@@ -7,3 +7,8 @@ export const PDF_ELEMENT_ID = "pdf";
 /** The viewer page posts exactly one of these, as JSON. */
 export type PdfViewerMessage =
   { type: "rendered" } | { type: "thumbnail"; jpegBase64: string } | { type: "failed" };
+
+/** What the app posts to the viewer page, as JSON. At a `scale` of 1 the pages fit its width. */
+export interface PdfZoomCommand {
+  scale: number;
+}

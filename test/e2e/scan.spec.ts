@@ -1,3 +1,6 @@
+import { randomUUID } from "node:crypto";
+import { extname } from "node:path";
+
 import sharp from "sharp";
 
 import { EXTRACTION_URL } from "@/dev/addresses";
@@ -9,6 +12,14 @@ import { CAFE_RECEIPT, createReceiptPdf, createReceiptPhoto } from "./support/re
 async function pickPhotos(app, photos, options) {
   await app.open("/capture", options);
   await app.pickFiles(app.getButton(/^Photos/), photos);
+}
+
+async function openViewer(app, { name, buffer }) {
+  const fileUri = `media/${randomUUID()}${extname(name)}`;
+  await app.open(`/document/${encodeURIComponent(fileUri)}`, {
+    state: { expenses: [buildExpense({ fileUri })] },
+    files: { [fileUri]: buffer },
+  });
 }
 
 test("a corrected scan is there with its photo after a restart", async ({ app, page }) => {
@@ -58,6 +69,24 @@ test("a PDF is read, previewed and given a thumbnail", async ({ app, context, pa
   await expect
     .poll(async () => [...(await app.readState()).expenses.values()][0].thumbUri)
     .toEqual(expect.stringMatching(/\.jpg$/));
+});
+
+test("Zoom in doubles the width of a PDF page", async ({ app, context, page }) => {
+  await openViewer(app, await createReceiptPdf(context));
+
+  await app.getButton("Zoom in").click();
+
+  await expect(page.frameLocator("iframe").first().locator("html")).toHaveCSS("width", "780px");
+});
+
+test("Zoom in doubles the width of a photo", async ({ app, page }) => {
+  await openViewer(app, await createReceiptPhoto());
+
+  await app.getButton("Zoom in").click();
+
+  await expect
+    .poll(() => page.getByRole("img", { name: "Document" }).boundingBox())
+    .toMatchObject({ width: 780 });
 });
 
 test("a refused PDF names the reason and can be entered by hand with its file", async ({ app }) => {

@@ -5,7 +5,11 @@ import "core-js/actual/iterator";
 import { getDocumentProxy, registerImageDecoders } from "unpdf";
 
 import { planThumbnail } from "@/src/domain/imageGeometry";
-import { PDF_ELEMENT_ID, type PdfViewerMessage } from "@/src/domain/pdfViewerProtocol";
+import {
+  PDF_ELEMENT_ID,
+  type PdfViewerMessage,
+  type PdfZoomCommand,
+} from "@/src/domain/pdfViewerProtocol";
 
 declare const ReactNativeWebView: { postMessage(message: string): void };
 
@@ -15,6 +19,8 @@ type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 const PAGE_PIXEL_COUNT = 3_500_000;
 const PREVIEW_PIXEL_COUNT = 1_200_000;
 const MAX_RENDERED_PAGES = 40;
+/** At its default level, pdf.js logs a warning for each font that it substitutes. */
+const VERBOSITY_ERRORS_ONLY = 0;
 
 async function renderPage(pdf: PdfDocument, pageNumber: number, pixelCount: number) {
   const page = await pdf.getPage(pageNumber);
@@ -53,7 +59,7 @@ async function renderDocument(): Promise<PdfViewerMessage> {
     character.charCodeAt(0),
   );
   registerImageDecoders();
-  const pdf = await getDocumentProxy(bytes);
+  const pdf = await getDocumentProxy(bytes, { verbosity: VERBOSITY_ERRORS_ONLY });
 
   if (mode === "document") {
     const pageCount = Math.min(pdf.numPages, MAX_RENDERED_PAGES);
@@ -68,6 +74,22 @@ async function renderDocument(): Promise<PdfViewerMessage> {
   appendPageImage(firstPage);
   return { type: "rendered" };
 }
+
+/** Keeps the top left corner of the visible area in view. */
+function zoomPages({ scale }: PdfZoomCommand): void {
+  const root = document.documentElement;
+  const { offsetWidth: previousWidth, scrollLeft, scrollTop } = root;
+  root.style.width = `${100 * scale}%`;
+  const ratio = root.offsetWidth / previousWidth;
+  scrollTo(scrollLeft * ratio, scrollTop * ratio);
+}
+
+// Android dispatches the event on `document` and iOS on `window`. The capture phase receives both.
+window.addEventListener(
+  "message",
+  ({ data }: MessageEvent<string>) => zoomPages(JSON.parse(data) as PdfZoomCommand),
+  { capture: true },
+);
 
 void renderDocument()
   .catch((): PdfViewerMessage => ({ type: "failed" }))

@@ -14,7 +14,7 @@ export function createPdfViewerHtml(pdfBase64: string, mode: PdfViewerMode): str
   return `<!doctype html>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
-<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=6">
+<meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=6">
 <style>${mode === "document" ? SCROLLING_CSS : FITTED_CSS}</style>
 <body>
 <script id="${PDF_ELEMENT_ID}" type="text/plain" data-mode="${mode}">${pdfBase64}</script>

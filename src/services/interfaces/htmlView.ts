@@ -1,6 +1,12 @@
-import type { ComponentType } from "react";
+import type { FunctionComponent, Ref } from "react";
+
+export interface HtmlViewHandle {
+  /** Dispatches a "message" event with `message` as its data in the page. */
+  postMessage: (message: string) => void;
+}
 
 export interface HtmlViewProps {
+  ref?: Ref<HtmlViewHandle>;
   html: string;
   label: string;
   /** Receives what the page passes to `window.ReactNativeWebView.postMessage`. */
@@ -10,4 +16,4 @@ export interface HtmlViewProps {
 }
 
 /** Fills its parent with a self-contained page that cannot navigate. */
-export type HtmlView = ComponentType<HtmlViewProps>;
+export type HtmlView = FunctionComponent<HtmlViewProps>;

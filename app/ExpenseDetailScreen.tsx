@@ -18,7 +18,7 @@ import { ScanActions } from "@/components/scan/ScanActions";
 import { ScanStatusNotice } from "@/components/scan/ScanStatusNotice";
 import { isReadyForReview } from "@/src/domain/expenses/drafts";
 import type { DraftExpense } from "@/src/domain/expenses/expense";
-import { useLastDefined } from "@/src/hooks/useLastDefined";
+import { useDetailRecord } from "@/src/hooks/useDetailRecord";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 
@@ -26,7 +26,7 @@ export function ExpenseDetailScreen({ route }: StaticScreenProps<{ expenseId: st
   const { t } = useText();
   const navigation = useNavigation();
   const { expenseId } = route.params;
-  const expense = useLastDefined(useStore((state) => state.expenses.get(expenseId)));
+  const expense = useDetailRecord(useStore((state) => state.expenses.get(expenseId)));
   const [isDeleting, setIsDeleting] = useState(false);
   if (!expense) return <NotFound />;
 
@@ -85,7 +85,7 @@ export function ExpenseDetailScreen({ route }: StaticScreenProps<{ expenseId: st
       {isDeleting && (
         <DeleteExpenseSheet
           expense={expense}
-          onDeleted={navigation.goBack}
+
           onClose={() => setIsDeleting(false)}
         />
       )}

@@ -11,7 +11,7 @@ import { MissingSellerNotice } from "@/components/invoices/MissingSellerNotice";
 import { PaidDateField } from "@/components/invoices/PaidDateField";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
-import { useLastDefined } from "@/src/hooks/useLastDefined";
+import { useDetailRecord } from "@/src/hooks/useDetailRecord";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 
@@ -19,7 +19,7 @@ export function InvoiceDetailScreen({ route }: StaticScreenProps<{ invoiceId: st
   const { t } = useText();
   const navigation = useNavigation();
   const { invoiceId } = route.params;
-  const invoice = useLastDefined(useStore((state) => state.invoices.get(invoiceId)));
+  const invoice = useDetailRecord(useStore((state) => state.invoices.get(invoiceId)));
   if (!invoice) return <NotFound />;
 
   const openEditor = () => navigation.navigate("InvoiceEditor", { invoiceId });
@@ -42,7 +42,7 @@ export function InvoiceDetailScreen({ route }: StaticScreenProps<{ invoiceId: st
       <InvoicePreview invoice={invoice} />
       <PaidDateField invoice={invoice} />
       <InvoiceMenu invoice={invoice} />
-      <DeleteInvoiceButton invoice={invoice} onDeleted={navigation.goBack} />
+      <DeleteInvoiceButton invoice={invoice} />
     </ScrollScreen>
   );
 }

@@ -6,7 +6,7 @@ import { useText } from "@/src/hooks/useText";
 
 interface DeleteExpenseSheetProps {
   expense: Expense;
-  onDeleted: () => void;
+  onDeleted?: () => void;
   onClose: () => void;
 }
 
@@ -18,7 +18,7 @@ export function DeleteExpenseSheet({ expense, onDeleted, onClose }: DeleteExpens
     await deleteExpenses([expense.id]);
     showToast("success", t("scan.detail.deleted"));
     onClose();
-    onDeleted();
+    onDeleted?.();
   }
 
   const message =

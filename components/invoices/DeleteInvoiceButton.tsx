@@ -7,13 +7,7 @@ import { showToast } from "@/src/hooks/showToast";
 import { useInvoiceActions } from "@/src/hooks/useInvoiceActions";
 import { useText } from "@/src/hooks/useText";
 
-export function DeleteInvoiceButton({
-  invoice,
-  onDeleted,
-}: {
-  invoice: Invoice;
-  onDeleted: () => void;
-}) {
+export function DeleteInvoiceButton({ invoice }: { invoice: Invoice }) {
   const { t, formatMoney } = useText();
   const { deleteInvoice } = useInvoiceActions();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -22,7 +16,6 @@ export function DeleteInvoiceButton({
     await deleteInvoice(invoice.id);
     showToast("success", t("invoices.detail.deleted"));
     setIsConfirming(false);
-    onDeleted();
   }
 
   return (

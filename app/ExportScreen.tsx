@@ -8,6 +8,7 @@ import { ExportsLeft } from "@/components/exporting/ExportsLeft";
 import { ExportSummary } from "@/components/exporting/ExportSummary";
 import { MonthChecklist } from "@/components/exporting/MonthChecklist";
 import { SelectedExpenses } from "@/components/exporting/SelectedExpenses";
+import { Deferred } from "@/components/layout/Deferred";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { ListCard } from "@/components/list/ListCard";
@@ -79,15 +80,17 @@ export function ExportScreen({ route: { params } }: ExportScreenProps) {
           onChange={setIsPack}
         />
       </ListCard>
-      {mode === "months" ? (
-        <MonthChecklist
-          selectedMonths={selectedMonths}
-          includesInvoices={isPack}
-          onChange={setSelectedMonths}
-        />
-      ) : (
-        <SelectedExpenses expenses={records.expenses} />
-      )}
+      <Deferred>
+        {mode === "months" ? (
+          <MonthChecklist
+            selectedMonths={selectedMonths}
+            includesInvoices={isPack}
+            onChange={setSelectedMonths}
+          />
+        ) : (
+          <SelectedExpenses expenses={records.expenses} />
+        )}
+      </Deferred>
     </ScrollScreen>
   );
 }

@@ -11,6 +11,7 @@ import { ScanPrompt } from "@/components/expenseList/ScanPrompt";
 import { SearchBar } from "@/components/expenseList/SearchBar";
 import { SelectionFooter } from "@/components/expenseList/SelectionFooter";
 import { SelectionHeader } from "@/components/expenseList/SelectionHeader";
+import { Deferred } from "@/components/layout/Deferred";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { EMPTY_FILTER, type FilterParams } from "@/src/domain/expenses/expenseFilter";
@@ -46,29 +47,31 @@ export function ExpensesScreen({ route }: StaticScreenProps<FilterParams | undef
     <Screen>
       {header}
       <SearchBar filter={filter} matchCount={matches.length} onChange={setFilter} />
-      <ExpenseList
-        items={items}
-        filter={listFilter}
-        header={
-          <>
-            <ActiveFilters filter={listFilter} onChange={setFilter} />
-            <ResultsBar matchCount={matches.length} totals={totals} />
-          </>
-        }
-        emptyState={
-          <EmptyState
-            icon="search-outline"
-            title={t("expenses.noMatch.title")}
-            message={t("expenses.noMatch.message")}
-          >
-            <Button
-              variant="secondary"
-              label={t("expenses.noMatch.clear")}
-              onPress={() => setFilter(EMPTY_FILTER)}
-            />
-          </EmptyState>
-        }
-      />
+      <Deferred>
+        <ExpenseList
+          items={items}
+          filter={listFilter}
+          header={
+            <>
+              <ActiveFilters filter={listFilter} onChange={setFilter} />
+              <ResultsBar matchCount={matches.length} totals={totals} />
+            </>
+          }
+          emptyState={
+            <EmptyState
+              icon="search-outline"
+              title={t("expenses.noMatch.title")}
+              message={t("expenses.noMatch.message")}
+            >
+              <Button
+                variant="secondary"
+                label={t("expenses.noMatch.clear")}
+                onPress={() => setFilter(EMPTY_FILTER)}
+              />
+            </EmptyState>
+          }
+        />
+      </Deferred>
       {isSelecting && <SelectionFooter />}
     </Screen>
   );

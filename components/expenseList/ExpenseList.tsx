@@ -1,6 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
-import { type ReactElement, useDeferredValue, useEffect, useRef } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useBottomPadding } from "@/components/layout/useBottomPadding";
@@ -35,10 +35,6 @@ export function ExpenseList({ items, filter, header, emptyState }: ExpenseListPr
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
-
-  // The tab opens at once with its header; the rows follow in a later render.
-  const isFirstRender = useDeferredValue(false, true);
-  if (isFirstRender) return null;
 
   function renderContent({ item, index }: ListRenderItemInfo<ExpenseListItem>) {
     if (isSection(item)) return <ExpenseSectionHeader section={item} />;

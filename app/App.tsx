@@ -7,6 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ICON_FONT_ASSETS } from "@/components/base/Icon";
+import { DoubleTapGuard } from "@/components/layout/DoubleTapGuard";
 import { Toasts } from "@/components/layout/Toasts";
 import { useLaunch } from "@/src/hooks/useLaunch";
 import { type Session, SessionContext } from "@/src/hooks/useSession";
@@ -35,22 +36,24 @@ export function App({ services }: Pick<Session, "services">) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <StatusBar style="auto" />
-          {launch.status === "ready" ? (
-            <SessionContext value={launch.session}>
-              <AppShell />
-            </SessionContext>
-          ) : (
-            <LocalizerContext
-              value={createLocalizer(services.deviceLanguage, services.regionalFormat)}
-            >
-              <RecoveryScreen
-                failure={launch.failure}
-                onRetry={retryLaunch}
-                onStartEmpty={startEmpty}
-              />
-              <Toasts />
-            </LocalizerContext>
-          )}
+          <DoubleTapGuard>
+            {launch.status === "ready" ? (
+              <SessionContext value={launch.session}>
+                <AppShell />
+              </SessionContext>
+            ) : (
+              <LocalizerContext
+                value={createLocalizer(services.deviceLanguage, services.regionalFormat)}
+              >
+                <RecoveryScreen
+                  failure={launch.failure}
+                  onRetry={retryLaunch}
+                  onStartEmpty={startEmpty}
+                />
+                <Toasts />
+              </LocalizerContext>
+            )}
+          </DoubleTapGuard>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

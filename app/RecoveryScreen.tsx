@@ -20,8 +20,9 @@ export function RecoveryScreen({ failure, onRetry, onStartEmpty }: RecoveryScree
   const startEmptyTask = useAsyncTask(onStartEmpty);
   const [isConfirming, setIsConfirming] = useState(false);
 
+  // The key makes each step a screen of its own, which `DoubleTapGuard` then protects.
   return (
-    <ScrollScreen header={null}>
+    <ScrollScreen key={String(isConfirming)} header={null}>
       {isConfirming ? (
         <EmptyState
           icon="warning-outline"

@@ -13,25 +13,16 @@ import {
 import type { Expense } from "@/src/domain/expenses/expense";
 import { applyVendorHistory } from "@/src/domain/expenses/history";
 import { useToday } from "@/src/hooks/useClock";
-import { useCooldown } from "@/src/hooks/useCooldown";
 import { useLastDefined } from "@/src/hooks/useLastDefined";
 import { useServices } from "@/src/hooks/useSession";
 import { useStore } from "@/src/hooks/useStore";
-
-/** Keeps the second tap of a double tap from saving the next receipt unseen. */
-const NEXT_DRAFT_COOLDOWN_MS = 350;
 
 /** Without `expenseId`, it enters a new expense by hand. */
 export function ReviewScreen({ route }: StaticScreenProps<{ expenseId: string } | undefined>) {
   const navigation = useNavigation();
   const expenses = useStore((state) => state.expenses);
   const newExpense = useNewExpense();
-  const cooldown = useCooldown(NEXT_DRAFT_COOLDOWN_MS);
-
-  function openDraft(draftId: string) {
-    cooldown.start();
-    navigation.navigate("Review", { expenseId: draftId });
-  }
+  const openDraft = ({ id }: Expense) => navigation.navigate("Review", { expenseId: id });
 
   const expenseId = route.params?.expenseId;
   const isNew = expenseId === undefined;
@@ -39,20 +30,23 @@ export function ReviewScreen({ route }: StaticScreenProps<{ expenseId: string } 
   if (!expense) return <NotFound />;
 
   const batch = isNew || expense.status === "saved" ? [] : listDrafts(expenses);
-  const nextDraft = findNextDraftToReview(batch.filter(({ id }) => id !== expense.id));
-  const onNext = nextDraft && (() => openDraft(nextDraft.id));
+  const otherDrafts = batch.filter(({ id }) => id !== expense.id);
+  const nextDraft = findNextDraftToReview(otherDrafts);
 
   if (expense.status === "draft" && !isReadyForReview(expense)) {
+    const onNext = nextDraft && (() => openDraft(nextDraft));
     return <PendingScan key={expense.id} draft={expense} batch={batch} onNext={onNext} />;
   }
+
+  // A batch ends on a draft that was not read, which says why and offers Retry.
+  const draftAfterSave = nextDraft ?? otherDrafts[0];
   return (
     <ReviewForm
       key={expense.id}
       initialExpense={expense.status === "draft" ? applyVendorHistory(expense, expenses) : expense}
       isNew={isNew}
       batch={batch}
-      isSaveBlocked={cooldown.isActive}
-      onNext={onNext}
+      onNext={draftAfterSave && (() => openDraft(draftAfterSave))}
       onSaved={() =>
         navigation.dispatch(StackActions.popTo("ExpenseDetail", { expenseId: expense.id }))
       }

@@ -8,7 +8,6 @@ import { useText } from "@/src/hooks/useText";
 
 import { BackupOfferSheet } from "./BackupOfferSheet";
 
-/** A reset takes two sheets, so that a double tap on this row cannot erase anything. */
 export function ResetDataRow() {
   const { t } = useText();
   const { resetData } = useBackupActions();

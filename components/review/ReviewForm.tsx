@@ -31,21 +31,13 @@ interface ReviewFormProps {
   /** True for a manual entry, which is not stored until it is saved. */
   isNew: boolean;
   batch: DraftExpense[];
-  isSaveBlocked: boolean;
   onSaved: () => void;
   /** Opens the next draft, if there is one. */
   onNext?: () => void;
 }
 
 /** The one form for reviewing a scan, entering an expense by hand and editing a saved one. */
-export function ReviewForm({
-  initialExpense,
-  isNew,
-  batch,
-  isSaveBlocked,
-  onSaved,
-  onNext,
-}: ReviewFormProps) {
+export function ReviewForm({ initialExpense, isNew, batch, onSaved, onNext }: ReviewFormProps) {
   const { t } = useText();
   const { saveDraft, saveExpense } = useExpenseActions();
   const [original] = useState(initialExpense);
@@ -62,12 +54,16 @@ export function ReviewForm({
   const saveTask = useAsyncTask((onSuccess: () => void) => {
     async function saveFields(fields: ExpenseFields) {
       await saveExpense(original, fields);
-      showToast("success", t("scan.review.saved"));
       guard.allowLeave();
       onSuccess();
     }
     return form.handleSubmit(saveFields, () => showToast("error", t("common.fixErrors")))();
   });
+
+  function confirmAndOpenNext() {
+    showToast("success", t("scan.review.saved"));
+    onNext?.();
+  }
 
   const title = original.status === "saved" ? "editTitle" : isNew ? "newTitle" : "title";
   const header = (
@@ -80,8 +76,8 @@ export function ReviewForm({
     <>
       <Button
         label={t(onNext ? "scan.review.saveAndNext" : "common.save")}
-        isBusy={saveTask.isRunning || isSaveBlocked}
-        onPress={() => saveTask.run(onNext ?? onSaved)}
+        isBusy={saveTask.isRunning}
+        onPress={() => saveTask.run(onNext ? confirmAndOpenNext : onSaved)}
       />
       {onNext && <TextButton label={t("common.save")} onPress={() => saveTask.run(onSaved)} />}
     </>

@@ -10,6 +10,7 @@ import { Chip } from "@/components/base/Chip";
 import { IconButton } from "@/components/base/IconButton";
 import { Text } from "@/components/base/Text";
 import { TextButton } from "@/components/base/TextButton";
+import { useDoubleTapGuard } from "@/components/layout/DoubleTapGuard";
 import type { DraftExpense } from "@/src/domain/expenses/expense";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useCooldown } from "@/src/hooks/useCooldown";
@@ -42,6 +43,7 @@ export function ReceiptCamera({ onPickPhotos, onUnavailable }: ReceiptCameraProp
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isBatchMode, setIsBatchMode] = useState(false);
   const [drafts, setDrafts] = useState<DraftExpense[]>([]);
+  useDoubleTapGuard();
 
   function handleCameraReady() {
     warmUp.start();

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/base/IconButton";
 import { Text } from "@/components/base/Text";
+import { useDoubleTapGuard } from "@/components/layout/DoubleTapGuard";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useHardwareBack } from "@/src/hooks/useHardwareBack";
 import { useText } from "@/src/hooks/useText";
@@ -37,6 +38,7 @@ interface SheetProps {
 /** A bottom sheet that is open for as long as it is mounted. */
 export function Sheet(props: SheetProps) {
   useSheetRegistration();
+  useDoubleTapGuard();
   useAnnouncement(props.title);
   useHardwareBack(true, props.onClose);
   useEffect(() => Keyboard.dismiss(), []);

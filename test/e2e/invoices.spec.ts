@@ -37,6 +37,26 @@ test("acceptance 6: the editor and the PDF show the same totals", async ({ app }
   expect(pdf.text).toContain("Subtotal USD 125.00 Tax (10%) USD 12.50 Total USD 137.50");
 });
 
+test("the second tap of a double tap on Save does not mark the invoice paid", async ({
+  app,
+  page,
+}) => {
+  await app.open("/invoice-editor");
+  await app.getField("Client name").fill("Northwind Studio");
+  await app.getField("Unit price").fill("125");
+  // Holds the double-tap interval open, however slow the machine is.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.getButton("Save").click();
+  await expect(app.getButton("Mark paid")).toBeVisible();
+
+  await page.mouse.down();
+  await page.mouse.up();
+
+  await page.clock.resume();
+  await expect(app.getButton("Open the document full screen")).toBeVisible();
+  await expect(app.getText("Unpaid")).toBeVisible();
+});
+
 test("acceptance 7: an invoice is overdue the day after its due date, until it is marked paid", async ({
   app,
   page,

@@ -86,6 +86,27 @@ test("a draft that is kept for later keeps what was typed", async ({ app }) => {
   ]);
 });
 
+test("discarding a draft also closes its detail screen", async ({ app }) => {
+  const draft = buildDraft();
+  await app.open(`/expenses/${draft.id}`, { state: { expenses: [draft] } });
+  await app.getButton("Review and save").click();
+
+  await app.getButton("Close").click();
+  await app.getButton("Discard").click();
+
+  await expect(app.getTab("Dashboard")).toBeVisible();
+});
+
+test("a batch ends on a draft that was over the free limit", async ({ app }) => {
+  const draft = buildDraft({ date: "2026-04-01", total: 100 });
+  const heldDraft = buildDraft({ scan: { state: "held" } });
+  await app.open(`/review?expenseId=${draft.id}`, { state: { expenses: [draft, heldDraft] } });
+
+  await app.getButton("Save and next").click();
+
+  await expect(app.getText(/free scans were used up/)).toBeVisible();
+});
+
 for (const timezoneId of ["America/Los_Angeles", "America/Sao_Paulo", "Pacific/Auckland"]) {
   test.describe(`in ${timezoneId}`, () => {
     test.use({ timezoneId });

@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   body: { flex: 1, gap: 2 },
-  action: { alignItems: "flex-start", marginBottom: -spacing.sm },
+  action: { alignItems: "flex-start", marginLeft: -spacing.xxs, marginBottom: -spacing.sm },
 });

@@ -6,7 +6,7 @@ import { spacing } from "@/src/theme/metrics";
 import { createThemedStyles } from "@/src/theme/theme";
 
 /** An amount that leaves the title less than this moves to a line of its own. */
-const MIN_TITLE_WIDTH = 64;
+const MIN_TITLE_WIDTH = 88;
 
 interface AmountRowProps {
   leading: ReactNode;

@@ -55,8 +55,8 @@ export function PendingScan({ draft, batch, onNext }: PendingScanProps) {
 
   return (
     <ScrollScreen header={header} footer={footer}>
-      {draft.fileUri && <DocumentPreview fileUri={draft.fileUri} height={300} />}
       <ScanStatusNotice scan={draft.scan} />
+      {draft.fileUri && <DocumentPreview fileUri={draft.fileUri} height={360} />}
       {isDeleting && (
         <DeleteExpenseSheet
           expense={draft}

@@ -2,9 +2,13 @@ import { Button } from "@/components/base/Button";
 import { isBeingScanned } from "@/src/domain/expenses/drafts";
 import type { DraftExpense } from "@/src/domain/expenses/expense";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
+import { useCooldown } from "@/src/hooks/useCooldown";
 import { useQuotaGate } from "@/src/hooks/useQuota";
 import { useScanActions } from "@/src/hooks/useScanActions";
 import { useText } from "@/src/hooks/useText";
+
+/** Offline, a retry fails within a frame, which would look like a tap without effect. */
+const MIN_RETRY_SPINNER_MS = 700;
 
 interface ScanActionsProps {
   draft: DraftExpense;
@@ -16,7 +20,11 @@ export function ScanActions({ draft, onManualEntry }: ScanActionsProps) {
   const { t } = useText();
   const { cancelScan, retryScan } = useScanActions();
   const runWithinQuota = useQuotaGate("scans");
-  const retryTask = useAsyncTask(() => retryScan(draft.id));
+  const cooldown = useCooldown(MIN_RETRY_SPINNER_MS);
+  const retryTask = useAsyncTask(() => {
+    cooldown.start();
+    return retryScan(draft.id);
+  });
   const manualEntryTask = useAsyncTask(() => cancelScan(draft.id).then(onManualEntry));
   const canRetry = draft.scan.state !== "rejected" && !isBeingScanned(draft);
 
@@ -26,6 +34,7 @@ export function ScanActions({ draft, onManualEntry }: ScanActionsProps) {
         <Button
           icon="refresh"
           label={t("common.retry")}
+          isBusy={cooldown.isActive}
           onPress={() => runWithinQuota(retryTask.run)}
         />
       )}

@@ -2,9 +2,12 @@ import { toast } from "sonner-native";
 
 import { announceToVoiceOver } from "./useAnnouncement";
 
-type ToastType = "success" | "info" | "warning" | "error";
+/** A toast covers the top of the screen, so one that needs no reading leaves soon. */
+const DURATION_MS_BY_TYPE = { success: 1800, info: 4000, warning: 8000, error: 4000 };
 
-export function showToast(type: ToastType, message: string, options?: { duration: number }): void {
-  toast[type](message, options);
+type ToastType = keyof typeof DURATION_MS_BY_TYPE;
+
+export function showToast(type: ToastType, message: string): void {
+  toast[type](message, { duration: DURATION_MS_BY_TYPE[type] });
   announceToVoiceOver(message);
 }

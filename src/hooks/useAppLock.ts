@@ -11,8 +11,6 @@ import { useSession } from "./useSession";
 import { useStore } from "./useStore";
 import { useText } from "./useText";
 
-const UNPROTECTED_NOTICE_MS = 8_000;
-
 export const AppLockContext = createContext<AppLock | null>(null);
 
 export function useAppLock(): AppLock {
@@ -33,8 +31,7 @@ export function useLockGate() {
   const unlockTask = useAsyncTask(async () => {
     const result = await appLock.unlock();
     setWasDenied(result === "denied");
-    if (result === "unprotected")
-      showToast("warning", t("settings.lock.none"), { duration: UNPROTECTED_NOTICE_MS });
+    if (result === "unprotected") showToast("warning", t("settings.lock.none"));
   });
   const promptToUnlock = useEffectEvent(unlockTask.run);
 

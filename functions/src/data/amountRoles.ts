@@ -60,6 +60,7 @@ export const AMOUNT_ROLE_RULES: AmountRoleRule[] = [
   { role: "tip", sequence: [["tip"]] },
   { role: "net", sequence: [["grandTotal"], ["net"]] },
   { role: "taxOrGross", sequence: [["grandTotal"], ["tax"]] },
+  { role: "fee", sequence: [["grandTotal"], ["fee"]] },
   { role: "grandTotal", sequence: [["grandTotal"]] },
   { role: "gross", sequence: [["gross"]] },
   { role: "net", sequence: [["net"]] },

@@ -71,6 +71,20 @@ test("finds a total below its label", () => {
   expect(interpretText("Insured up to 500.00\nAmount due\n$74.00").total).toBe(74);
 });
 
+test("finds a total below its caption among other columns", () => {
+  const text = "Billed to      Amount due\nAcme Corp      $120.00\nInsured up to  $500.00";
+  expect(interpretText(text).total).toBe(120);
+});
+
+test("reads a label apart from the text in another column", () => {
+  const text = "Beratung  140,00\nZahlbar mit Skonto          Gesamt  119,00";
+  expect(interpretText(text).total).toBe(119);
+});
+
+test("reads a grouped total without a fraction among prices with one", () => {
+  expect(interpretText("Design  12.50  120.00\nTotal  1,500").total).toBe(1500);
+});
+
 test.each(["T0TAL", "TOTAI", "TOIAL", "T O T A L", "TOTALDUE"])(
   "reads %s as a total's label",
   (label) => {

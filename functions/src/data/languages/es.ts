@@ -18,7 +18,7 @@ export const es: Language = {
     localTax: `tasa turística, impuesto municipal, impuesto sobre hospedaje`,
     taxEstimate: `otros impuestos nacionales indirectos, impuesto sobre electricidad,
       impuesto electricidad, impuesto eléctrico, impuesto sobre hidrocarburos`,
-    withholding: `retención, retenciones, retenido, irpf`,
+    withholding: `retención, retenciones, retenido, irpf, retenidos, isr`,
     including: `incluido, incluidos, incluye, inclòs, incl, inc, con`,
     excluding: `sin, antes de, sense`,
     tip: `propina, servicio voluntario, prop`,

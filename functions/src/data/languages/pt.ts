@@ -26,7 +26,7 @@ export const pt: Language = {
     suggestion: `sugerida, sugerido, sugestão, opcional`,
     fee: `portes, frete, taxa de serviço, taxa de entrega, acréscimo, acréscimos, outras despesas,
       serviço`,
-    discount: `desconto, descontos, poupança, poupou, economizou, cupão`,
+    discount: `desconto, descontos, poupança, poupou, economizou, cupão, deduções`,
     rounding: `arredondamento, acerto`,
     cash: `dinheiro, numerário, entregue, recebido`,
     card: `cartão, multibanco, mb way, pix, débito, crédito`,

@@ -39,7 +39,8 @@ export function createAmountContext(document: TaggedDocument, clues: AmountClues
       .slice(0, MAX_RATE_COUNT),
     regionalRates: document.regions[0]?.region.taxRates ?? [],
     unreadTotalRows: document.rows.filter(
-      ({ role, prices }) => TOTAL_ROLES.includes(role) && prices.length === 0,
+      ({ role, prices }) =>
+        TOTAL_ROLES.includes(role) && !prices.some(({ isMonetary }) => isMonetary),
     ),
     localTaxes: new Set(
       document.rows

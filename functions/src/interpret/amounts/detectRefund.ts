@@ -1,6 +1,6 @@
 import type { AmountContext } from "./amountContext";
 import { filterByRole } from "./amountIndex";
-import { TOTAL_ROLES } from "../../data/amountRoles";
+import { NET_ROLES, TOTAL_ROLES } from "../../data/amountRoles";
 import { hasKeyword } from "../tag/resolveRole";
 import type { TaggedRow } from "../tag/taggedDocument";
 
@@ -18,8 +18,12 @@ export function detectRefund(
   if (facts.some((fact) => fact.total === total)) return null;
   if (facts.some((fact) => fact.total === -total)) return "signed";
 
-  const occurrences = filterByRole(index.getOccurrences(total), [...TOTAL_ROLES, "subtotal"]);
-  if (occurrences.length > 0 && occurrences.every(({ value }) => value < 0)) {
+  const occurrences = filterByRole(index.getOccurrences(total), [
+    ...TOTAL_ROLES,
+    ...NET_ROLES,
+    null,
+  ]);
+  if (index.hasRole(total, TOTAL_ROLES) && occurrences.every(({ value }) => value < 0)) {
     // The only minus sign of a document may be a speck or a dash.
     return index.amounts.filter(({ value }) => value < 0).length > 1 ? "signed" : "implied";
   }

@@ -11,6 +11,7 @@ const MAX_HEADING_DISTANCE = 5;
 const MAX_HEADING_GAP = 1;
 /** Over a row with words, any other heading belongs to the item table: "Total" is the line's. */
 const TAX_TABLE_ROLES: RoleList = ["net", "tax", "taxEstimate"];
+const CAPTION_ROLES: RoleList = ["grandTotal", "due", "paid"];
 
 /** Returns the role of the column heading above `price`. */
 export function findHeadingRole(
@@ -34,6 +35,23 @@ export function findHeadingRole(
       : findNearest(heading.cells, price);
   const role = cell ? getCellRole(heading, cell, row, price) : null;
   return !row.hasWords || TAX_TABLE_ROLES.includes(role) ? role : null;
+}
+
+/** Returns the role of a caption such as "Amount due" just above a price that stands alone. */
+export function findCaptionRole(
+  rows: TaggedRow[],
+  row: TaggedRow,
+  price: TaggedAmount,
+): AmountRole | null {
+  const roles = rows
+    .slice(Math.max(0, row.index - 2), row.index)
+    .filter(({ prices }) => prices.length === 0)
+    .map((above) => {
+      const cell = findNearest(above.cells, price);
+      return cell ? getCellRole(above, cell, row, price) : null;
+    });
+  const isOnItemRow = row.hasWords && row.prices.length > 1;
+  return roles.findLast((role) => !isOnItemRow && CAPTION_ROLES.includes(role)) ?? null;
 }
 
 /** A cell that spans several prices is several headings that OCR joined. */

@@ -1,6 +1,6 @@
-import { findHeadingRole } from "./findHeadingRole";
+import { findCaptionRole, findHeadingRole } from "./findHeadingRole";
+import { findInlineRole } from "./findInlineRole";
 import { type AmountRole, TOTAL_ROLES } from "../../data/amountRoles";
-import { resolveRole } from "../tag/resolveRole";
 import type { TaggedAmount, TaggedRow } from "../tag/taggedDocument";
 
 /** A price with the role that its label gives it. */
@@ -42,7 +42,10 @@ function findLabel(rows: TaggedRow[], row: TaggedRow, price: TaggedAmount): Labe
   const inlineRole = findInlineRole(row, price);
   if (inlineRole) return { role: inlineRole, isLabelInline: true };
   return {
-    role: findNeighborRole(rows, row) ?? findHeadingRole(rows, row, price),
+    role:
+      findNeighborRole(rows, row) ??
+      findHeadingRole(rows, row, price) ??
+      findCaptionRole(rows, row, price),
     isLabelInline: false,
   };
 }
@@ -52,14 +55,6 @@ function isTableFooter({ role, prices, keywords }: TaggedRow): boolean {
   const [firstPrice, secondPrice] = prices;
   if (!firstPrice || !secondPrice || !TOTAL_ROLES.includes(role)) return false;
   return keywords.every(({ start }) => start < firstPrice.start);
-}
-
-function findInlineRole(row: TaggedRow, price: TaggedAmount): AmountRole | null {
-  if (row.role === "suggestion") return row.role;
-  if (price.isPerUnit) return "unitPrice";
-  const labelStart = row.prices.findLast(({ end }) => end <= price.start)?.end ?? 0;
-  const keywords = row.keywords.filter(({ start }) => start >= labelStart && start < price.start);
-  return resolveRole(keywords) ?? (row.prices.length === 1 ? row.role : null);
 }
 
 /** A label may stand above its amount, and skew can move it to either neighboring row. */

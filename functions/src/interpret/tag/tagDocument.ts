@@ -42,7 +42,7 @@ function tagRow(row: Row & Tokens, keywords: TaggedKeyword[], priceFormat: Price
   const prices = amounts.filter(({ isMonetary }) => isMonetary);
   const lacksPrice =
     prices.length === 0 && PRICED_ROLES.includes(role) && !hasKeyword({ keywords }, "count");
-  const damagedPrice = lacksPrice ? findDamagedPrice(row, priceFormat) : null;
+  const damagedPrice = lacksPrice ? findDamagedPrice(row, amounts, priceFormat) : null;
   return {
     ...row,
     keywords,

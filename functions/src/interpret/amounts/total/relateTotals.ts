@@ -9,6 +9,7 @@ export interface TotalRelations {
   paymentMinusChange: number[];
   amountPlusTip: number[];
   amountPlusSuggestedTip: number[];
+  /** As a magnitude, since some tills label the change as the balance. */
   totalMinusPayment: number[];
   totalPlusChange: number[];
   /** What is left of a total after the total of one section or tax rate. */
@@ -28,6 +29,7 @@ const SUMMARY_ROLES: RoleList = [
 export function relateTotals(index: AmountIndex, taxes: number[]): TotalRelations {
   const totals = index.listValues([...TOTAL_ROLES, ...NET_ROLES, "amount"]);
   const labeledTotals = index.listValues(TOTAL_ROLES);
+  const payments = index.listValues(PAYMENT_ROLES);
   const roundings = index.listValues(["rounding"]);
   const terms = [
     ...index.listValues(["tip", "fee"]),
@@ -40,7 +42,10 @@ export function relateTotals(index: AmountIndex, taxes: number[]): TotalRelation
     paymentMinusChange: listNetPayments(index),
     amountPlusTip: addPairs(totals, index.listValues(["tip"])),
     amountPlusSuggestedTip: addPairs(totals, index.listValues(["suggestion"])),
-    totalMinusPayment: addPairs(labeledTotals, negate(index.listValues(PAYMENT_ROLES))),
+    totalMinusPayment: [
+      ...addPairs(labeledTotals, negate(payments)),
+      ...addPairs(payments, negate(index.listValues(["total", "grandTotal"]))),
+    ],
     totalPlusChange: addPairs(labeledTotals, index.listValues(["change"])),
     totalMinusPart: labeledTotals.flatMap((total) =>
       addPairs([total], negate(labeledTotals)).filter((part) => part !== total / 2),

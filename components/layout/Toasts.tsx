@@ -7,7 +7,7 @@ import { createThemedStyles, useTheme } from "@/src/theme/theme";
 import { TEXT_STYLES } from "@/src/theme/typography";
 
 /** Keeps a toast off the header's buttons. */
-const HEADER_CLEARANCE = 64;
+const HEADER_CLEARANCE = 56;
 const ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
 
 /** Shows `toast` messages inside the view tree, where the lock screen covers them. */

@@ -137,8 +137,8 @@ export const TOTAL_WEIGHTS = {
   isUnprinted: -3.5,
   derivationCount: 3.3,
   /** Nearly ties with a clearly read total, so that one is kept and flagged. */
-  resemblesTotal: 4.5,
-  resemblesUnclearTotal: 1.5,
+  resemblesTotal: 4,
+  resemblesUnclearTotal: 2.2,
 };
 
 /** The score of the answer that no candidate is the total. */

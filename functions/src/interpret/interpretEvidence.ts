@@ -1,4 +1,8 @@
-import { type ExtractionResult, UNCERTAIN_FIELDS } from "../../../contract/extraction";
+import {
+  type ExtractionResult,
+  UNCERTAIN_FIELDS,
+  type UncertainField,
+} from "../../../contract/extraction";
 import type { Evidence, LineReference } from "../evidence";
 import { answerAmounts } from "./amounts/answerAmounts";
 import { suggestCategory } from "./category/suggestCategory";
@@ -25,8 +29,15 @@ export interface Interpretation {
   linesToReread: LineReference[];
 }
 
-/** A field with a lower confidence is listed in `uncertain`. */
-const MIN_CERTAIN_CONFIDENCE = 0.8;
+/** A field with a lower confidence is listed in `uncertain`. A wrong total costs the most. */
+const MIN_CONFIDENCES: Record<UncertainField, number> = {
+  vendor: 0.8,
+  date: 0.85,
+  currency: 0.8,
+  subtotal: 0.8,
+  tax: 0.8,
+  total: 0.92,
+};
 /** The lines behind a field with a lower confidence are read again. */
 const MIN_SETTLED_CONFIDENCE = 0.92;
 const MAX_REREAD_LINE_COUNT = 6;
@@ -70,9 +81,7 @@ export function interpretEvidence(
       suggestedCategory: suggestCategory(document, vendor, lineItems),
       lineItems,
       confidence: combineConfidences([date, currency, total]),
-      uncertain: UNCERTAIN_FIELDS.filter(
-        (name) => fields[name].confidence < MIN_CERTAIN_CONFIDENCE,
-      ),
+      uncertain: UNCERTAIN_FIELDS.filter((name) => fields[name].confidence < MIN_CONFIDENCES[name]),
     },
     linesToReread: listLinesToReread([date, total, tax]),
   };

@@ -17,8 +17,9 @@ export function estimateReadConfidence(cells: Cell[]): number {
 function estimateErrorProbability(cell: Cell): number {
   const agreeing = cell.alternatives.filter((other) => getDigits(other) === getDigits(cell));
   if (cell.alternatives.length > 0 && agreeing.length === 0) return DISPUTED_ERROR_PROBABILITY;
+  const confidence = Math.max(...[cell, ...agreeing].map(({ minConfidence }) => minConfidence));
   // The weakest character of a line is usually outside the value, hence the square.
-  return (1 - Math.max(...[cell, ...agreeing].map(({ minConfidence }) => minConfidence))) ** 2;
+  return (1 - confidence) ** 2 / (1 + agreeing.length);
 }
 
 function getDigits({ text }: Reading): string {

@@ -50,7 +50,7 @@ export function createSumChecker(context: AmountContext, taxLines: TaxLine[]) {
     const isTaxTooHigh = !isPlausibleTax(tax.value, total.value - tax.value);
     if (isTaxTooHigh) return { ...omissions, isTaxTooHigh };
     // The part of a purchase that is taxed at one rate adds up just as the whole does.
-    if (total.features.isBelowLabeledTotal || total.features.isOneOfSeveralItems) return omissions;
+    if (total.features.isBelowLabeledTotal) return omissions;
     return {
       ...omissions,
       // A derived amount earns nothing for the sum that it came from.

@@ -43,9 +43,9 @@ export function findCaptionRole(
   row: TaggedRow,
   price: TaggedAmount,
 ): AmountRole | null {
-  const roles = rows
-    .slice(Math.max(0, row.index - 2), row.index)
-    .filter(({ prices }) => prices.length === 0)
+  const rowsAbove = rows.slice(Math.max(0, row.index - 2), row.index);
+  const roles = rowsAbove
+    .slice(rowsAbove.findLastIndex(({ prices }) => prices.length > 0) + 1)
     .map((above) => {
       const cell = findNearest(above.cells, price);
       return cell ? getCellRole(above, cell, row, price) : null;

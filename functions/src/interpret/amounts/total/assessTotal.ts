@@ -32,7 +32,11 @@ export function assessTotal(
   const precedesTip =
     cells.length > 0 &&
     filterByRole(index.amounts, ["tip"]).some(
-      (tip) => tip.value > 0 && tip.row.index > lastRowIndex && tip.row.rates.length === 0,
+      (tip) =>
+        tip.value > 0 &&
+        tip.value < value &&
+        tip.row.index > lastRowIndex &&
+        tip.row.rates.length === 0,
     );
 
   let confidence = sumProbabilities(combinations, ({ total }) => total === best.total);

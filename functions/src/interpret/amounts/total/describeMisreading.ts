@@ -20,7 +20,7 @@ export function describeMisreading(
     .map(index.getOccurrences)
     .filter((occurrences) => occurrences.length === 1)
     .flat()
-    .filter((total) => isMisreadingOf(total, value, minorUnit));
+    .filter((total) => total.isLabelInline && isMisreadingOf(total, value, minorUnit));
   return {
     resemblesTotal: similarTotals.length > 0,
     resemblesUnclearTotal: similarTotals.some(

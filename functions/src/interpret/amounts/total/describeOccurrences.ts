@@ -46,7 +46,6 @@ export function describeOccurrences(
     ...PAYMENT_ROLES,
     "rounding",
   ]).some(({ row }) => row.prices.length === 1);
-  const followsTax = rows.some((row) => taxRowIndexes.has(row.index - 1));
   const isAtMostNet = occurrences.every(({ role }) => role === null || NET_ROLES.includes(role));
   // An item table that takes in a total with an unreadable label sums to twice that total.
   const isBelowItemSums =
@@ -59,7 +58,7 @@ export function describeOccurrences(
     isLargest: value === largestValue,
     isTall: supporting.some(({ cell }) => cell.height >= MIN_TALL_HEIGHT),
     isBelowLabeledTotal: !hasOwnLabel && value < largestLabeledTotal,
-    isOneOfSeveralItems: isUnlabeled && isBelowItemSums && !followsTax,
+    isOneOfSeveralItems: isUnlabeled && isBelowItemSums,
     precedesTax: isAtMostNet && rows.some((row) => taxRowIndexes.has(row.index + 1)),
     isForeignCurrency: occurrences.every(
       ({ currencies }) => currencies.length === 1 && currencies[0] !== currency,

@@ -39,7 +39,7 @@ export const backup: typeof english = {
     current: "Agora",
     incoming: "Backup",
     replaces:
-      "O backup substitui todos os registros deste celular, com suas categorias e o perfil da empresa. Seu plano, o idioma e o bloqueio continuam.",
+      "O backup substitui todos os registros deste celular, com suas categorias e os dados do negócio. Seu plano, o idioma e o bloqueio continuam.",
     lostCount: {
       one: "%{count} registro será perdido",
       other: "%{count} registros serão perdidos",
@@ -74,7 +74,7 @@ export const backup: typeof english = {
     continue: "Continuar",
     checkBackup: "Confira se você salvou o arquivo fora do app.",
     message:
-      "Suas despesas, recibos, faturas, clientes, categorias e o perfil da empresa serão apagados, e a numeração das faturas volta a 1. Não dá para desfazer. Seu plano continua.",
+      "Suas despesas, recibos, faturas, clientes, categorias e os dados do negócio serão apagados, e a numeração das faturas volta a 1. Não dá para desfazer. Seu plano continua.",
   },
   keepOpen: "Mantenha o Plumslip aberto até terminar.",
 };

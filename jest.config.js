@@ -37,6 +37,8 @@ function createDeviceProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: "100%",
   projects: [
     createProject("unit", "unit", {
       setupFiles: ["<rootDir>/test/setup/hermesIntl.ts", "<rootDir>/test/setup/propertySeed.ts"],

@@ -8,8 +8,8 @@ import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { ListCard } from "@/components/list/ListCard";
 import { ProgressSheet } from "@/components/sheet/ProgressSheet";
 import { countRecords } from "@/src/domain/backup/userRecords";
-import { useUserRecords } from "@/src/hooks/useBackupStatus";
-import { useCreateBackup } from "@/src/hooks/useCreateBackup";
+import { useCreateBackup } from "@/src/hooks/backup/useCreateBackup";
+import { useUserRecords } from "@/src/hooks/backup/useUserRecords";
 import { useText } from "@/src/hooks/useText";
 
 export function BackupScreen() {

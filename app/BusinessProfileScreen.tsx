@@ -12,11 +12,11 @@ import { LogoPicker } from "@/components/profile/LogoPicker";
 import { PaymentFields } from "@/components/profile/PaymentFields";
 import { DiscardChangesSheet } from "@/components/sheet/DiscardChangesSheet";
 import { type ProfileFields, requiresCertification } from "@/src/domain/invoices/profileForm";
+import { useProfileActions } from "@/src/hooks/invoices/useProfileActions";
+import { useProfileForm } from "@/src/hooks/invoices/useProfileForm";
 import { showToast } from "@/src/hooks/showToast";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
-import { useProfileActions } from "@/src/hooks/useInvoiceActions";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { useProfileForm } from "@/src/hooks/useProfileForm";
 import { useText } from "@/src/hooks/useText";
 
 export function BusinessProfileScreen() {

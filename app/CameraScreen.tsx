@@ -7,8 +7,8 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { ImportProgress } from "@/components/scan/ImportProgress";
 import { ReceiptCamera } from "@/components/scan/ReceiptCamera";
+import { useReceiptImport } from "@/src/hooks/scan/useReceiptImport";
 import { useOnAppState } from "@/src/hooks/useOnAppState";
-import { useReceiptImport } from "@/src/hooks/useReceiptImport";
 import { useServices } from "@/src/hooks/useSession";
 import { useText } from "@/src/hooks/useText";
 

@@ -10,7 +10,7 @@ import { MenuRow } from "@/components/list/MenuRow";
 import { ImportProgress } from "@/components/scan/ImportProgress";
 import { ScansLeftNotice } from "@/components/scan/ScansLeftNotice";
 import { MAX_PDF_PAGES, MAX_UPLOAD_MEGABYTES } from "@/contract/extraction";
-import { MAX_PHOTOS_PER_PICK, useReceiptImport } from "@/src/hooks/useReceiptImport";
+import { MAX_PHOTOS_PER_PICK, useReceiptImport } from "@/src/hooks/scan/useReceiptImport";
 import { useText } from "@/src/hooks/useText";
 import { spacing } from "@/src/theme/metrics";
 

@@ -7,9 +7,9 @@ import { EmptyState } from "@/components/content/EmptyState";
 import { ExportPreview } from "@/components/exporting/ExportPreview";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { useExportActions } from "@/src/hooks/exporting/useExportActions";
+import { type ExportParameters, useExportRequest } from "@/src/hooks/exporting/useExportRequest";
 import { useAsyncValue } from "@/src/hooks/useAsyncValue";
-import { useExportActions } from "@/src/hooks/useExportActions";
-import { type ExportParameters, useExportRequest } from "@/src/hooks/useExportRequest";
 import { useText } from "@/src/hooks/useText";
 
 export function ExportPreviewScreen({ route }: StaticScreenProps<ExportParameters | undefined>) {

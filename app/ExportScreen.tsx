@@ -18,7 +18,7 @@ import {
   isExportEmpty,
   selectExportRecords,
 } from "@/src/domain/exporting/exportScope";
-import { type ExportParameters, useExportRequest } from "@/src/hooks/useExportRequest";
+import { type ExportParameters, useExportRequest } from "@/src/hooks/exporting/useExportRequest";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 

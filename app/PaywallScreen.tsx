@@ -16,8 +16,8 @@ import { PurchaseControls } from "@/components/subscription/PurchaseControls";
 import { SubscriptionRows } from "@/components/subscription/SubscriptionRows";
 import type { Plan } from "@/contract/subscription";
 import { QUOTA_KINDS, type QuotaKind } from "@/src/domain/quota";
-import { useIsPro } from "@/src/hooks/useQuota";
-import { usePlanPrices } from "@/src/hooks/useSubscription";
+import { useIsPro } from "@/src/hooks/subscription/useIsPro";
+import { usePlanPrices } from "@/src/hooks/subscription/usePlanPrices";
 import { useText } from "@/src/hooks/useText";
 import { spacing } from "@/src/theme/metrics";
 

@@ -16,8 +16,9 @@ import { TabHeader } from "@/components/layout/TabHeader";
 import { ScansLeftNotice } from "@/components/scan/ScansLeftNotice";
 import { AdBanner } from "@/components/subscription/AdBanner";
 import { getMonthKey } from "@/src/domain/dates";
+import { useLatestExpenses } from "@/src/hooks/expenses/useLatestExpenses";
+import { useSpending } from "@/src/hooks/expenses/useSpending";
 import { useToday } from "@/src/hooks/useClock";
-import { useLatestExpenses, useSpending } from "@/src/hooks/useSpending";
 import { useText } from "@/src/hooks/useText";
 
 export function DashboardScreen() {

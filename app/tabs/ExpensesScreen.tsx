@@ -15,8 +15,9 @@ import { Deferred } from "@/components/layout/Deferred";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { EMPTY_FILTER, type FilterParams } from "@/src/domain/expenses/expenseFilter";
-import { useExpenseFilter, useExpenseSearch } from "@/src/hooks/useExpenseSearch";
-import { useExpenseSelection } from "@/src/hooks/useExpenseSelection";
+import { useExpenseFilter } from "@/src/hooks/expenses/useExpenseFilter";
+import { useExpenseSearch } from "@/src/hooks/expenses/useExpenseSearch";
+import { useExpenseSelection } from "@/src/hooks/expenses/useExpenseSelection";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 

@@ -9,7 +9,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { listInvoices } from "@/src/domain/invoices/invoiceList";
-import { useQuotaGate } from "@/src/hooks/useQuota";
+import { useQuotaGate } from "@/src/hooks/subscription/useQuotaGate";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 

@@ -3,8 +3,9 @@ import { Notice } from "@/components/content/Notice";
 import { ProgressSheet } from "@/components/sheet/ProgressSheet";
 import { Sheet } from "@/components/sheet/Sheet";
 import { countRecords } from "@/src/domain/backup/userRecords";
-import { useBackupStatus, useUserRecords } from "@/src/hooks/useBackupStatus";
-import { useCreateBackup } from "@/src/hooks/useCreateBackup";
+import { useBackupStatus } from "@/src/hooks/backup/useBackupStatus";
+import { useCreateBackup } from "@/src/hooks/backup/useCreateBackup";
+import { useUserRecords } from "@/src/hooks/backup/useUserRecords";
 import { useText } from "@/src/hooks/useText";
 
 import { RecordCountTable } from "./RecordCountTable";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { Notice } from "@/components/content/Notice";
-import { useBackupStatus } from "@/src/hooks/useBackupStatus";
+import { useBackupStatus } from "@/src/hooks/backup/useBackupStatus";
 import { useText } from "@/src/hooks/useText";
 
 /** Shows nothing until a record has gone 30 days without a backup. */

@@ -1,7 +1,7 @@
 import { Text } from "@/components/base/Text";
 import { FeatureCard } from "@/components/content/FeatureCard";
 import type { BackupStatus } from "@/src/domain/backup/backupStatus";
-import { useBackupStatus } from "@/src/hooks/useBackupStatus";
+import { useBackupStatus } from "@/src/hooks/backup/useBackupStatus";
 import { useText } from "@/src/hooks/useText";
 import type { MessageKey } from "@/src/i18n/messageKey";
 

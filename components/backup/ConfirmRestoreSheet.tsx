@@ -6,7 +6,7 @@ import type { BackupManifest } from "@/src/domain/backup/backupFormat";
 import { countLostRecords } from "@/src/domain/backup/backupStatus";
 import { countRecords, type UserRecords } from "@/src/domain/backup/userRecords";
 import { getLocalDay } from "@/src/domain/dates";
-import { useUserRecords } from "@/src/hooks/useBackupStatus";
+import { useUserRecords } from "@/src/hooks/backup/useUserRecords";
 import { useText } from "@/src/hooks/useText";
 
 import { RecordCountTable } from "./RecordCountTable";

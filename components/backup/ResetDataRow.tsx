@@ -2,8 +2,8 @@ import { useState } from "react";
 
 import { MenuRow } from "@/components/list/MenuRow";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
+import { useBackupActions } from "@/src/hooks/backup/useBackupActions";
 import { showToast } from "@/src/hooks/showToast";
-import { useBackupActions } from "@/src/hooks/useBackupActions";
 import { useText } from "@/src/hooks/useText";
 
 import { BackupOfferSheet } from "./BackupOfferSheet";

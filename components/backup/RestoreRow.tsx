@@ -8,7 +8,7 @@ import {
   MAX_BACKUP_GIGABYTES,
   MAX_RECORD_MEGABYTES,
 } from "@/src/domain/backup/backupFormat";
-import { useRestoreBackup } from "@/src/hooks/useRestoreBackup";
+import { useRestoreBackup } from "@/src/hooks/backup/useRestoreBackup";
 import { useText } from "@/src/hooks/useText";
 
 import { ConfirmRestoreSheet } from "./ConfirmRestoreSheet";

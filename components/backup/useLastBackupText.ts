@@ -1,4 +1,4 @@
-import { useBackupStatus } from "@/src/hooks/useBackupStatus";
+import { useBackupStatus } from "@/src/hooks/backup/useBackupStatus";
 import { useText } from "@/src/hooks/useText";
 
 /** For example "Last backup: Apr 15, 2026". */

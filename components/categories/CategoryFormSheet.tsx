@@ -13,9 +13,9 @@ import {
   createCategoryFormSchema,
   MAX_CATEGORY_NAME_LENGTH,
 } from "@/src/domain/categoryForm";
+import { useCategoryActions } from "@/src/hooks/categories/useCategoryActions";
 import { showToast } from "@/src/hooks/showToast";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
-import { useCategoryActions } from "@/src/hooks/useCategoryActions";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 import { renameCategory } from "@/src/i18n/renameCategory";

@@ -1,8 +1,8 @@
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { type Category, OTHER_CATEGORY_ID } from "@/src/domain/category";
+import { useCategory } from "@/src/hooks/categories/useCategory";
+import { useCategoryActions } from "@/src/hooks/categories/useCategoryActions";
 import { showToast } from "@/src/hooks/showToast";
-import { useCategory } from "@/src/hooks/useCategory";
-import { useCategoryActions } from "@/src/hooks/useCategoryActions";
 import { useText } from "@/src/hooks/useText";
 
 interface DeleteCategorySheetProps {

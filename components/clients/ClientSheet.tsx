@@ -14,9 +14,9 @@ import {
   formatClient,
 } from "@/src/domain/invoices/clientForm";
 import { countInvoicesByClient } from "@/src/domain/invoices/clientList";
+import { useClientActions } from "@/src/hooks/invoices/useClientActions";
 import { showToast } from "@/src/hooks/showToast";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
-import { useClientActions } from "@/src/hooks/useInvoiceActions";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";

@@ -1,7 +1,7 @@
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import type { Client } from "@/src/domain/invoices/client";
+import { useClientActions } from "@/src/hooks/invoices/useClientActions";
 import { showToast } from "@/src/hooks/showToast";
-import { useClientActions } from "@/src/hooks/useInvoiceActions";
 import { useText } from "@/src/hooks/useText";
 
 interface DeleteClientSheetProps {

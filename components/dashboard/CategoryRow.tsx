@@ -5,7 +5,7 @@ import { Text } from "@/components/base/Text";
 import { CategoryTile } from "@/components/categories/CategoryTile";
 import { AmountRow } from "@/components/expenseList/AmountRow";
 import type { CategoryShare } from "@/src/domain/spending/charts";
-import { useCategory } from "@/src/hooks/useCategory";
+import { useCategory } from "@/src/hooks/categories/useCategory";
 import { useText } from "@/src/hooks/useText";
 import { getCategoryColors } from "@/src/theme/categoryColors";
 import { useTheme } from "@/src/theme/theme";

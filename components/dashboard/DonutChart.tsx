@@ -4,7 +4,7 @@ import Animated, { type SharedValue, useAnimatedProps } from "react-native-reani
 import Svg, { Circle } from "react-native-svg";
 
 import type { CategoryShare } from "@/src/domain/spending/charts";
-import { useCategory } from "@/src/hooks/useCategory";
+import { useCategory } from "@/src/hooks/categories/useCategory";
 import { getCategoryColors } from "@/src/theme/categoryColors";
 import { useTheme } from "@/src/theme/theme";
 

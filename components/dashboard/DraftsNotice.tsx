@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Notice } from "@/components/content/Notice";
 import { findNextDraftToReview } from "@/src/domain/expenses/drafts";
-import { useDrafts } from "@/src/hooks/useDrafts";
+import { useDrafts } from "@/src/hooks/expenses/useDrafts";
 import { useText } from "@/src/hooks/useText";
 
 /** Shows nothing when there are no drafts. */

@@ -4,8 +4,8 @@ import { Notice } from "@/components/content/Notice";
 import { getMonthKey } from "@/src/domain/dates";
 import type { SavedExpense } from "@/src/domain/expenses/expense";
 import { wasJustSaved } from "@/src/domain/expenses/recentExpenses";
+import { useLatestExpenses } from "@/src/hooks/expenses/useLatestExpenses";
 import { useClock } from "@/src/hooks/useClock";
-import { useLatestExpenses } from "@/src/hooks/useSpending";
 import { useText } from "@/src/hooks/useText";
 
 interface OtherMonthNoticeProps {

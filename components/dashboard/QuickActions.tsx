@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native";
 import { Icon, type IconName } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
 import type { TextAction } from "@/components/base/TextButton";
-import { useQuotaGate } from "@/src/hooks/useQuota";
+import { useQuotaGate } from "@/src/hooks/subscription/useQuotaGate";
 import { useText } from "@/src/hooks/useText";
 import { pressedStyle, radius, spacing } from "@/src/theme/metrics";
 import { createThemedStyles } from "@/src/theme/theme";

@@ -6,7 +6,7 @@ import type {
   PdfViewerMode,
   PdfZoomCommand,
 } from "@/src/domain/pdfViewerProtocol";
-import { usePdfViewerHtml } from "@/src/hooks/useMedia";
+import { usePdfViewerHtml } from "@/src/hooks/usePdfViewerHtml";
 import { useServices } from "@/src/hooks/useSession";
 import { useText } from "@/src/hooks/useText";
 

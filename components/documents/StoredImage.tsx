@@ -2,7 +2,7 @@ import { Image, type ImageProps } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { useMediaUri } from "@/src/hooks/useMedia";
+import { useMediaUri } from "@/src/hooks/useMediaUri";
 
 interface StoredImageProps extends Pick<
   ImageProps,

@@ -5,9 +5,9 @@ import { Text } from "@/components/base/Text";
 import { CategoryField } from "@/components/review/CategoryField";
 import { Sheet } from "@/components/sheet/Sheet";
 import type { Expense } from "@/src/domain/expenses/expense";
+import { useExpenseActions } from "@/src/hooks/expenses/useExpenseActions";
 import { showToast } from "@/src/hooks/showToast";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
-import { useExpenseActions } from "@/src/hooks/useExpenseActions";
 import { useText } from "@/src/hooks/useText";
 
 interface ChangeCategorySheetProps {

@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import type { Expense } from "@/src/domain/expenses/expense";
 import type { Settings } from "@/src/domain/settings";
-import { useExpenseSelection } from "@/src/hooks/useExpenseSelection";
+import { useExpenseSelection } from "@/src/hooks/expenses/useExpenseSelection";
 import { pressedStyle } from "@/src/theme/metrics";
 import { createThemedStyles } from "@/src/theme/theme";
 

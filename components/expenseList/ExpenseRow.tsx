@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/base/Text";
 import { CategoryTile } from "@/components/categories/CategoryTile";
 import type { Expense } from "@/src/domain/expenses/expense";
-import { useCategory } from "@/src/hooks/useCategory";
+import { useCategory } from "@/src/hooks/categories/useCategory";
 import { TILE_SIZE } from "@/src/theme/metrics";
 
 import { AmountRow } from "./AmountRow";

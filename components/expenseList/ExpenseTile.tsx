@@ -5,7 +5,7 @@ import { CategoryTile } from "@/components/categories/CategoryTile";
 import { StoredImage } from "@/components/documents/StoredImage";
 import type { Expense } from "@/src/domain/expenses/expense";
 import { THUMBNAIL_ASPECT_RATIO } from "@/src/domain/imageGeometry";
-import { useCategory } from "@/src/hooks/useCategory";
+import { useCategory } from "@/src/hooks/categories/useCategory";
 import { getCategoryColors } from "@/src/theme/categoryColors";
 import { radius, spacing } from "@/src/theme/metrics";
 import { createThemedStyles, useTheme } from "@/src/theme/theme";

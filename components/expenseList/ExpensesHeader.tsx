@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/base/IconButton";
 import { TabHeader } from "@/components/layout/TabHeader";
-import { useExpenseSelection } from "@/src/hooks/useExpenseSelection";
+import { useExpenseSelection } from "@/src/hooks/expenses/useExpenseSelection";
 import { useText } from "@/src/hooks/useText";
 import { spacing } from "@/src/theme/metrics";
 

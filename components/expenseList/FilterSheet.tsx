@@ -21,8 +21,8 @@ import {
   toggleFilterCategory,
 } from "@/src/domain/expenses/expenseFilter";
 import { sumByCurrency } from "@/src/domain/money";
+import { useSavedExpenses } from "@/src/hooks/expenses/useSavedExpenses";
 import { useToday } from "@/src/hooks/useClock";
-import { useSavedExpenses } from "@/src/hooks/useSpending";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 

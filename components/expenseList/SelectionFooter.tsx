@@ -6,9 +6,9 @@ import { Button } from "@/components/base/Button";
 import { IconButton } from "@/components/base/IconButton";
 import { Footer } from "@/components/layout/Footer";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
+import { useExpenseActions } from "@/src/hooks/expenses/useExpenseActions";
+import { useExpenseSelection, useSelectedExpenses } from "@/src/hooks/expenses/useExpenseSelection";
 import { showToast } from "@/src/hooks/showToast";
-import { useExpenseActions } from "@/src/hooks/useExpenseActions";
-import { useExpenseSelection, useSelectedExpenses } from "@/src/hooks/useExpenseSelection";
 import { useText } from "@/src/hooks/useText";
 import { spacing } from "@/src/theme/metrics";
 

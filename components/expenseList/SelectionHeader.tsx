@@ -4,7 +4,7 @@ import { IconButton } from "@/components/base/IconButton";
 import { Text } from "@/components/base/Text";
 import { TextButton } from "@/components/base/TextButton";
 import type { Expense } from "@/src/domain/expenses/expense";
-import { useExpenseSelection, useSelectedExpenses } from "@/src/hooks/useExpenseSelection";
+import { useExpenseSelection, useSelectedExpenses } from "@/src/hooks/expenses/useExpenseSelection";
 import { useHardwareBack } from "@/src/hooks/useHardwareBack";
 import { useText } from "@/src/hooks/useText";
 import { PAGE_GUTTER, spacing } from "@/src/theme/metrics";

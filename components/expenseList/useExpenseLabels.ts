@@ -1,6 +1,6 @@
 import type { Expense } from "@/src/domain/expenses/expense";
 import type { ScanStatus } from "@/src/domain/expenses/scanStatus";
-import { useCategory } from "@/src/hooks/useCategory";
+import { useCategory } from "@/src/hooks/categories/useCategory";
 import { useText } from "@/src/hooks/useText";
 import type { MessageKey } from "@/src/i18n/messageKey";
 

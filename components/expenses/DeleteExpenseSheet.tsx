@@ -1,7 +1,7 @@
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import type { Expense } from "@/src/domain/expenses/expense";
+import { useExpenseActions } from "@/src/hooks/expenses/useExpenseActions";
 import { showToast } from "@/src/hooks/showToast";
-import { useExpenseActions } from "@/src/hooks/useExpenseActions";
 import { useText } from "@/src/hooks/useText";
 
 interface DeleteExpenseSheetProps {

@@ -6,7 +6,7 @@ import { HeroAmount } from "@/components/content/HeroAmount";
 import { DetailRow } from "@/components/list/DetailRow";
 import { ListCard } from "@/components/list/ListCard";
 import type { Expense } from "@/src/domain/expenses/expense";
-import { useCategory } from "@/src/hooks/useCategory";
+import { useCategory } from "@/src/hooks/categories/useCategory";
 import { useText } from "@/src/hooks/useText";
 import { spacing } from "@/src/theme/metrics";
 

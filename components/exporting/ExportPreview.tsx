@@ -7,7 +7,7 @@ import { ChipGroup } from "@/components/base/ChipGroup";
 import { Footer } from "@/components/layout/Footer";
 import { ProgressSheet } from "@/components/sheet/ProgressSheet";
 import type { PreparedExport } from "@/src/domain/exporting/preparedExport";
-import { useShareExport } from "@/src/hooks/useShareExport";
+import { useShareExport } from "@/src/hooks/exporting/useShareExport";
 import { useText } from "@/src/hooks/useText";
 import { PAGE_GUTTER, spacing } from "@/src/theme/metrics";
 

@@ -1,6 +1,7 @@
 import { Text } from "@/components/base/Text";
 import { FREE_MONTHLY_LIMITS } from "@/src/domain/quota";
-import { useIsPro, useRemainingQuota } from "@/src/hooks/useQuota";
+import { useIsPro } from "@/src/hooks/subscription/useIsPro";
+import { useRemainingQuota } from "@/src/hooks/subscription/useRemainingQuota";
 import { useText } from "@/src/hooks/useText";
 
 /** Shows nothing for Pro. `isCounted` means that the export on screen was already shared. */

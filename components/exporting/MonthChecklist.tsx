@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/components/base/Button";
 import { EmptyState } from "@/components/content/EmptyState";
 import { listMonthOptions, setMonthsSelected } from "@/src/domain/exporting/monthOptions";
-import { useSpending } from "@/src/hooks/useSpending";
+import { useSpending } from "@/src/hooks/expenses/useSpending";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 

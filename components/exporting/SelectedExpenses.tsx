@@ -7,7 +7,7 @@ import { SectionHeader } from "@/components/content/SectionHeader";
 import { ExpenseRow } from "@/components/expenseList/ExpenseRow";
 import { ListCard } from "@/components/list/ListCard";
 import type { SavedExpense } from "@/src/domain/expenses/expense";
-import { useExpenseSelection } from "@/src/hooks/useExpenseSelection";
+import { useExpenseSelection } from "@/src/hooks/expenses/useExpenseSelection";
 import { useText } from "@/src/hooks/useText";
 
 /** The preview lists every row, in a virtualised table. */

@@ -13,8 +13,8 @@ import {
   listClientsByLastUse,
   searchClients,
 } from "@/src/domain/invoices/clientList";
-import { useClientAutofill } from "@/src/hooks/useClientAutofill";
-import type { InvoiceForm } from "@/src/hooks/useInvoiceForm";
+import { useClientAutofill } from "@/src/hooks/invoices/useClientAutofill";
+import type { InvoiceForm } from "@/src/hooks/invoices/useInvoiceForm";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 import { LANGUAGE_NAMES } from "@/src/i18n/languageNames";

@@ -8,7 +8,7 @@ import { TextField } from "@/components/form/TextField";
 import { useFormField } from "@/components/form/useFormField";
 import { countDaysBetween, shiftDay } from "@/src/domain/dates";
 import { PAYMENT_TERM_DAYS } from "@/src/domain/invoices/invoiceDefaults";
-import type { InvoiceControl } from "@/src/hooks/useInvoiceForm";
+import type { InvoiceControl } from "@/src/hooks/invoices/useInvoiceForm";
 import { useText } from "@/src/hooks/useText";
 
 /** Number, currency, dates and the due date shortcuts. */

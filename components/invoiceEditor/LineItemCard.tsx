@@ -10,7 +10,7 @@ import { Card } from "@/components/list/Card";
 import { MAX_DESCRIPTION_LENGTH } from "@/src/domain/fieldSchemas";
 import { getUnitPricePrecision, QUANTITY_PRECISION } from "@/src/domain/forms/amountInput";
 import { parseLineItem } from "@/src/domain/forms/lineItemForm";
-import type { InvoiceControl } from "@/src/hooks/useInvoiceForm";
+import type { InvoiceControl } from "@/src/hooks/invoices/useInvoiceForm";
 import { useText } from "@/src/hooks/useText";
 import { spacing } from "@/src/theme/metrics";
 

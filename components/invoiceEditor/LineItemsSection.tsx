@@ -8,7 +8,7 @@ import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { MAX_LINE_ITEMS } from "@/src/domain/fieldSchemas";
 import { createEmptyLineItemValues } from "@/src/domain/forms/lineItemForm";
 import { isBlankLineItem } from "@/src/domain/invoices/invoiceForm";
-import type { InvoiceForm } from "@/src/hooks/useInvoiceForm";
+import type { InvoiceForm } from "@/src/hooks/invoices/useInvoiceForm";
 import { useServices } from "@/src/hooks/useSession";
 import { useText } from "@/src/hooks/useText";
 

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/base/Text";
-import { type InvoiceControl, useLiveTotals } from "@/src/hooks/useInvoiceForm";
+import type { InvoiceControl } from "@/src/hooks/invoices/useInvoiceForm";
+import { useLiveTotals } from "@/src/hooks/invoices/useLiveTotals";
 import { useText } from "@/src/hooks/useText";
 import { spacing } from "@/src/theme/metrics";
 

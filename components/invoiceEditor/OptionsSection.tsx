@@ -6,7 +6,7 @@ import { Disclosure } from "@/components/form/Disclosure";
 import { useFormField } from "@/components/form/useFormField";
 import { ListCard } from "@/components/list/ListCard";
 import { SwitchRow } from "@/components/list/SwitchRow";
-import type { InvoiceControl } from "@/src/hooks/useInvoiceForm";
+import type { InvoiceControl } from "@/src/hooks/invoices/useInvoiceForm";
 import { useText } from "@/src/hooks/useText";
 
 export function OptionsSection({ control }: { control: InvoiceControl }) {

@@ -3,7 +3,7 @@ import { useController } from "react-hook-form";
 import { ListCard } from "@/components/list/ListCard";
 import { SwitchRow } from "@/components/list/SwitchRow";
 import { isSameSeller, type Seller } from "@/src/domain/invoices/businessProfile";
-import type { InvoiceControl } from "@/src/hooks/useInvoiceForm";
+import type { InvoiceControl } from "@/src/hooks/invoices/useInvoiceForm";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 

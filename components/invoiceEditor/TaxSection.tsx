@@ -2,7 +2,8 @@ import { TextField } from "@/components/form/TextField";
 import { DetailRow } from "@/components/list/DetailRow";
 import { ListCard } from "@/components/list/ListCard";
 import { formatTaxRateField, parseTaxRateField } from "@/src/domain/invoices/taxRateField";
-import { type InvoiceControl, useLiveTotals } from "@/src/hooks/useInvoiceForm";
+import type { InvoiceControl } from "@/src/hooks/invoices/useInvoiceForm";
+import { useLiveTotals } from "@/src/hooks/invoices/useLiveTotals";
 import { useText } from "@/src/hooks/useText";
 
 export function TaxSection({ control }: { control: InvoiceControl }) {

@@ -3,8 +3,8 @@ import { useState } from "react";
 import { Button } from "@/components/base/Button";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import type { Invoice } from "@/src/domain/invoices/invoice";
+import { useInvoiceActions } from "@/src/hooks/invoices/useInvoiceActions";
 import { showToast } from "@/src/hooks/showToast";
-import { useInvoiceActions } from "@/src/hooks/useInvoiceActions";
 import { useText } from "@/src/hooks/useText";
 
 export function DeleteInvoiceButton({ invoice }: { invoice: Invoice }) {

@@ -1,8 +1,8 @@
 import { Button } from "@/components/base/Button";
 import type { Invoice } from "@/src/domain/invoices/invoice";
+import { useInvoiceActions } from "@/src/hooks/invoices/useInvoiceActions";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useCooldown } from "@/src/hooks/useCooldown";
-import { useInvoiceActions } from "@/src/hooks/useInvoiceActions";
 import { useText } from "@/src/hooks/useText";
 
 /** Keeps the second tap of a double tap from undoing the first. */

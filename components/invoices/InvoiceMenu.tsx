@@ -3,9 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { ListCard } from "@/components/list/ListCard";
 import { MenuRow } from "@/components/list/MenuRow";
 import type { Invoice } from "@/src/domain/invoices/invoice";
+import { useInvoiceActions } from "@/src/hooks/invoices/useInvoiceActions";
+import { useQuotaGate } from "@/src/hooks/subscription/useQuotaGate";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
-import { useInvoiceActions } from "@/src/hooks/useInvoiceActions";
-import { useQuotaGate } from "@/src/hooks/useQuota";
 import { useText } from "@/src/hooks/useText";
 
 export function InvoiceMenu({ invoice }: { invoice: Invoice }) {

@@ -5,7 +5,7 @@ import { Text } from "@/components/base/Text";
 import { Notice } from "@/components/content/Notice";
 import { DocumentPreview } from "@/components/documents/DocumentPreview";
 import type { Invoice } from "@/src/domain/invoices/invoice";
-import { useInvoicePdf } from "@/src/hooks/useInvoicePdf";
+import { useInvoicePdf } from "@/src/hooks/invoices/useInvoicePdf";
 import { useText } from "@/src/hooks/useText";
 import { radius, spacing } from "@/src/theme/metrics";
 import { createThemedStyles } from "@/src/theme/theme";

@@ -1,8 +1,8 @@
 import { DateField } from "@/components/form/DateField";
 import type { Invoice } from "@/src/domain/invoices/invoice";
 import { getPaidDay } from "@/src/domain/invoices/invoiceStatus";
+import { useInvoiceActions } from "@/src/hooks/invoices/useInvoiceActions";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
-import { useInvoiceActions } from "@/src/hooks/useInvoiceActions";
 import { useText } from "@/src/hooks/useText";
 
 /** Shows nothing for an unpaid invoice. A change is saved at once. */

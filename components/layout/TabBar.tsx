@@ -4,7 +4,7 @@ import { Platform, Pressable, StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
-import { useExpenseSelection } from "@/src/hooks/useExpenseSelection";
+import { useExpenseSelection } from "@/src/hooks/expenses/useExpenseSelection";
 import { useText } from "@/src/hooks/useText";
 import { MAX_CONTENT_WIDTH, pressedStyle, radius, spacing } from "@/src/theme/metrics";
 import { createThemedStyles, useTheme } from "@/src/theme/theme";

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppLockContext, useLockGate } from "@/src/hooks/useAppLock";
+import { AppLockContext } from "@/src/hooks/lock/useAppLock";
+import { useLockGate } from "@/src/hooks/lock/useLockGate";
 
 import { LockScreen } from "./LockScreen";
 

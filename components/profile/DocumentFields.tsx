@@ -4,7 +4,7 @@ import { useFormField } from "@/components/form/useFormField";
 import { MAX_DESCRIPTION_LENGTH } from "@/src/domain/fieldSchemas";
 import { getNextInvoiceNumber } from "@/src/domain/invoices/invoiceNumber";
 import { parseSequenceField } from "@/src/domain/invoices/profileForm";
-import type { ProfileControl } from "@/src/hooks/useProfileForm";
+import type { ProfileControl } from "@/src/hooks/invoices/useProfileForm";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 

@@ -4,7 +4,7 @@ import { Disclosure } from "@/components/form/Disclosure";
 import { TextField } from "@/components/form/TextField";
 import { MAX_DESCRIPTION_LENGTH } from "@/src/domain/fieldSchemas";
 import { formatIban, normalizeBankCode } from "@/src/domain/invoices/profileForm";
-import type { ProfileControl } from "@/src/hooks/useProfileForm";
+import type { ProfileControl } from "@/src/hooks/invoices/useProfileForm";
 import { useText } from "@/src/hooks/useText";
 
 export function PaymentFields({ control }: { control: ProfileControl }) {

@@ -9,7 +9,7 @@ import { ListCard } from "@/components/list/ListCard";
 import { SwitchRow } from "@/components/list/SwitchRow";
 import { findSumMismatch } from "@/src/domain/expenses/reviewFlags";
 import { getAmountPrecision } from "@/src/domain/forms/amountInput";
-import type { ExpenseForm } from "@/src/hooks/useExpenseForm";
+import type { ExpenseForm } from "@/src/hooks/expenses/useExpenseForm";
 import { useText } from "@/src/hooks/useText";
 
 export function AmountFields({ form }: { form: ExpenseForm }) {

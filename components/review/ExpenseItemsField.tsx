@@ -10,7 +10,7 @@ import { ListRow } from "@/components/list/ListRow";
 import { type ExpenseItemValues, parseExpenseItem } from "@/src/domain/expenses/expenseItemForm";
 import { MAX_LINE_ITEMS } from "@/src/domain/fieldSchemas";
 import { createEmptyLineItemValues } from "@/src/domain/forms/lineItemForm";
-import type { ExpenseForm } from "@/src/hooks/useExpenseForm";
+import type { ExpenseForm } from "@/src/hooks/expenses/useExpenseForm";
 import { useServices } from "@/src/hooks/useSession";
 import { useText } from "@/src/hooks/useText";
 

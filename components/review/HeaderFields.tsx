@@ -3,7 +3,7 @@ import { DateField } from "@/components/form/DateField";
 import { FieldPair } from "@/components/form/FieldPair";
 import { TextField } from "@/components/form/TextField";
 import { useFormField } from "@/components/form/useFormField";
-import type { ExpenseForm } from "@/src/hooks/useExpenseForm";
+import type { ExpenseForm } from "@/src/hooks/expenses/useExpenseForm";
 import { useText } from "@/src/hooks/useText";
 
 /** Vendor, date and currency. */

@@ -2,9 +2,9 @@ import { Button } from "@/components/base/Button";
 import { Text } from "@/components/base/Text";
 import { Sheet } from "@/components/sheet/Sheet";
 import type { DraftExpense } from "@/src/domain/expenses/expense";
+import { useExpenseActions } from "@/src/hooks/expenses/useExpenseActions";
+import type { ExpenseForm } from "@/src/hooks/expenses/useExpenseForm";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
-import { useExpenseActions } from "@/src/hooks/useExpenseActions";
-import type { ExpenseForm } from "@/src/hooks/useExpenseForm";
 import type { LeaveGuard } from "@/src/hooks/useLeaveGuard";
 import { useText } from "@/src/hooks/useText";
 

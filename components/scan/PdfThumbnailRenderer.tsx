@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { PdfView } from "@/components/documents/PdfView";
 import type { PdfViewerMessage } from "@/src/domain/pdfViewerProtocol";
-import { useScanActions } from "@/src/hooks/useScanActions";
+import { useScanActions } from "@/src/hooks/scan/useScanActions";
 import { useStore } from "@/src/hooks/useStore";
 
 /** Renders missing PDF thumbnails one at a time. Only a view can draw a PDF, so this is a hidden one. */

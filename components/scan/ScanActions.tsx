@@ -1,10 +1,10 @@
 import { Button } from "@/components/base/Button";
 import { isBeingScanned } from "@/src/domain/expenses/drafts";
 import type { DraftExpense } from "@/src/domain/expenses/expense";
+import { useScanActions } from "@/src/hooks/scan/useScanActions";
+import { useQuotaGate } from "@/src/hooks/subscription/useQuotaGate";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useCooldown } from "@/src/hooks/useCooldown";
-import { useQuotaGate } from "@/src/hooks/useQuota";
-import { useScanActions } from "@/src/hooks/useScanActions";
 import { useText } from "@/src/hooks/useText";
 
 /** Offline, a retry fails within a frame, which would look like a tap without effect. */

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Notice } from "@/components/content/Notice";
 import { FREE_MONTHLY_LIMITS } from "@/src/domain/quota";
-import { useIsPro, useRemainingQuota } from "@/src/hooks/useQuota";
+import { useIsPro } from "@/src/hooks/subscription/useIsPro";
+import { useRemainingQuota } from "@/src/hooks/subscription/useRemainingQuota";
 import { useText } from "@/src/hooks/useText";
 
 /** Shows nothing for Pro. */

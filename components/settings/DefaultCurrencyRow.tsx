@@ -2,8 +2,8 @@ import { useState } from "react";
 
 import { CurrencySheet } from "@/components/form/CurrencySheet";
 import { MenuRow } from "@/components/list/MenuRow";
+import { useProfileActions } from "@/src/hooks/invoices/useProfileActions";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
-import { useProfileActions } from "@/src/hooks/useInvoiceActions";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 

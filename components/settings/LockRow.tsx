@@ -1,8 +1,8 @@
 import { SwitchRow } from "@/components/list/SwitchRow";
+import { useAppLock } from "@/src/hooks/lock/useAppLock";
+import { useDeviceSecurity } from "@/src/hooks/lock/useDeviceSecurity";
 import { showToast } from "@/src/hooks/showToast";
-import { useAppLock } from "@/src/hooks/useAppLock";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
-import { useDeviceSecurity } from "@/src/hooks/useDeviceSecurity";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useIsPro } from "@/src/hooks/useQuota";
+import { useIsPro } from "@/src/hooks/subscription/useIsPro";
 import { useServices } from "@/src/hooks/useSession";
 
 /** Shows nothing for Pro. Place it in the content's flow, so that it covers nothing. */

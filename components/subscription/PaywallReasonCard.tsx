@@ -1,7 +1,7 @@
 import { Text } from "@/components/base/Text";
 import { FeatureCard } from "@/components/content/FeatureCard";
 import { FREE_MONTHLY_LIMITS, type QuotaKind } from "@/src/domain/quota";
-import { useRemainingQuota } from "@/src/hooks/useQuota";
+import { useRemainingQuota } from "@/src/hooks/subscription/useRemainingQuota";
 import { useText } from "@/src/hooks/useText";
 
 import { QuotaResetNote } from "./QuotaResetNote";

@@ -5,7 +5,7 @@ import { Spinner } from "@/components/base/Spinner";
 import { Text } from "@/components/base/Text";
 import { TextButton } from "@/components/base/TextButton";
 import type { Plan } from "@/contract/subscription";
-import { useSubscriptionTasks } from "@/src/hooks/useSubscription";
+import { useSubscriptionTasks } from "@/src/hooks/subscription/useSubscriptionTasks";
 import { useText } from "@/src/hooks/useText";
 import { MIN_TOUCH_TARGET, spacing } from "@/src/theme/metrics";
 

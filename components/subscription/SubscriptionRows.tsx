@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 
 import { ListCard } from "@/components/list/ListCard";
 import { MenuRow } from "@/components/list/MenuRow";
-import { useIsPro } from "@/src/hooks/useQuota";
+import { useIsPro } from "@/src/hooks/subscription/useIsPro";
+import { useSubscriptionTasks } from "@/src/hooks/subscription/useSubscriptionTasks";
 import { useStore } from "@/src/hooks/useStore";
-import { useSubscriptionTasks } from "@/src/hooks/useSubscription";
 import { useText } from "@/src/hooks/useText";
 
 export function SubscriptionRows() {

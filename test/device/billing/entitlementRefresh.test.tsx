@@ -3,7 +3,7 @@ import { act, render, screen } from "@testing-library/react-native";
 
 import { AdBanner } from "@/components/subscription/AdBanner";
 import { HouseAd } from "@/release/HouseAd";
-import { useEntitlementRefresh } from "@/src/hooks/useEntitlementRefresh";
+import { useEntitlementRefresh } from "@/src/hooks/subscription/useEntitlementRefresh";
 import { createSession, SessionContext } from "@/src/hooks/useSession";
 import { LocalizerContext } from "@/src/hooks/useText";
 import { createLocalizer } from "@/src/i18n/localizer";

@@ -1,7 +1,0 @@
-import { type Category, getCategory } from "@/src/domain/category";
-
-import { useStore } from "./useStore";
-
-export function useCategory(categoryId: string): Category {
-  return useStore((state) => getCategory(state.categories, categoryId));
-}

@@ -4,7 +4,7 @@ import { useFormState } from "react-hook-form";
 import { Button } from "@/components/base/Button";
 import { Text } from "@/components/base/Text";
 import { AddressField, EmailField, NameField, TaxIdField } from "@/components/clients/PartyFields";
-import { FieldMessage } from "@/components/form/FieldFrame";
+import { FieldMessage } from "@/components/form/FieldMessage";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { DocumentFields } from "@/components/profile/DocumentFields";

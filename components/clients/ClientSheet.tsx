@@ -4,7 +4,7 @@ import { useForm, useFormState } from "react-hook-form";
 
 import { Button } from "@/components/base/Button";
 import { TextButton } from "@/components/base/TextButton";
-import { FieldMessage } from "@/components/form/FieldFrame";
+import { FieldMessage } from "@/components/form/FieldMessage";
 import { DiscardChangesSheet } from "@/components/sheet/DiscardChangesSheet";
 import { Sheet } from "@/components/sheet/Sheet";
 import type { Client, ClientFields } from "@/src/domain/invoices/client";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { ProgressBar } from "@/components/base/ProgressBar";
 import { Text } from "@/components/base/Text";
 import { CategoryTile } from "@/components/categories/CategoryTile";
-import { AmountRow } from "@/components/expenseList/AmountRow";
+import { AmountRow } from "@/components/list/AmountRow";
 import type { CategoryShare } from "@/src/domain/spending/charts";
 import { useCategory } from "@/src/hooks/categories/useCategory";
 import { useText } from "@/src/hooks/useText";

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { Button } from "@/components/base/Button";
 import { Text } from "@/components/base/Text";
-import { CategoryField } from "@/components/review/CategoryField";
+import { CategoryField } from "@/components/categories/CategoryField";
 import { Sheet } from "@/components/sheet/Sheet";
 import type { Expense } from "@/src/domain/expenses/expense";
 import { useExpenseActions } from "@/src/hooks/expenses/useExpenseActions";

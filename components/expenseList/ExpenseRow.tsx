@@ -1,14 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
+import { SelectionCheck } from "@/components/base/SelectionCheck";
 import { Text } from "@/components/base/Text";
 import { CategoryTile } from "@/components/categories/CategoryTile";
+import { AmountRow } from "@/components/list/AmountRow";
 import type { Expense } from "@/src/domain/expenses/expense";
 import { useCategory } from "@/src/hooks/categories/useCategory";
 import { TILE_SIZE } from "@/src/theme/metrics";
 
-import { AmountRow } from "./AmountRow";
 import { DraftChip } from "./DraftChip";
-import { SelectionCheck } from "./SelectionCheck";
 import { useExpenseLabels } from "./useExpenseLabels";
 
 interface ExpenseRowProps {

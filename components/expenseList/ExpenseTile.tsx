@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { SelectionCheck } from "@/components/base/SelectionCheck";
 import { Text } from "@/components/base/Text";
 import { CategoryTile } from "@/components/categories/CategoryTile";
 import { StoredImage } from "@/components/documents/StoredImage";
@@ -11,7 +12,6 @@ import { radius, spacing } from "@/src/theme/metrics";
 import { createThemedStyles, useTheme } from "@/src/theme/theme";
 
 import { DraftChip } from "./DraftChip";
-import { SelectionCheck } from "./SelectionCheck";
 import { useExpenseLabels } from "./useExpenseLabels";
 
 interface ExpenseTileProps {

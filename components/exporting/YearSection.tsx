@@ -1,8 +1,8 @@
 import { Chip } from "@/components/base/Chip";
 import { ChipGroup } from "@/components/base/ChipGroup";
+import { SelectionCheck } from "@/components/base/SelectionCheck";
 import { Text } from "@/components/base/Text";
 import { SectionHeader } from "@/components/content/SectionHeader";
-import { SelectionCheck } from "@/components/expenseList/SelectionCheck";
 import { ListCard } from "@/components/list/ListCard";
 import { ListRow } from "@/components/list/ListRow";
 import {

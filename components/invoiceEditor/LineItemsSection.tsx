@@ -3,7 +3,7 @@ import { useFieldArray, useWatch } from "react-hook-form";
 
 import { Button } from "@/components/base/Button";
 import { SectionHeader } from "@/components/content/SectionHeader";
-import { FieldMessage } from "@/components/form/FieldFrame";
+import { FieldMessage } from "@/components/form/FieldMessage";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { MAX_LINE_ITEMS } from "@/src/domain/fieldSchemas";
 import { createEmptyLineItemValues } from "@/src/domain/forms/lineItemForm";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 
 import { TextButton } from "@/components/base/TextButton";
-import { FieldMessage } from "@/components/form/FieldFrame";
+import { FieldMessage } from "@/components/form/FieldMessage";
 import { FieldPair } from "@/components/form/FieldPair";
 import { NumberField } from "@/components/form/NumberField";
 import { ListCard } from "@/components/list/ListCard";

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { Button } from "@/components/base/Button";
 import { TextButton } from "@/components/base/TextButton";
+import { CategoryField } from "@/components/categories/CategoryField";
 import { DocumentPreview } from "@/components/documents/DocumentPreview";
 import { TextField } from "@/components/form/TextField";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
@@ -20,7 +21,6 @@ import { useOnAppState } from "@/src/hooks/useOnAppState";
 import { useText } from "@/src/hooks/useText";
 
 import { AmountFields } from "./AmountFields";
-import { CategoryField } from "./CategoryField";
 import { ExpenseItemsField } from "./ExpenseItemsField";
 import { HeaderFields } from "./HeaderFields";
 import { LeaveDraftSheet } from "./LeaveDraftSheet";

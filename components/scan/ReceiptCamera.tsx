@@ -3,7 +3,7 @@ import { CameraView } from "expo-camera";
 import { impactAsync } from "expo-haptics";
 import { StatusBar } from "expo-status-bar";
 import { useRef, useState } from "react";
-import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Chip } from "@/components/base/Chip";
@@ -17,10 +17,11 @@ import { useScanActions } from "@/src/hooks/scan/useScanActions";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useCooldown } from "@/src/hooks/useCooldown";
 import { useText } from "@/src/hooks/useText";
-import { PAGE_GUTTER, pressedStyle, radius, spacing } from "@/src/theme/metrics";
-import { createThemedStyles, useTheme } from "@/src/theme/theme";
+import { PAGE_GUTTER, spacing } from "@/src/theme/metrics";
+import { createThemedStyles } from "@/src/theme/theme";
 
 import { CameraGuides } from "./CameraGuides";
+import { ShutterButton } from "./ShutterButton";
 
 /** The first frames after the camera reports ready can be dark or out of focus. */
 const WARM_UP_MS = 600;
@@ -128,32 +129,6 @@ export function ReceiptCamera({ onPickPhotos, onUnavailable }: ReceiptCameraProp
   );
 }
 
-interface ShutterButtonProps {
-  isReady: boolean;
-  isBusy: boolean;
-  onPress: () => void;
-}
-
-function ShutterButton({ isReady, isBusy, onPress }: ShutterButtonProps) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const { t } = useText();
-  const isDisabled = !isReady || isBusy;
-  return (
-    <Pressable
-      role="button"
-      aria-label={t("scan.camera.shutter")}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.shutterRing, pressed && pressedStyle]}
-    >
-      <View style={styles.shutter}>
-        {isDisabled && <ActivityIndicator aria-hidden color={colors.cameraBackground} />}
-      </View>
-    </Pressable>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.cameraBackground },
   bar: {
@@ -166,18 +141,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   preview: { flex: 1 },
   status: { minHeight: 52, justifyContent: "center", paddingHorizontal: PAGE_GUTTER },
   controls: { justifyContent: "space-around", paddingBottom: spacing.xl },
-  shutterRing: {
-    width: 72,
-    height: 72,
-    padding: 3,
-    borderWidth: 3,
-    borderColor: colors.onFeature,
-    borderRadius: radius.full,
-  },
-  shutter: {
-    flex: 1,
-    justifyContent: "center",
-    borderRadius: radius.full,
-    backgroundColor: colors.onFeature,
-  },
 }));

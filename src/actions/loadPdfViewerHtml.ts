@@ -1,11 +1,11 @@
 import { encode } from "base64-arraybuffer";
 
+import { readFile } from "@/src/actions/files/fileStreams";
 import { type ByteSource, readChunks } from "@/src/documents/archive/byteSource";
 import { createPdfViewerHtml } from "@/src/documents/pdfViewer/viewerHtml";
 import type { PdfViewerMode } from "@/src/domain/pdfViewerProtocol";
 
 import type { ActionContext } from "./actionContext";
-import { readFile } from "./files";
 import { yieldToEventLoop } from "./progress";
 
 // Android's web view loads the page as a base64 data URL, and ignores one longer than 20 MiB.

@@ -1,5 +1,6 @@
+import { removeSharedFiles } from "@/src/actions/files/sharedFiles";
+
 import { runPendingCleanup } from "./backup/runPendingCleanup";
-import { removeSharedFiles } from "./files";
 import { recoverPickedPhotos } from "./photoPicker";
 import type { ScanContext } from "./scan/scanQueue";
 

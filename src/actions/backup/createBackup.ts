@@ -1,8 +1,8 @@
 import type { ActionContext } from "@/src/actions/actionContext";
-import { listMediaFiles } from "@/src/actions/listMediaFiles";
+import { listMediaFiles, streamMediaFile } from "@/src/actions/files/mediaFiles";
+import { writeZipFile } from "@/src/actions/files/sharedFiles";
 import { type AdvanceProgress, type TaskMonitor, trackProgress } from "@/src/actions/progress";
 import { updateSettings } from "@/src/actions/updateSettings";
-import { streamMediaFile, writeZipFile } from "@/src/actions/zipFile";
 import { ZIP_MIME_TYPE, type ZipInput } from "@/src/documents/archive/zipWriter";
 import {
   BACKUP_FORMAT,

@@ -1,9 +1,8 @@
 import type { ActionContext } from "@/src/actions/actionContext";
-import { readFile } from "@/src/actions/files";
+import { readFile, writeFileInChunks } from "@/src/actions/files/fileStreams";
 import { type AdvanceProgress, type TaskMonitor, trackProgress } from "@/src/actions/progress";
 import type { ScanContext } from "@/src/actions/scan/scanQueue";
 import { updateSettings } from "@/src/actions/updateSettings";
-import { writeFileInChunks } from "@/src/actions/zipFile";
 import { type ByteSource, readChunks } from "@/src/documents/archive/byteSource";
 import { updateCrc32 } from "@/src/documents/archive/crc32";
 import type { ZipEntry } from "@/src/documents/archive/zipDirectory";

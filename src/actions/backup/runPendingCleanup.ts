@@ -1,6 +1,5 @@
 import type { ActionContext } from "@/src/actions/actionContext";
-import { removeMediaFiles } from "@/src/actions/files";
-import { listMediaFiles } from "@/src/actions/listMediaFiles";
+import { listMediaFiles, removeMediaFiles } from "@/src/actions/files/mediaFiles";
 import { updateSettings } from "@/src/actions/updateSettings";
 import { listReferencedFiles, selectUserRecords } from "@/src/domain/backup/userRecords";
 

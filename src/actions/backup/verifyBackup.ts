@@ -1,7 +1,7 @@
 import { ZodError } from "zod";
 
 import type { ActionContext } from "@/src/actions/actionContext";
-import { readFile } from "@/src/actions/files";
+import { readFile } from "@/src/actions/files/fileStreams";
 import { type TaskMonitor, trackProgress } from "@/src/actions/progress";
 import type { ByteSource } from "@/src/documents/archive/byteSource";
 import {

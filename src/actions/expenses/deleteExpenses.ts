@@ -1,5 +1,5 @@
 import type { ActionContext } from "@/src/actions/actionContext";
-import { removeMediaFiles } from "@/src/actions/files";
+import { removeMediaFiles } from "@/src/actions/files/mediaFiles";
 import { splitIntoBatches } from "@/src/domain/batches";
 import { listExpenseFiles } from "@/src/domain/expenses/expense";
 import { removeRecords } from "@/src/store/changes";

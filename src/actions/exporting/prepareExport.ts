@@ -1,5 +1,5 @@
 import type { ActionContext } from "@/src/actions/actionContext";
-import { listMediaFiles } from "@/src/actions/listMediaFiles";
+import { listMediaFiles } from "@/src/actions/files/mediaFiles";
 import { yieldToEventLoop } from "@/src/actions/progress";
 import { updateCrc32 } from "@/src/documents/archive/crc32";
 import { createExpenseSheets, defineReceiptColumn } from "@/src/documents/exporting/expenseSheets";

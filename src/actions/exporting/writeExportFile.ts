@@ -1,10 +1,10 @@
 import { encode } from "base64-arraybuffer";
 
 import type { ActionContext } from "@/src/actions/actionContext";
-import { getSharePath } from "@/src/actions/files";
+import { streamMediaFile } from "@/src/actions/files/mediaFiles";
+import { getSharePath, writeZipFile } from "@/src/actions/files/sharedFiles";
 import { ensureInvoicePdf } from "@/src/actions/invoices/ensureInvoicePdf";
 import { type TaskMonitor, trackProgress } from "@/src/actions/progress";
-import { streamMediaFile, writeZipFile } from "@/src/actions/zipFile";
 import type { ZipInput } from "@/src/documents/archive/zipWriter";
 import type { PreparedPack, WorkbookFile } from "@/src/domain/exporting/preparedExport";
 

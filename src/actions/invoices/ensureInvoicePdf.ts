@@ -1,7 +1,8 @@
 import { encode } from "base64-arraybuffer";
 
 import type { ActionContext } from "@/src/actions/actionContext";
-import { readFile, removeMediaFiles } from "@/src/actions/files";
+import { readFile } from "@/src/actions/files/fileStreams";
+import { removeMediaFiles } from "@/src/actions/files/mediaFiles";
 import { renderInvoiceHtml } from "@/src/documents/invoice/invoiceHtml";
 import type { Invoice } from "@/src/domain/invoices/invoice";
 import { PAPER_SIZES } from "@/src/domain/invoices/paper";

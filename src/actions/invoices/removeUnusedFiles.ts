@@ -1,5 +1,5 @@
 import type { ActionContext } from "@/src/actions/actionContext";
-import { removeMediaFiles } from "@/src/actions/files";
+import { removeMediaFiles } from "@/src/actions/files/mediaFiles";
 import { listInvoiceFiles } from "@/src/domain/invoices/invoice";
 
 /** Removes those of `fileUris` that neither the profile nor any invoice refers to. */

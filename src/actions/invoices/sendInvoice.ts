@@ -1,5 +1,5 @@
 import type { ActionContext } from "@/src/actions/actionContext";
-import { getSharePath } from "@/src/actions/files";
+import { getSharePath } from "@/src/actions/files/sharedFiles";
 import { getInvoiceFileName } from "@/src/documents/invoice/invoiceFileName";
 import { createReminder } from "@/src/documents/invoice/reminder";
 import { getLocalDay } from "@/src/domain/dates";

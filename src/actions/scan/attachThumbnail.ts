@@ -1,5 +1,5 @@
 import type { ActionContext } from "@/src/actions/actionContext";
-import { removeMediaFiles } from "@/src/actions/files";
+import { removeMediaFiles } from "@/src/actions/files/mediaFiles";
 import { refuse } from "@/src/domain/outcome";
 import { updateRecords } from "@/src/store/changes";
 

@@ -1,5 +1,5 @@
 import type { ActionContext } from "@/src/actions/actionContext";
-import { removeMediaFiles } from "@/src/actions/files";
+import { removeMediaFiles } from "@/src/actions/files/mediaFiles";
 import { createEmptyDraft } from "@/src/domain/expenses/drafts";
 import {
   type DraftExpense,

@@ -1,5 +1,5 @@
 import { MAX_UPLOAD_BYTES } from "@/contract/extraction";
-import { readFile } from "@/src/actions/files";
+import { readFile } from "@/src/actions/files/fileStreams";
 import type { PermanentFailure } from "@/src/domain/expenses/scanStatus";
 import { planStoredReceipt } from "@/src/domain/imageGeometry";
 import type { FileReader } from "@/src/services/interfaces/fileSystem";

@@ -1,4 +1,4 @@
-import { removeMediaFiles } from "@/src/actions/files";
+import { removeMediaFiles } from "@/src/actions/files/mediaFiles";
 
 test("the event loop runs while many files are removed", async () => {
   const fileUris = Array.from({ length: 500 }, (_, index) => `media/${index}.jpg`);

@@ -1,8 +1,9 @@
 import { View } from "react-native";
 
-import { Icon } from "@/components/base/Icon";
 import { iconSize, radius } from "@/src/theme/metrics";
 import { createThemedStyles } from "@/src/theme/theme";
+
+import { Icon } from "./Icon";
 
 /** Decorative: the control around it carries the role and the state. */
 export function SelectionCheck({ isChecked }: { isChecked: boolean }) {

@@ -6,6 +6,7 @@ import { PendingScan } from "@/components/review/PendingScan";
 import { ReviewForm } from "@/components/review/ReviewForm";
 import {
   createEmptyDraft,
+  findDraftToOpen,
   findNextDraftToReview,
   isReadyForReview,
   listDrafts,
@@ -31,15 +32,15 @@ export function ReviewScreen({ route }: StaticScreenProps<{ expenseId: string } 
 
   const batch = isNew || expense.status === "saved" ? [] : listDrafts(expenses);
   const otherDrafts = batch.filter(({ id }) => id !== expense.id);
-  const nextDraft = findNextDraftToReview(otherDrafts);
 
   if (expense.status === "draft" && !isReadyForReview(expense)) {
+    const nextDraft = findNextDraftToReview(otherDrafts);
     const onNext = nextDraft && (() => openDraft(nextDraft));
     return <PendingScan key={expense.id} draft={expense} batch={batch} onNext={onNext} />;
   }
 
   // A batch ends on a draft that was not read, which says why and offers Retry.
-  const draftAfterSave = nextDraft ?? otherDrafts[0];
+  const draftAfterSave = findDraftToOpen(otherDrafts);
   return (
     <ReviewForm
       key={expense.id}

@@ -1,6 +1,5 @@
 import { Chip } from "@/components/base/Chip";
-import { ChipGroup } from "@/components/base/ChipGroup";
-import { FieldFrame } from "@/components/form/FieldFrame";
+import { ChipField } from "@/components/form/ChipField";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 
@@ -13,25 +12,22 @@ interface CategoryFieldProps {
 export function CategoryField({ value, suggestedId, onChange }: CategoryFieldProps) {
   const { t, getCategoryName } = useText();
   const categories = useStore((state) => state.categories);
-  const label = t("common.fields.category");
   return (
-    <FieldFrame label={label}>
-      <ChipGroup label={label}>
-        {categories.map((category) => {
-          const name = getCategoryName(category);
-          const isSuggested = category.id === suggestedId;
-          return (
-            <Chip
-              key={category.id}
-              label={name}
-              accessibilityLabel={isSuggested ? t("scan.review.suggested", { name }) : undefined}
-              trailingIcon={isSuggested ? "sparkles-outline" : undefined}
-              isSelected={category.id === value}
-              onPress={() => onChange(category.id)}
-            />
-          );
-        })}
-      </ChipGroup>
-    </FieldFrame>
+    <ChipField label={t("common.fields.category")}>
+      {categories.map((category) => {
+        const name = getCategoryName(category);
+        const isSuggested = category.id === suggestedId;
+        return (
+          <Chip
+            key={category.id}
+            label={name}
+            accessibilityLabel={isSuggested ? t("scan.review.suggested", { name }) : undefined}
+            trailingIcon={isSuggested ? "sparkles-outline" : undefined}
+            isSelected={category.id === value}
+            onPress={() => onChange(category.id)}
+          />
+        );
+      })}
+    </ChipField>
   );
 }

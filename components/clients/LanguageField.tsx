@@ -1,8 +1,7 @@
 import type { FieldValues } from "react-hook-form";
 
 import { Chip } from "@/components/base/Chip";
-import { ChipGroup } from "@/components/base/ChipGroup";
-import { FieldFrame } from "@/components/form/FieldFrame";
+import { ChipField } from "@/components/form/ChipField";
 import { type FormFieldBinding, useFormField } from "@/components/form/useFormField";
 import { LANGUAGES } from "@/src/domain/locale";
 import { useText } from "@/src/hooks/useText";
@@ -13,19 +12,16 @@ export function LanguageField<Values extends FieldValues, Output>(
 ) {
   const { t } = useText();
   const { value, onChange } = useFormField(binding);
-  const label = t("invoices.fields.language");
   return (
-    <FieldFrame label={label}>
-      <ChipGroup label={label}>
-        {LANGUAGES.map((language) => (
-          <Chip
-            key={language}
-            label={LANGUAGE_NAMES[language]}
-            isSelected={language === value}
-            onPress={() => onChange(language)}
-          />
-        ))}
-      </ChipGroup>
-    </FieldFrame>
+    <ChipField label={t("invoices.fields.language")}>
+      {LANGUAGES.map((language) => (
+        <Chip
+          key={language}
+          label={LANGUAGE_NAMES[language]}
+          isSelected={language === value}
+          onPress={() => onChange(language)}
+        />
+      ))}
+    </ChipField>
   );
 }

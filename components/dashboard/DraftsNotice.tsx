@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { Notice } from "@/components/content/Notice";
-import { findNextDraftToReview } from "@/src/domain/expenses/drafts";
+import { findDraftToOpen } from "@/src/domain/expenses/drafts";
 import { useDrafts } from "@/src/hooks/expenses/useDrafts";
 import { useText } from "@/src/hooks/useText";
 
@@ -10,7 +10,7 @@ export function DraftsNotice() {
   const { t } = useText();
   const navigation = useNavigation();
   const drafts = useDrafts();
-  const nextDraft = findNextDraftToReview(drafts) ?? drafts[0];
+  const nextDraft = findDraftToOpen(drafts);
   if (!nextDraft) return null;
 
   return (

@@ -5,7 +5,7 @@ import { Button } from "@/components/base/Button";
 import { IconButton } from "@/components/base/IconButton";
 import { Text } from "@/components/base/Text";
 import { Sheet } from "@/components/sheet/Sheet";
-import { getYear, listMonthKeys } from "@/src/domain/expenses/dateRange";
+import { getYear, listMonthKeys } from "@/src/domain/dates";
 import type { MonthSpending } from "@/src/domain/spending/spending";
 import { useText } from "@/src/hooks/useText";
 import { spacing } from "@/src/theme/metrics";

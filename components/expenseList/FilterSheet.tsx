@@ -1,11 +1,8 @@
-import type { ComponentProps } from "react";
-
 import { Button } from "@/components/base/Button";
 import { Chip } from "@/components/base/Chip";
-import { ChipGroup } from "@/components/base/ChipGroup";
 import { TextButton } from "@/components/base/TextButton";
+import { ChipField } from "@/components/form/ChipField";
 import { DateField } from "@/components/form/DateField";
-import { FieldFrame } from "@/components/form/FieldFrame";
 import { FieldPair } from "@/components/form/FieldPair";
 import { Sheet } from "@/components/sheet/Sheet";
 import {
@@ -76,7 +73,7 @@ function CategoryChips({ filter, onChange }: FilterProps) {
   const { t, getCategoryName } = useText();
   const categories = useStore((state) => state.categories);
   return (
-    <ChipField label={t("expenses.filter.categories")}>
+    <ChipField role="group" label={t("expenses.filter.categories")}>
       {categories.map((category) => (
         <Chip
           key={category.id}
@@ -94,7 +91,7 @@ function PeriodChips({ filter, onChange }: FilterProps) {
   const { t } = useText();
   const today = useToday();
   return (
-    <ChipField isScrolling label={t("expenses.filter.period")}>
+    <ChipField role="group" isScrolling label={t("expenses.filter.period")}>
       {PERIODS.map((period) => {
         const range = getPeriodRange(period, today);
         const isSelected = isSameRange(filter, range);
@@ -120,7 +117,7 @@ function CurrencyChips({ filter, onChange }: FilterProps) {
   if (totals.length < 2) return null;
 
   return (
-    <ChipField label={t("common.fields.currency")}>
+    <ChipField role="group" label={t("common.fields.currency")}>
       {totals.map(({ currency }) => {
         const isSelected = currency === filter.currency;
         return (
@@ -134,13 +131,5 @@ function CurrencyChips({ filter, onChange }: FilterProps) {
         );
       })}
     </ChipField>
-  );
-}
-
-function ChipField(props: ComponentProps<typeof ChipGroup>) {
-  return (
-    <FieldFrame label={props.label}>
-      <ChipGroup role="group" {...props} />
-    </FieldFrame>
   );
 }

@@ -1,7 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-
-import { Button } from "@/components/base/Button";
-import { EmptyState } from "@/components/content/EmptyState";
+import { ScanPrompt } from "@/components/scan/ScanPrompt";
 import { listMonthOptions, setMonthsSelected } from "@/src/domain/exporting/monthOptions";
 import { useSpending } from "@/src/hooks/expenses/useSpending";
 import { useStore } from "@/src/hooks/useStore";
@@ -22,24 +19,17 @@ export function MonthChecklist({
   onChange,
 }: MonthChecklistProps) {
   const { t } = useText();
-  const navigation = useNavigation();
   const spending = useSpending();
   const invoices = useStore((state) => state.invoices);
   const years = listMonthOptions(spending, includesInvoices ? [...invoices.values()] : []);
 
   if (years.length === 0) {
     return (
-      <EmptyState
+      <ScanPrompt
         icon="grid-outline"
         title={t("exporting.empty.title")}
         message={t("exporting.empty.message")}
-      >
-        <Button
-          icon="scan-outline"
-          label={t("expenses.scan")}
-          onPress={() => navigation.navigate("Capture")}
-        />
-      </EmptyState>
+      />
     );
   }
   return years.map((options) => (

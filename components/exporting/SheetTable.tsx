@@ -2,12 +2,8 @@ import { FlashList } from "@shopify/flash-list";
 import { useWindowDimensions, View } from "react-native";
 
 import { Text } from "@/components/base/Text";
-import {
-  type Cell,
-  type Column,
-  countFractionDigits,
-  type Sheet,
-} from "@/src/domain/exporting/sheet";
+import { parseDecimal } from "@/contract/decimal";
+import type { Cell, Column, Sheet } from "@/src/domain/exporting/sheet";
 import { useText } from "@/src/hooks/useText";
 import type { Localizer } from "@/src/i18n/localizer";
 import { MIN_TOUCH_TARGET, spacing } from "@/src/theme/metrics";
@@ -95,14 +91,10 @@ function measureColumn({ title, isNumeric, characterCount }: Column, isLast: boo
   return Math.ceil(Math.max(contentWidth, title.length * TITLE_CHARACTER_WIDTH));
 }
 
-function formatCell(cell: Cell | null, { formatDay, formatNumber }: Localizer): string {
+function formatCell(cell: Cell | null, { formatDay, formatFixedPoint }: Localizer): string {
   if (cell?.type === "date") return formatDay(cell.value, "numericDay");
-  if (cell?.type !== "number") return cell?.value ?? "";
-  const digits = countFractionDigits(cell.value);
-  return formatNumber(Number(cell.value), {
-    minimumFractionDigits: digits,
-    maximumFractionDigits: digits,
-  });
+  if (cell?.type === "number") return formatFixedPoint(parseDecimal(cell.value));
+  return cell?.value ?? "";
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

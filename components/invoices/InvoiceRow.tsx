@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Pressable, View } from "react-native";
 
 import { Text } from "@/components/base/Text";
+import { getYear } from "@/src/domain/dates";
 import type { Invoice } from "@/src/domain/invoices/invoice";
 import { getInvoiceStatus } from "@/src/domain/invoices/invoiceStatus";
 import { useToday } from "@/src/hooks/useClock";
@@ -17,7 +18,7 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }) {
   const { formatDay, formatMoney } = useText();
   const navigation = useNavigation();
   const today = useToday();
-  const isThisYear = invoice.issueDate.slice(0, 4) === today.slice(0, 4);
+  const isThisYear = getYear(invoice.issueDate) === getYear(today);
   const issueDate = formatDay(invoice.issueDate, isThisYear ? "dayWithoutYear" : "day");
 
   return (

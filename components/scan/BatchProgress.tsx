@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ProgressBar } from "@/components/base/ProgressBar";
 import { Text } from "@/components/base/Text";
-import { isBeingScanned, isReadyForReview } from "@/src/domain/expenses/drafts";
+import { countDraftsByProgress } from "@/src/domain/expenses/drafts";
 import type { DraftExpense } from "@/src/domain/expenses/expense";
 import { useText } from "@/src/hooks/useText";
 import { PAGE_GUTTER, spacing } from "@/src/theme/metrics";
@@ -12,10 +12,7 @@ export function BatchProgress({ drafts }: { drafts: DraftExpense[] }) {
   const { t } = useText();
   if (drafts.length < 2) return null;
 
-  const ready = drafts.filter(isReadyForReview).length;
-  const reading = drafts.filter(isBeingScanned).length;
-  const held = drafts.filter(({ scan }) => scan.state === "held").length;
-  const counts = { ready, reading, held, unread: drafts.length - ready - reading - held };
+  const counts = countDraftsByProgress(drafts);
   const summary = (["ready", "reading", "held", "unread"] as const)
     .filter((name) => counts[name] > 0)
     .map((name) => t(`scan.batch.${name}`, { count: counts[name] }))
@@ -26,7 +23,11 @@ export function BatchProgress({ drafts }: { drafts: DraftExpense[] }) {
       <Text variant="small" color="textMuted" align="center">
         {summary}
       </Text>
-      <ProgressBar height={4} fraction={ready / drafts.length} label={t("scan.batch.progress")} />
+      <ProgressBar
+        height={4}
+        fraction={counts.ready / drafts.length}
+        label={t("scan.batch.progress")}
+      />
     </View>
   );
 }

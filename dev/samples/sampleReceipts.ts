@@ -5,6 +5,7 @@ import { escapeMarkup } from "@/src/documents/escapeMarkup";
 import { getLocalDay } from "@/src/domain/dates";
 import type { DraftExpense } from "@/src/domain/expenses/expense";
 import { planStoredReceipt } from "@/src/domain/imageGeometry";
+import { PAPER_SIZES } from "@/src/domain/invoices/paper";
 
 import { type Merchant, MERCHANTS } from "./merchants";
 import { layOutReceipt, listProductLines, type Purchase } from "./purchase";
@@ -25,8 +26,6 @@ export const SAMPLE_RECEIPTS: SampleReceipt[] = [
   { label: "German", merchant: MERCHANTS.germanStationer, source: "photo" },
   { label: "PDF", merchant: MERCHANTS.designSoftware, source: "pdf" },
 ];
-
-const LETTER_PAGE = { width: 612, height: 792 };
 
 /** The app's own queue uploads the draft at its next launch. */
 const INACTIVE_SCAN_QUEUE: ScanQueue = {
@@ -55,7 +54,7 @@ export async function captureSampleReceipt(
   const purchase = { merchant, date: getLocalDay(getNow()), lines: listProductLines(merchant) };
   const uri =
     source === "pdf"
-      ? await printer.createPdf(renderReceiptHtml(purchase), LETTER_PAGE)
+      ? await printer.createPdf(renderReceiptHtml(purchase), PAPER_SIZES.letter)
       : encodeJpeg(await drawReceiptImage(purchase), planStoredReceipt);
   return captureReceipt({ ...context, scanQueue: INACTIVE_SCAN_QUEUE }, uri, source);
 }

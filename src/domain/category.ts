@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { BUILT_IN_CATEGORIES, type BuiltInCategory } from "@/contract/extraction";
 
+import { countBy } from "./countBy";
 import { nameSchema } from "./fieldSchemas";
 
 export const categorySchema = z.object({
@@ -69,7 +70,5 @@ export function getCategory(categories: readonly Category[], categoryId: string)
 }
 
 export function countByCategoryId(expenses: Iterable<{ categoryId: string }>): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const { categoryId } of expenses) counts.set(categoryId, (counts.get(categoryId) ?? 0) + 1);
-  return counts;
+  return countBy(expenses, ({ categoryId }) => categoryId);
 }

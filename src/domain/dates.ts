@@ -41,3 +41,11 @@ export function countDaysBetween(fromDay: string, toDay: string): number {
 export function convertDayToUtcNoon(day: string): Date {
   return new Date(`${day}T12:00:00Z`);
 }
+
+export function getYear(dayOrMonthKey: string): string {
+  return dayOrMonthKey.slice(0, 4);
+}
+
+export function listMonthKeys(year: string): string[] {
+  return Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, "0")}`);
+}

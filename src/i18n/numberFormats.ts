@@ -18,18 +18,26 @@ export function createNumberFormats({ localeTag, region }: RegionalFormat) {
     return formatter.format(value);
   }
 
-  function formatMajorUnits(value: Decimal, currency: string): string {
+  /** Shows exactly `value.scale` fraction digits. */
+  function formatFixedPoint(value: Decimal, options?: Intl.NumberFormatOptions): string {
     return formatNumber(Number(formatDecimal(value)), {
-      style: "currency",
-      currency,
-      currencyDisplay: symbolCurrencies.includes(currency) ? "symbol" : "code",
+      ...options,
       minimumFractionDigits: value.scale,
       maximumFractionDigits: value.scale,
     });
   }
 
+  function formatMajorUnits(value: Decimal, currency: string): string {
+    return formatFixedPoint(value, {
+      style: "currency",
+      currency,
+      currencyDisplay: symbolCurrencies.includes(currency) ? "symbol" : "code",
+    });
+  }
+
   return {
     formatNumber,
+    formatFixedPoint,
 
     formatMoney: (minorUnits: number, currency: string) =>
       formatMajorUnits(convertToMajorUnits(minorUnits, currency), currency),

@@ -2,6 +2,7 @@ import type { ActionContext } from "@/src/actions/actionContext";
 import { getCategory } from "@/src/domain/category";
 import { type DraftExpense, type Expense, expenseSchema } from "@/src/domain/expenses/expense";
 import type { DraftFields, ExpenseFields } from "@/src/domain/expenses/expenseForm";
+import { createLineItemRecords } from "@/src/domain/forms/lineItemForm";
 import { putRecord } from "@/src/store/changes";
 import type { StoreState } from "@/src/store/state";
 
@@ -48,12 +49,7 @@ function mergeFields(state: StoreState, original: Expense, fields: DraftFields, 
     ...(state.expenses.get(original.id) ?? original),
     ...fields,
     categoryId: getCategory(state.categories, fields.categoryId).id,
-    lineItems: fields.lineItems.map((item, index) => ({
-      ...item,
-      parentId: original.id,
-      parentType: "expense" as const,
-      sort: index,
-    })),
+    lineItems: createLineItemRecords(fields.lineItems, "expense", original.id),
     updatedAt: now.toISOString(),
   };
 }

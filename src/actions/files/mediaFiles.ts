@@ -3,6 +3,7 @@ import { type AdvanceProgress, yieldToEventLoop } from "@/src/actions/progress";
 import { type ChunkConsumer, readChunks } from "@/src/documents/archive/byteSource";
 import { splitIntoBatches } from "@/src/domain/batches";
 import { MEDIA_DIRECTORY } from "@/src/domain/fieldSchemas";
+import type { MediaStore } from "@/src/services/interfaces/mediaStore";
 
 import { readFile } from "./fileStreams";
 
@@ -33,6 +34,13 @@ export async function removeMediaFiles(
   return areAllRemoved;
 }
 
+/** Like `media.get`, but rejects when the file is missing. */
+export async function resolveMediaUri(media: MediaStore, fileUri: string): Promise<string> {
+  const uri = await media.get(fileUri);
+  if (uri === null) throw new Error(`fileUri "${fileUri}" does not exist`);
+  return uri;
+}
+
 /** Streams a file of the media store to `writeChunk`, as one unit of work. */
 export async function streamMediaFile(
   { services }: ActionContext,
@@ -40,8 +48,7 @@ export async function streamMediaFile(
   writeChunk: ChunkConsumer,
   advanceProgress: AdvanceProgress,
 ): Promise<void> {
-  const uri = await services.media.get(fileUri);
-  if (uri === null) throw new Error(`fileUri "${fileUri}" does not exist`);
+  const uri = await resolveMediaUri(services.media, fileUri);
   await readFile(services.fileSystem, uri, (reader) =>
     readChunks(reader, async (chunk) => {
       await writeChunk(chunk);

@@ -1,4 +1,5 @@
 import type { ActionContext } from "@/src/actions/actionContext";
+import { createLineItemRecords } from "@/src/domain/forms/lineItemForm";
 import { getSeller } from "@/src/domain/invoices/businessProfile";
 import type { Client } from "@/src/domain/invoices/client";
 import { type Invoice, invoiceSchema, listInvoiceFiles } from "@/src/domain/invoices/invoice";
@@ -81,12 +82,7 @@ function createInvoiceRecord(
     language: fields.client.language,
     regionalFormat,
     paper: getRegionPaper(regionalFormat.region),
-    lineItems: fields.lineItems.map((item, index) => ({
-      ...item,
-      parentId: fields.id,
-      parentType: "invoice",
-      sort: index,
-    })),
+    lineItems: createLineItemRecords(fields.lineItems, "invoice", fields.id),
     status: original?.status ?? "unpaid",
     paidAt: original?.paidAt ?? null,
     pdfUri: null,

@@ -1,4 +1,5 @@
 import type { ActionContext } from "@/src/actions/actionContext";
+import { resolveMediaUri } from "@/src/actions/files/mediaFiles";
 import { getSharePath } from "@/src/actions/files/sharedFiles";
 import { getInvoiceFileName } from "@/src/documents/invoice/invoiceFileName";
 import { createReminder } from "@/src/documents/invoice/reminder";
@@ -28,8 +29,6 @@ export function shareReminder({ store, services }: ActionContext, invoice: Invoi
 /** Returns the URI of a copy of the PDF under the file name that the recipient sees. */
 async function createNamedCopy(context: ActionContext, invoice: Invoice): Promise<string> {
   const { media, fileSystem } = context.services;
-  const fileUri = await ensureInvoicePdf(context, invoice.id);
-  const uri = await media.get(fileUri);
-  if (uri === null) throw new Error(`fileUri "${fileUri}" does not exist`);
+  const uri = await resolveMediaUri(media, await ensureInvoicePdf(context, invoice.id));
   return fileSystem.copyFile(uri, getSharePath(getInvoiceFileName(invoice)));
 }

@@ -1,4 +1,3 @@
-import { type Decimal, formatDecimal } from "@/contract/decimal";
 import type { Invoice } from "@/src/domain/invoices/invoice";
 import { decodeUnitPrice, type StoredUnitPrice } from "@/src/domain/lineItem";
 import { convertToMajorUnits } from "@/src/domain/money";
@@ -16,18 +15,10 @@ export function createInvoiceLocalizer({
   currency,
   isProForma,
 }: Invoice) {
-  const { t, formatDay, formatNumber, formatDecimalText } = createLocalizer(
+  const { t, formatDay, formatFixedPoint, formatDecimalText } = createLocalizer(
     language,
     regionalFormat,
   );
-
-  function formatExact(value: Decimal, options?: Intl.NumberFormatOptions): string {
-    return formatNumber(Number(formatDecimal(value)), {
-      ...options,
-      minimumFractionDigits: value.scale,
-      maximumFractionDigits: value.scale,
-    });
-  }
 
   return {
     t,
@@ -35,13 +26,14 @@ export function createInvoiceLocalizer({
     formatDecimalText,
     formatDay: (day: string) => formatDay(day, "longDay"),
     formatMoney: (minorUnits: number) =>
-      formatExact(convertToMajorUnits(minorUnits, currency), {
+      formatFixedPoint(convertToMajorUnits(minorUnits, currency), {
         style: "currency",
         currency,
         currencyDisplay: "code",
       }),
     /** These two omit the currency, which the column heading states. */
-    formatAmount: (minorUnits: number) => formatExact(convertToMajorUnits(minorUnits, currency)),
-    formatUnitPrice: (price: StoredUnitPrice) => formatExact(decodeUnitPrice(price, currency)),
+    formatAmount: (minorUnits: number) =>
+      formatFixedPoint(convertToMajorUnits(minorUnits, currency)),
+    formatUnitPrice: (price: StoredUnitPrice) => formatFixedPoint(decodeUnitPrice(price, currency)),
   };
 }

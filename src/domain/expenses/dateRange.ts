@@ -1,4 +1,4 @@
-import { getMonthKey, getMonthRange, shiftMonth } from "@/src/domain/dates";
+import { getMonthKey, getMonthRange, getYear, shiftMonth } from "@/src/domain/dates";
 
 /** Both bounds are inclusive days. Null leaves that side open. */
 export interface DateRange {
@@ -10,14 +10,6 @@ export const OPEN_RANGE: DateRange = { from: null, to: null };
 
 export const PERIODS = ["thisMonth", "lastMonth", "thisYear", "lastYear"] as const;
 export type Period = (typeof PERIODS)[number];
-
-export function getYear(monthKey: string): string {
-  return monthKey.slice(0, 4);
-}
-
-export function listMonthKeys(year: string): string[] {
-  return Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index));
-}
 
 function getYearRange(monthKey: string): DateRange {
   const year = getYear(monthKey);

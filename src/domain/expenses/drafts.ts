@@ -64,3 +64,16 @@ export function listScanQueue(expenses: ExpensesById): DraftExpense[] {
 export function findNextDraftToReview(drafts: readonly DraftExpense[]): DraftExpense | undefined {
   return drafts.find(isReadyForReview) ?? drafts.find(isBeingScanned);
 }
+
+/** Like `findNextDraftToReview`, but falls back to a draft whose scan failed or is held. */
+export function findDraftToOpen(drafts: readonly DraftExpense[]): DraftExpense | undefined {
+  return findNextDraftToReview(drafts) ?? drafts[0];
+}
+
+/** `unread` counts the drafts whose scan failed. */
+export function countDraftsByProgress(drafts: readonly DraftExpense[]) {
+  const ready = drafts.filter(isReadyForReview).length;
+  const reading = drafts.filter(isBeingScanned).length;
+  const held = drafts.filter(({ scan }) => scan.state === "held").length;
+  return { ready, reading, held, unread: drafts.length - ready - reading - held };
+}

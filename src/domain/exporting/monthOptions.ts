@@ -1,8 +1,12 @@
+import { getYear, listMonthKeys } from "@/src/domain/dates";
 import { groupBy } from "@/src/domain/groupBy";
 import type { Invoice } from "@/src/domain/invoices/invoice";
 import type { MonthSpending } from "@/src/domain/spending/spending";
 
 import { listInvoiceMonths } from "./exportScope";
+
+const QUARTERS = [1, 2, 3, 4];
+const MONTHS_PER_QUARTER = 3;
 
 export interface MonthOption extends MonthSpending {
   invoiceCount: number;
@@ -36,7 +40,7 @@ export function listMonthOptions(
       ...(spendingByMonth.get(monthKey) ?? { monthKey, expenseCount: 0, currencies: [] }),
       invoiceCount: invoiceMonths.get(monthKey)?.length ?? 0,
     }));
-  return [...groupBy(months, ({ monthKey }) => monthKey.slice(0, 4))].map(([year, yearMonths]) => ({
+  return [...groupBy(months, ({ monthKey }) => getYear(monthKey))].map(([year, yearMonths]) => ({
     year,
     months: yearMonths,
   }));
@@ -47,16 +51,19 @@ export function listMonthShortcuts(
   { year, months }: YearOptions,
   selectedMonths: ReadonlySet<string>,
 ): MonthShortcut[] {
-  const yearMonthKeys = Array.from(
-    { length: 12 },
-    (_, index) => `${year}-${String(index + 1).padStart(2, "0")}`,
-  );
-  return [null, 1, 2, 3, 4].flatMap((quarter) => {
-    const monthKeys = quarter ? yearMonthKeys.slice(3 * (quarter - 1), 3 * quarter) : yearMonthKeys;
+  return [null, ...QUARTERS].flatMap((quarter) => {
+    const monthKeys = quarter ? listQuarterMonthKeys(year, quarter) : listMonthKeys(year);
     const options = months.filter(({ monthKey }) => monthKeys.includes(monthKey));
     const isSelected = options.every(({ monthKey }) => selectedMonths.has(monthKey));
     return options.length > 0 ? { quarter, monthKeys, isSelected } : [];
   });
+}
+
+function listQuarterMonthKeys(year: string, quarter: number): string[] {
+  return listMonthKeys(year).slice(
+    MONTHS_PER_QUARTER * (quarter - 1),
+    MONTHS_PER_QUARTER * quarter,
+  );
 }
 
 export function setMonthsSelected(

@@ -86,3 +86,12 @@ export function parseLineItem(
 function makeNegative({ coefficient, scale }: Decimal): Decimal {
   return { coefficient: coefficient > 0n ? -coefficient : coefficient, scale };
 }
+
+/** Returns the stored form of `items`, in their order. */
+export function createLineItemRecords(
+  items: readonly LineItemFields[],
+  parentType: LineItem["parentType"],
+  parentId: string,
+): LineItem[] {
+  return items.map((item, index) => ({ ...item, parentId, parentType, sort: index }));
+}

@@ -1,3 +1,4 @@
+import { countBy } from "@/src/domain/countBy";
 import { compareText, createSearchKey } from "@/src/domain/text";
 
 import type { Client } from "./client";
@@ -34,10 +35,7 @@ export function searchClients(clients: readonly Client[], query: string): readon
 }
 
 export function countInvoicesByClient(invoices: ReadonlyMap<string, Invoice>): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const { clientId } of invoices.values())
-    counts.set(clientId, (counts.get(clientId) ?? 0) + 1);
-  return counts;
+  return countBy(invoices.values(), ({ clientId }) => clientId);
 }
 
 /** Returns the first letter or digit of the first two words of `name`. */

@@ -1,13 +1,8 @@
 import { useState } from "react";
 
 import type { Client } from "@/src/domain/invoices/client";
-import {
-  type ClientValues,
-  createEmptyClientValues,
-  formatClient,
-} from "@/src/domain/invoices/clientForm";
-import { findClientByName } from "@/src/domain/invoices/clientList";
-import { createMatchKey } from "@/src/domain/invoices/matchKey";
+import { getAutofillValues } from "@/src/domain/invoices/clientAutofill";
+import { type ClientValues, formatClient } from "@/src/domain/invoices/clientForm";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 
@@ -15,9 +10,6 @@ import type { InvoiceForm } from "./useInvoiceForm";
 
 const DETAIL_NAMES = ["email", "address", "taxId", "language"] as const;
 type DetailName = (typeof DETAIL_NAMES)[number];
-
-/** A name that keeps this many leading characters is a correction, not another client. */
-const CORRECTION_PREFIX_LENGTH = 3;
 
 /** Fills the editor's client fields from a saved client that is picked, or whose name is typed. */
 export function useClientAutofill({ getValues, setValue, clearErrors }: InvoiceForm) {
@@ -40,22 +32,12 @@ export function useClientAutofill({ getValues, setValue, clearErrors }: InvoiceF
     clearErrors("client");
   }
 
-  function findDetails(clientName: string): ClientValues {
-    const nameKey = createMatchKey(clientName);
-    const initialKey = createMatchKey(initialValues.name);
-    if (nameKey === initialKey) return initialValues;
-    const client = findClientByName(clients, clientName);
-    if (client) return formatClient(client);
-    const isCorrection = nameKey.startsWith(initialKey.slice(0, CORRECTION_PREFIX_LENGTH));
-    return isCorrection ? initialValues : createEmptyClientValues(language);
-  }
-
   /** Details that the user typed stay. Filled ones follow the name, so none reach another client. */
   function handleNameChange(clientName: string) {
     const uneditedNames = DETAIL_NAMES.filter(
       (name) => getValues(`client.${name}`) === filledValues[name],
     );
-    fillDetails(findDetails(clientName), uneditedNames);
+    fillDetails(getAutofillValues(clientName, { initialValues, clients, language }), uneditedNames);
   }
 
   return { selectClient, handleNameChange };

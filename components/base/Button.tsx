@@ -13,7 +13,7 @@ const LABEL_COLORS = {
   destructive: "danger",
 } satisfies Record<string, ColorName>;
 
-export type ButtonVariant = keyof typeof LABEL_COLORS;
+type ButtonVariant = keyof typeof LABEL_COLORS;
 
 interface ButtonProps {
   label: string;

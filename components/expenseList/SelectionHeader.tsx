@@ -17,7 +17,7 @@ export function SelectionHeader({ matches }: { matches: readonly Expense[] }) {
   const areAllSelected = matches.every(({ id }) => selectedIds?.has(id));
 
   const endSelection = () => setSelectedIds(null);
-  useHardwareBack(true, endSelection);
+  useHardwareBack(endSelection);
 
   function toggleMatches() {
     const matchIds = matches.map(({ id }) => id);

@@ -15,7 +15,6 @@ import { type FormFieldBinding, useFormField } from "./useFormField";
 type InputOptions = Pick<
   TextInputProps,
   | "autoCapitalize"
-  | "autoComplete"
   | "autoCorrect"
   | "autoFocus"
   | "inputMode"

@@ -6,24 +6,13 @@ import { CONTROL_HEIGHT, spacing } from "@/src/theme/metrics";
 interface DetailRowProps {
   label: string;
   value: string;
-  isEmphasized?: boolean;
 }
 
-export function DetailRow({ label, value, isEmphasized }: DetailRowProps) {
+export function DetailRow({ label, value }: DetailRowProps) {
   return (
     <View accessible style={styles.row}>
-      <Text
-        variant={isEmphasized ? "bodyStrong" : "body"}
-        color={isEmphasized ? "text" : "textSecondary"}
-      >
-        {label}
-      </Text>
-      <Text
-        variant={isEmphasized ? "heading" : "bodyStrong"}
-        align="right"
-        isTabular
-        style={styles.value}
-      >
+      <Text color="textSecondary">{label}</Text>
+      <Text variant="bodyStrong" align="right" isTabular style={styles.value}>
         {value}
       </Text>
     </View>

@@ -40,7 +40,7 @@ export function Sheet(props: SheetProps) {
   useSheetRegistration();
   useDoubleTapGuard();
   useAnnouncement(props.title);
-  useHardwareBack(true, props.onClose);
+  useHardwareBack(props.onClose);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>

@@ -8,7 +8,7 @@ import type { ActionContext } from "./actionContext";
 import { updateSettings } from "./updateSettings";
 
 /** "unprotected" grants access without a prompt, which would always fail with no screen lock. */
-export type AuthenticationResult = "confirmed" | "unprotected" | "denied";
+type AuthenticationResult = "confirmed" | "unprotected" | "denied";
 
 interface LockState {
   isLocked: boolean;

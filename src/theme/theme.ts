@@ -35,6 +35,6 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   return () => useSchemeValue(stylesByScheme);
 }
 
-export function useSchemeValue<Value>(valueByScheme: Record<Theme["scheme"], Value>): Value {
+function useSchemeValue<Value>(valueByScheme: Record<Theme["scheme"], Value>): Value {
   return valueByScheme[useTheme().scheme];
 }

@@ -10,7 +10,7 @@ export interface MonthGroup {
   expenses: readonly SavedExpense[];
 }
 
-export function listSavedExpenses(expenses: ExpensesById): SavedExpense[] {
+function listSavedExpenses(expenses: ExpensesById): SavedExpense[] {
   return [...expenses.values()].filter((expense) => expense.status === "saved");
 }
 

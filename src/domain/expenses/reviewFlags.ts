@@ -3,7 +3,7 @@ import { UNCERTAIN_FIELDS, type UncertainField } from "@/contract/extraction";
 import type { DraftExpense, Expense } from "./expense";
 import type { DraftFields } from "./expenseForm";
 
-export type FlagReason = "uncertain" | "notFound" | "assumedCurrency" | "futureDate";
+type FlagReason = "uncertain" | "notFound" | "assumedCurrency" | "futureDate";
 export type ReviewFlags = Partial<Record<UncertainField, FlagReason>>;
 
 const SUM_TOLERANCE_MINOR_UNITS = 1;

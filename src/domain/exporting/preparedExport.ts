@@ -21,7 +21,7 @@ export interface PackContents {
   missingReceiptCount: number;
 }
 
-export interface PreparedWorkbook extends WorkbookFile {
+interface PreparedWorkbook extends WorkbookFile {
   format: "workbook";
 }
 

@@ -5,7 +5,7 @@ import { compareCurrencies } from "@/src/domain/money";
 import { compareText } from "@/src/domain/text";
 
 /** Sums in minor units of one currency. Refunds subtract, and an unknown tax counts as zero. */
-export interface SpendingTotals {
+interface SpendingTotals {
   expenseCount: number;
   tax: number;
   total: number;

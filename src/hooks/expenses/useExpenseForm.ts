@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { type Control, useForm, useFormState, useWatch } from "react-hook-form";
+import { useForm, useFormState, useWatch } from "react-hook-form";
 
 import type { UncertainField } from "@/contract/extraction";
 import type { Expense } from "@/src/domain/expenses/expense";
@@ -17,7 +17,6 @@ import { useToday } from "@/src/hooks/useClock";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 
-export type ExpenseControl = Control<ExpenseValues, unknown, ExpenseFields>;
 export type ExpenseForm = ReturnType<typeof useExpenseForm>;
 
 /** The state of the Review form for `original`, and the warnings that follow from it. */

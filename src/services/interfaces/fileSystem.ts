@@ -8,7 +8,7 @@ export interface FileReader {
   close(): void;
 }
 
-export interface FileWriter {
+interface FileWriter {
   write(bytes: Uint8Array): Promise<void>;
   /** Puts the file at its path and returns its URI. */
   finish(): Promise<string>;

@@ -23,6 +23,8 @@ import { useDetailRecord } from "@/src/hooks/useDetailRecord";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 
+const PREVIEW_HEIGHT = 360;
+
 export function ExpenseDetailScreen({ route }: StaticScreenProps<{ expenseId: string }>) {
   const { t } = useText();
   const navigation = useNavigation();
@@ -55,7 +57,7 @@ export function ExpenseDetailScreen({ route }: StaticScreenProps<{ expenseId: st
     >
       <ExpenseHero expense={expense} />
       {isDraft && <ScanStatusNotice scan={expense.scan} />}
-      {expense.fileUri && <DocumentPreview fileUri={expense.fileUri} height={360} />}
+      {expense.fileUri && <DocumentPreview fileUri={expense.fileUri} height={PREVIEW_HEIGHT} />}
       {expense.total !== null && <ExpenseFieldsCard expense={expense} />}
 
       {expense.lineItems.length > 0 && (

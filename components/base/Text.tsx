@@ -5,6 +5,8 @@ import { useTheme } from "@/src/theme/theme";
 import { TEXT_STYLES, type TextVariant } from "@/src/theme/typography";
 
 export const MAX_FONT_SCALE = 2;
+/** For text in a container that does not grow with the system's text size. */
+export const MAX_CONSTRAINED_FONT_SCALE = 1.2;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { Icon } from "@/components/base/Icon";
-import { Text } from "@/components/base/Text";
+import { MAX_CONSTRAINED_FONT_SCALE, Text } from "@/components/base/Text";
 import { getInitials } from "@/src/domain/invoices/clientList";
 import { MIN_TOUCH_TARGET, radius } from "@/src/theme/metrics";
 import { createThemedStyles } from "@/src/theme/theme";
@@ -14,7 +14,7 @@ export function ClientAvatar({ name, isSelected }: { name: string; isSelected?: 
       {isSelected ? (
         <Icon name="checkmark" color="onPrimary" />
       ) : (
-        <Text variant="bodyStrong" color="link" maxFontSizeMultiplier={1.2}>
+        <Text variant="bodyStrong" color="link" maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
           {getInitials(name)}
         </Text>
       )}

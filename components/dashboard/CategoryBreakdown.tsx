@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { Text } from "@/components/base/Text";
+import { MAX_CONSTRAINED_FONT_SCALE, Text } from "@/components/base/Text";
 import { DetailRow } from "@/components/list/DetailRow";
 import { ListCard } from "@/components/list/ListCard";
 import { calculateShares } from "@/src/domain/spending/charts";
@@ -10,9 +10,6 @@ import { spacing } from "@/src/theme/metrics";
 
 import { CategoryRow } from "./CategoryRow";
 import { DonutChart } from "./DonutChart";
-
-/** The donut does not grow with the system's text size. */
-const MAX_CENTER_FONT_SCALE = 1.2;
 
 interface CategoryBreakdownProps {
   spending: CurrencySpending;
@@ -28,14 +25,14 @@ export function CategoryBreakdown({ spending, onOpenCategory }: CategoryBreakdow
     <ListCard>
       <View style={styles.chart}>
         <DonutChart shares={shares}>
-          <Text variant="title" maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}>
+          <Text variant="title" maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
             {currency}
           </Text>
           <Text
             variant="small"
             color="textMuted"
             align="center"
-            maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
           >
             {t("common.expenseCount", { count: expenseCount })}
           </Text>

@@ -6,6 +6,8 @@ import type { PreparedExport } from "@/src/domain/exporting/preparedExport";
 import { useText } from "@/src/hooks/useText";
 import type { Localizer } from "@/src/i18n/localizer";
 
+const BYTES_PER_KILOBYTE = 1000;
+
 /** The name that the recipient sees, over the workbook's size or the pack's contents. */
 export function ExportFileCard({ prepared }: { prepared: PreparedExport }) {
   const localizer = useText();
@@ -32,7 +34,7 @@ export function ExportFileCard({ prepared }: { prepared: PreparedExport }) {
 function describeContents(prepared: PreparedExport, { t, formatNumber }: Localizer): string {
   if (prepared.format === "workbook") {
     return t("exporting.preview.kilobytes", {
-      size: formatNumber(Math.ceil(prepared.bytes.length / 1000)),
+      size: formatNumber(Math.ceil(prepared.bytes.length / BYTES_PER_KILOBYTE)),
     });
   }
   return [

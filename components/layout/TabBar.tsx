@@ -3,11 +3,13 @@ import { BlurView } from "expo-blur";
 import { Platform, Pressable, StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/base/Icon";
-import { Text } from "@/components/base/Text";
+import { MAX_CONSTRAINED_FONT_SCALE, Text } from "@/components/base/Text";
 import { useExpenseSelection } from "@/src/hooks/expenses/useExpenseSelection";
 import { useText } from "@/src/hooks/useText";
 import { MAX_CONTENT_WIDTH, pressedStyle, radius, spacing } from "@/src/theme/metrics";
 import { createThemedStyles, useTheme } from "@/src/theme/theme";
+
+const BLUR_INTENSITY = 70;
 
 const TABS = [
   { name: "Dashboard", icon: "pie-chart" },
@@ -37,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View style={[styles.container, { bottom: insets.bottom + spacing.xs }]}>
       <View style={styles.bar}>
-        <BlurView intensity={70} tint={scheme} style={StyleSheet.absoluteFill} />
+        <BlurView intensity={BLUR_INTENSITY} tint={scheme} style={StyleSheet.absoluteFill} />
         <View role="tablist" style={styles.tabs}>
           {TABS.map(({ name, icon }) => {
             const isSelected = name === currentName;
@@ -55,7 +57,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 ]}
               >
                 <Icon name={isSelected ? icon : `${icon}-outline`} size="action" color={color} />
-                <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                <Text
+                  variant="caption"
+                  color={color}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+                >
                   {t(`common.tabs.${name}`)}
                 </Text>
               </Pressable>

@@ -29,6 +29,7 @@ export function ExpenseItemsField({ form }: { form: ExpenseForm }) {
     decimalSeparator: regionalFormat.decimalSeparator,
   };
   const error = form.liveErrors.lineItems;
+  const isFull = items.length >= MAX_LINE_ITEMS;
   const isOpenItemNew = !items.some(({ id }) => id === openItem?.id);
 
   function saveItem(saved: ExpenseItemValues) {
@@ -72,18 +73,14 @@ export function ExpenseItemsField({ form }: { form: ExpenseForm }) {
     <FieldFrame
       label={t("common.fields.lineItems")}
       error={error && t(`common.fieldErrors.${error}`)}
-      hint={
-        items.length >= MAX_LINE_ITEMS
-          ? t("common.lineItem.limit", { limit: MAX_LINE_ITEMS })
-          : undefined
-      }
+      hint={isFull ? t("common.lineItem.limit", { limit: MAX_LINE_ITEMS }) : undefined}
     >
       {items.length > 0 && <ListCard>{items.map(renderItem)}</ListCard>}
       <Button
         variant="secondary"
         icon="add"
         label={t("common.lineItem.add")}
-        isDisabled={items.length >= MAX_LINE_ITEMS}
+        isDisabled={isFull}
         onPress={() =>
           setOpenItem({ ...createEmptyLineItemValues(createId()), printedAmount: null })
         }

@@ -14,6 +14,8 @@ import { isBeingScanned } from "@/src/domain/expenses/drafts";
 import type { DraftExpense } from "@/src/domain/expenses/expense";
 import { useText } from "@/src/hooks/useText";
 
+const PREVIEW_HEIGHT = 360;
+
 interface PendingScanProps {
   draft: DraftExpense;
   batch: DraftExpense[];
@@ -56,7 +58,7 @@ export function PendingScan({ draft, batch, onNext }: PendingScanProps) {
   return (
     <ScrollScreen header={header} footer={footer}>
       <ScanStatusNotice scan={draft.scan} />
-      {draft.fileUri && <DocumentPreview fileUri={draft.fileUri} height={360} />}
+      {draft.fileUri && <DocumentPreview fileUri={draft.fileUri} height={PREVIEW_HEIGHT} />}
       {isDeleting && (
         <DeleteExpenseSheet
           expense={draft}

@@ -19,12 +19,15 @@ import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
 import { useOnAppState } from "@/src/hooks/useOnAppState";
 import { useText } from "@/src/hooks/useText";
+import type { MessageKey } from "@/src/i18n/messageKey";
 
 import { AmountFields } from "./AmountFields";
 import { ExpenseItemsField } from "./ExpenseItemsField";
 import { HeaderFields } from "./HeaderFields";
 import { LeaveDraftSheet } from "./LeaveDraftSheet";
 import { ReviewNotices } from "./ReviewNotices";
+
+const PREVIEW_HEIGHT = 180;
 
 interface ReviewFormProps {
   initialExpense: Expense;
@@ -65,10 +68,9 @@ export function ReviewForm({ initialExpense, isNew, batch, onSaved, onNext }: Re
     onNext?.();
   }
 
-  const title = original.status === "saved" ? "editTitle" : isNew ? "newTitle" : "title";
   const header = (
     <>
-      <ScreenHeader leading="close" title={t(`scan.review.${title}`)} />
+      <ScreenHeader leading="close" title={t(getTitleKey(original, isNew))} />
       <BatchProgress drafts={batch} />
     </>
   );
@@ -85,7 +87,7 @@ export function ReviewForm({ initialExpense, isNew, batch, onSaved, onNext }: Re
 
   return (
     <ScrollScreen isForm header={header} footer={footer}>
-      {original.fileUri && <DocumentPreview fileUri={original.fileUri} height={180} />}
+      {original.fileUri && <DocumentPreview fileUri={original.fileUri} height={PREVIEW_HEIGHT} />}
       <ReviewNotices flags={form.flags} duplicate={form.duplicate} />
       <HeaderFields form={form} />
       <AmountFields form={form} />
@@ -111,4 +113,9 @@ export function ReviewForm({ initialExpense, isNew, batch, onSaved, onNext }: Re
       )}
     </ScrollScreen>
   );
+}
+
+function getTitleKey({ status }: Expense, isNew: boolean): MessageKey {
+  if (status === "saved") return "scan.review.editTitle";
+  return isNew ? "scan.review.newTitle" : "scan.review.title";
 }

@@ -2,19 +2,14 @@ import { StyleSheet, View } from "react-native";
 
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
+import type { ReceiptImportProgress } from "@/src/hooks/scan/useReceiptImport";
 import { useScreenWakeLock } from "@/src/hooks/useScreenWakeLock";
 import { useText } from "@/src/hooks/useText";
 
 import { ScanProgress } from "./ScanProgress";
 
 /** Replaces a capture screen while picked files become drafts. */
-export function ImportProgress({
-  doneCount,
-  totalCount,
-}: {
-  doneCount: number;
-  totalCount: number;
-}) {
+export function ImportProgress({ doneCount, totalCount }: ReceiptImportProgress) {
   const { t } = useText();
   useScreenWakeLock();
   return (

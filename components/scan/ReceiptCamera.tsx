@@ -23,6 +23,7 @@ import { createThemedStyles } from "@/src/theme/theme";
 import { CameraGuides } from "./CameraGuides";
 import { ShutterButton } from "./ShutterButton";
 
+const JPEG_QUALITY = 0.9;
 /** The first frames after the camera reports ready can be dark or out of focus. */
 const WARM_UP_MS = 600;
 
@@ -54,7 +55,7 @@ export function ReceiptCamera({ onPickPhotos, onUnavailable }: ReceiptCameraProp
   const photoTask = useAsyncTask(async () => {
     if (!cameraRef.current) return;
     void impactAsync();
-    const { uri } = await cameraRef.current.takePictureAsync({ quality: 0.9 });
+    const { uri } = await cameraRef.current.takePictureAsync({ quality: JPEG_QUALITY });
     const capturedDrafts = [...drafts, await captureReceipt(uri, "camera")];
     if (isBatchMode) setDrafts(capturedDrafts);
     else openReview(capturedDrafts);

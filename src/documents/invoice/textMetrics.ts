@@ -42,9 +42,11 @@ export function estimateLineCount(paragraph: string, font: Font, maxWidth: numbe
         : [...word].map((character) => estimateTextWidth(character, font));
     if (lineWidth > 0 && wordWidth > maxWidth) lineWidth = maxWidth;
     for (const segmentWidth of segmentWidths) {
-      const fitsLine = lineWidth + segmentWidth <= maxWidth;
-      lineCount += fitsLine ? 0 : 1;
-      lineWidth = fitsLine ? lineWidth + segmentWidth : segmentWidth;
+      if (lineWidth + segmentWidth > maxWidth) {
+        lineCount += 1;
+        lineWidth = 0;
+      }
+      lineWidth += segmentWidth;
     }
     lineWidth += spaceWidth;
   }

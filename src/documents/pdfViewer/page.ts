@@ -19,6 +19,8 @@ type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 const PAGE_PIXEL_COUNT = 3_500_000;
 const PREVIEW_PIXEL_COUNT = 1_200_000;
 const MAX_RENDERED_PAGES = 40;
+const PAGE_JPEG_QUALITY = 0.92;
+const THUMBNAIL_JPEG_QUALITY = 0.8;
 /** At its default level, pdf.js logs a warning for each font that it substitutes. */
 const VERBOSITY_ERRORS_ONLY = 0;
 
@@ -41,13 +43,13 @@ function createThumbnail(pageCanvas: HTMLCanvasElement): string {
   canvas
     .getContext("2d")
     ?.drawImage(pageCanvas, 0, 0, pageCanvas.width, height, 0, 0, canvas.width, canvas.height);
-  return canvas.toDataURL("image/jpeg", 0.8).replace(/^.*,/, "");
+  return canvas.toDataURL("image/jpeg", THUMBNAIL_JPEG_QUALITY).replace(/^.*,/, "");
 }
 
 // iOS limits the total memory of live canvases, so each page is kept as a compressed image.
 function appendPageImage(canvas: HTMLCanvasElement): void {
   document.body.append(
-    Object.assign(new Image(), { src: canvas.toDataURL("image/jpeg", 0.92), alt: "" }),
+    Object.assign(new Image(), { src: canvas.toDataURL("image/jpeg", PAGE_JPEG_QUALITY), alt: "" }),
   );
   canvas.width = 0;
 }

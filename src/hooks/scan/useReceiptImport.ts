@@ -11,12 +11,17 @@ export const MAX_PHOTOS_PER_PICK = 100;
 
 type ImportSource = "photo" | "pdf";
 
+export interface ReceiptImportProgress {
+  doneCount: number;
+  totalCount: number;
+}
+
 /** Picks photos or PDFs, makes a draft of each and opens Review. */
 export function useReceiptImport() {
   const { pickers } = useServices();
   const { captureReceipt, pickPhotos } = useScanActions();
   const openReview = useOpenReview();
-  const [progress, setProgress] = useState<{ doneCount: number; totalCount: number } | null>(null);
+  const [progress, setProgress] = useState<ReceiptImportProgress | null>(null);
   const [lastSource, setLastSource] = useState<ImportSource>();
 
   async function importReceipts(source: ImportSource) {

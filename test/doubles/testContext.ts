@@ -1,16 +1,21 @@
 import { randomUUID } from "node:crypto";
 
 import { openStore } from "@/src/actions/launch";
-import { createFreeEntitlement } from "@/src/domain/entitlement";
 import { createMediaStore } from "@/src/services/device/mediaStore";
-import { buildExtractionResult, mergeState, TEST_NOW } from "@/test/fixtures/records";
+import {
+  buildExtractionResult,
+  FREE_ENTITLEMENT,
+  mergeState,
+  TEST_NOW,
+  US_FORMAT,
+} from "@/test/fixtures/records";
 
 import { createMemoryFileSystem } from "./memoryFileSystem";
 import { createMemoryStorage } from "./memoryStorage";
 import { createSharpImageProcessor } from "./sharpImageProcessor";
 
 /** A store whose account holds `entitlement`. */
-function createTestBilling(entitlement = createFreeEntitlement(TEST_NOW)) {
+function createTestBilling(entitlement = FREE_ENTITLEMENT) {
   return {
     getPlans: jest.fn(async () => ({
       monthly: { displayPrice: "$4.99", price: 4.99 },
@@ -57,7 +62,7 @@ export function createTestServices(overrides = {}) {
     HtmlView: () => null,
     datePicker: { type: "dialog", open: jest.fn() },
     deviceLanguage: "en",
-    regionalFormat: { localeTag: "en-US", region: "US", decimalSeparator: "." },
+    regionalFormat: US_FORMAT,
     getNow: () => TEST_NOW,
     createId: randomUUID,
     openSystemSettings: jest.fn(async () => undefined),

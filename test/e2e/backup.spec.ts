@@ -1,4 +1,4 @@
-import { createFileUri, hashFiles } from "@/test/fixtures/files";
+import { createFileUri, summarizeUserData } from "@/test/fixtures/files";
 import { buildClient, buildInvoice } from "@/test/fixtures/invoices";
 import { buildDraft, buildExpense } from "@/test/fixtures/records";
 
@@ -6,15 +6,7 @@ import { expect, test } from "./support/fixtures";
 import { createReceiptPhoto } from "./support/receipts";
 
 async function readUserData(app) {
-  const { profile, categories, clients, expenses, invoices } = await app.readState();
-  return {
-    profile,
-    categories,
-    clients,
-    expenses,
-    invoices,
-    fileHashes: hashFiles(await app.readFiles()),
-  };
+  return summarizeUserData(await app.readState(), await app.readFiles());
 }
 
 test("backup: back up, reset and restore gives equal records and file hashes", async ({ app }) => {

@@ -1,6 +1,7 @@
 import { buildExpense, TEST_NOW } from "@/test/fixtures/records";
 
 import { expect, test } from "./support/fixtures";
+import { TIME_ZONES } from "./support/timeZones";
 
 const LONG_PRESS_MS = 1000;
 
@@ -13,7 +14,6 @@ const expenses = [
 
 const getRows = (app) => app.getButton(/€12\.40/);
 const getCheckbox = (page, name) => page.getByRole("checkbox", { name });
-const readExpenses = async (app) => [...(await app.readState()).expenses.values()];
 
 test.beforeEach(({ page }) => page.clock.setSystemTime(TEST_NOW));
 
@@ -67,7 +67,7 @@ test("Select all and Delete remove only the matches of the search", async ({ app
     .click();
 
   await expect(app.getHeading("No matching expenses")).toBeVisible();
-  expect(await readExpenses(app)).toMatchObject([{ vendor: "Bistro Nord" }]);
+  expect(await app.readExpenses()).toMatchObject([{ vendor: "Bistro Nord" }]);
 });
 
 test("fault case 8: yen are shown without decimals", async ({ app }) => {
@@ -79,7 +79,7 @@ test("fault case 8: yen are shown without decimals", async ({ app }) => {
   await expect(app.getButton("Meals JPY 2,480 100%")).toBeVisible();
 });
 
-for (const timezoneId of ["America/Los_Angeles", "America/Sao_Paulo", "Pacific/Auckland"]) {
+for (const timezoneId of TIME_ZONES) {
   test.describe(`in ${timezoneId}`, () => {
     test.use({ timezoneId });
 

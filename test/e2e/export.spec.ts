@@ -4,11 +4,12 @@ import JSZip from "jszip";
 
 import { createFileUri } from "@/test/fixtures/files";
 import { buildClient, buildInvoice } from "@/test/fixtures/invoices";
-import { buildDraft, buildExpense } from "@/test/fixtures/records";
+import { buildDraft, buildExpense, buildUsage } from "@/test/fixtures/records";
 import { listSheetNames, parseWorkbook, readSheetRows } from "@/test/fixtures/workbooks";
 
 import { expect, test } from "./support/fixtures";
 import { createReceiptPhoto } from "./support/receipts";
+import { TIME_ZONES } from "./support/timeZones";
 
 const MARCH_EXPENSE = buildExpense({ date: "2025-03-14", vendor: "Café Lumière", total: 1240 });
 const APRIL_EXPENSE = buildExpense({
@@ -59,9 +60,7 @@ test("expenses chosen in the list are exported as one sheet", async ({ app, page
 });
 
 test("over the limit, Share leads to the Paywall and a purchase resumes it", async ({ app }) => {
-  const usage = [
-    { monthKey: new Date().toISOString().slice(0, 7), scans: 0, exports: 3, invoices: 0 },
-  ];
+  const usage = buildUsage({ monthKey: new Date().toISOString().slice(0, 7), exports: 3 });
   await app.open("/export/preview?months=2025-03", { state: { expenses: EXPENSES, usage } });
   await app.getButton("Share").click();
 
@@ -111,7 +110,7 @@ test("accountant pack: one export holds the workbook, receipts, invoices and reg
   await expect.poll(async () => (await app.readState()).usage).toMatchObject([{ exports: 1 }]);
 });
 
-for (const timezoneId of ["America/Los_Angeles", "America/Sao_Paulo", "Pacific/Auckland"]) {
+for (const timezoneId of TIME_ZONES) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 

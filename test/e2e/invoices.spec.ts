@@ -1,5 +1,6 @@
 import { getLocalDay, getMonthKey } from "@/src/domain/dates";
 import { buildClient, buildInvoice } from "@/test/fixtures/invoices";
+import { buildUsage } from "@/test/fixtures/records";
 
 import { leaveAppUntil } from "./support/appState";
 import { expect, test } from "./support/fixtures";
@@ -174,9 +175,7 @@ test("a client can be deleted once its invoice is", async ({ app }) => {
 });
 
 test("at the monthly limit, New invoice opens the Paywall", async ({ app }) => {
-  const usage = [
-    { monthKey: getMonthKey(getLocalDay(new Date())), scans: 0, exports: 0, invoices: 3 },
-  ];
+  const usage = buildUsage({ monthKey: getMonthKey(getLocalDay(new Date())), invoices: 3 });
   await app.open("/invoices", { state: { usage } });
   await app.getButton("New invoice").click();
   await expect(app.getButton("Subscribe")).toBeVisible();

@@ -1,14 +1,14 @@
 import { addMonths } from "date-fns";
 
 import { EXTRACTION_URL } from "@/dev/addresses";
-import { buildExpense } from "@/test/fixtures/records";
+import { buildExpense, buildUsage } from "@/test/fixtures/records";
 
 import { leaveAppUntil, setAppState } from "./support/appState";
 import { expect, test } from "./support/fixtures";
 import { createReceiptPhoto } from "./support/receipts";
 
 const monthKey = new Date().toISOString().slice(0, 7);
-const state = { usage: [{ monthKey, scans: 5, exports: 3, invoices: 3 }] };
+const state = { usage: buildUsage({ monthKey, scans: 5, exports: 3, invoices: 3 }) };
 
 test("acceptance 1: the monthly quota blocks a sixth scan", async ({ app, page }) => {
   const requestUrls = [];
@@ -20,9 +20,7 @@ test("acceptance 1: the monthly quota blocks a sixth scan", async ({ app, page }
   await expect(app.getText("You have used your 5 free scans")).toBeVisible();
   await app.getButton("Close").click();
   await expect(app.getButton("Retry")).toBeVisible();
-  expect([...(await app.readState()).expenses.values()]).toMatchObject([
-    { scan: { state: "held" } },
-  ]);
+  expect(await app.readExpenses()).toMatchObject([{ scan: { state: "held" } }]);
   expect(requestUrls).not.toContain(EXTRACTION_URL);
 });
 

@@ -3,8 +3,7 @@ import { buildDraft, buildExpense } from "@/test/fixtures/records";
 
 import { expect, test } from "./support/fixtures";
 import { writeRecords } from "./support/indexedDb";
-
-const listExpenses = async (app) => [...(await app.readState()).expenses.values()];
+import { TIME_ZONES } from "./support/timeZones";
 
 test("a double tap on Save stores one manual expense and uses no scan", async ({ app }) => {
   await app.open("/capture");
@@ -14,7 +13,7 @@ test("a double tap on Save stores one manual expense and uses no scan", async ({
   await app.getButton("Save").dblclick();
 
   await expect
-    .poll(() => listExpenses(app))
+    .poll(() => app.readExpenses())
     .toMatchObject([{ total: 123456, sourceType: "manual" }]);
   expect((await app.readState()).usage).toEqual([]);
 });
@@ -38,7 +37,7 @@ test("line items can be added, edited and removed", async ({ app }) => {
   await app.getButton("Save").click();
 
   await expect(app.getHeading("Expense")).toBeVisible();
-  expect(await listExpenses(app)).toMatchObject([
+  expect(await app.readExpenses()).toMatchObject([
     { lineItems: [{ description: "Espresso", amount: 690 }] },
   ]);
 });
@@ -68,7 +67,7 @@ test("fault case 25: a second ticket of the same price warns, and both are kept"
   await app.getButton("Save").click();
 
   await expect
-    .poll(() => listExpenses(app))
+    .poll(() => app.readExpenses())
     .toMatchObject([{ status: "saved" }, { status: "saved" }]);
 });
 
@@ -81,7 +80,7 @@ test("a draft that is kept for later keeps what was typed", async ({ app }) => {
   await app.getButton("Keep as draft").click();
 
   await expect(app.getTab("Dashboard")).toBeVisible();
-  expect(await listExpenses(app)).toMatchObject([
+  expect(await app.readExpenses()).toMatchObject([
     { status: "draft", notes: "Lunch with a client" },
   ]);
 });
@@ -107,7 +106,7 @@ test("a batch ends on a draft that was over the free limit", async ({ app }) => 
   await expect(app.getText(/free scans were used up/)).toBeVisible();
 });
 
-for (const timezoneId of ["America/Los_Angeles", "America/Sao_Paulo", "Pacific/Auckland"]) {
+for (const timezoneId of TIME_ZONES) {
   test.describe(`in ${timezoneId}`, () => {
     test.use({ timezoneId });
 

@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { extname } from "node:path";
 
 import sharp from "sharp";
 
 import { EXTRACTION_URL } from "@/dev/addresses";
+import { createFileUri } from "@/test/fixtures/files";
 import { buildExpense } from "@/test/fixtures/records";
 
 import { expect, test } from "./support/fixtures";
@@ -15,7 +15,7 @@ async function pickPhotos(app, photos, options) {
 }
 
 async function openViewer(app, { name, buffer }) {
-  const fileUri = `media/${randomUUID()}${extname(name)}`;
+  const fileUri = createFileUri(extname(name).slice(1));
   await app.open(`/document/${encodeURIComponent(fileUri)}`, {
     state: { expenses: [buildExpense({ fileUri })] },
     files: { [fileUri]: buffer },
@@ -67,7 +67,7 @@ test("a PDF is read, previewed and given a thumbnail", async ({ app, context, pa
   await expect(app.getField("Total")).toHaveValue("12.40");
   await expect(page.frameLocator("iframe").first().locator("img")).toBeVisible();
   await expect
-    .poll(async () => [...(await app.readState()).expenses.values()][0].thumbUri)
+    .poll(async () => (await app.readExpenses())[0].thumbUri)
     .toEqual(expect.stringMatching(/\.jpg$/));
 });
 
@@ -127,7 +127,7 @@ test("fault case 19: all eight EXIF orientations are stored upright with the sam
   await expect(app.getText("8 to review")).toBeVisible({ timeout: 60_000 });
 
   const files = await app.readFiles();
-  for (const { total, fileUri } of (await app.readState()).expenses.values()) {
+  for (const { total, fileUri } of await app.readExpenses()) {
     expect({ total, ...(await sharp(files[fileUri]).metadata()) }).toMatchObject({
       total: 1240,
       width: 900,

@@ -1,12 +1,10 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { act, render, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { AdBanner } from "@/components/subscription/AdBanner";
 import { HouseAd } from "@/release/HouseAd";
 import { useEntitlementRefresh } from "@/src/hooks/subscription/useEntitlementRefresh";
-import { createSession, SessionContext } from "@/src/hooks/useSession";
-import { LocalizerContext } from "@/src/hooks/useText";
-import { createLocalizer } from "@/src/i18n/localizer";
+import { renderInSession } from "@/test/device/support/renderInSession";
 import { createTestContext } from "@/test/doubles/testContext";
 import { PRO_ENTITLEMENT } from "@/test/fixtures/records";
 
@@ -17,15 +15,12 @@ function RefreshedAdBanner() {
 
 test("a payment that the store approves later removes the ad", async () => {
   const context = await createTestContext({}, { AdSlot: HouseAd });
-  const { billing, regionalFormat } = context.services;
-  render(
-    <SessionContext value={createSession(context)}>
-      <LocalizerContext value={createLocalizer("en", regionalFormat)}>
-        <NavigationContainer>
-          <RefreshedAdBanner />
-        </NavigationContainer>
-      </LocalizerContext>
-    </SessionContext>,
+  const { billing } = context.services;
+  renderInSession(
+    context,
+    <NavigationContainer>
+      <RefreshedAdBanner />
+    </NavigationContainer>,
   );
   expect(await screen.findByText("Ad")).toBeVisible();
 

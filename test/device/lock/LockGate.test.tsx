@@ -1,12 +1,10 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { BackHandler, Platform, Text } from "react-native";
 
 import { LockGate } from "@/components/lock/LockGate";
 import { LockRow } from "@/components/settings/LockRow";
-import { createSession, SessionContext } from "@/src/hooks/useSession";
-import { LocalizerContext } from "@/src/hooks/useText";
-import { createLocalizer } from "@/src/i18n/localizer";
 import { emitAppState } from "@/test/device/support/appState";
+import { renderInSession } from "@/test/device/support/renderInSession";
 import { createTestContext } from "@/test/doubles/testContext";
 
 const LOCKED_STATE = { settings: { lockEnabled: true } };
@@ -14,13 +12,7 @@ const LOCKED_STATE = { settings: { lockEnabled: true } };
 beforeEach(() => jest.clearAllMocks());
 
 async function renderLockGate(context, children = <Text>Café Lumière</Text>) {
-  render(
-    <SessionContext value={createSession(context)}>
-      <LocalizerContext value={createLocalizer("en", context.services.regionalFormat)}>
-        <LockGate>{children}</LockGate>
-      </LocalizerContext>
-    </SessionContext>,
-  );
+  renderInSession(context, <LockGate>{children}</LockGate>);
   // Lets the launch prompt resolve.
   await act(async () => undefined);
 }

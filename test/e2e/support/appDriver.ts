@@ -24,7 +24,7 @@ export function createAppDriver(page) {
   }
 
   /** Opens `path` on a store that holds `state` (see `mergeState`) and `files` (bytes by fileUri). */
-  async function open(path = "/", { state, files = {}, devOptions = {} } = {}) {
+  async function openApp(path = "/", { state, files = {}, devOptions = {} } = {}) {
     // Metro's status page gives access to the origin's storage without starting the app.
     await page.goto("/status");
     await setDevOptions(devOptions);
@@ -43,10 +43,16 @@ export function createAppDriver(page) {
     await page.goto(path);
   }
 
+  async function readState() {
+    const storage = createMemoryStorage(await readRecords(page));
+    return (await readSnapshot(storage)).state;
+  }
+
   return {
-    open,
+    open: openApp,
     setDevOptions,
-    readState: async () => (await readSnapshot(createMemoryStorage(await readRecords(page)))).state,
+    readState,
+    readExpenses: async () => [...(await readState()).expenses.values()],
     readFiles: () => readFiles(page),
 
     getButton: (name) => getByRole("button", name),

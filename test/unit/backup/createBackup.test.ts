@@ -3,9 +3,9 @@ import JSZip from "jszip";
 import { createBackup, shareBackup } from "@/src/actions/backup/createBackup";
 import { TaskCancelledError } from "@/src/actions/progress";
 import { createTaskMonitor } from "@/test/doubles/taskMonitor";
-import { PRO_ENTITLEMENT, TEST_NOW } from "@/test/fixtures/records";
+import { buildUsage, PRO_ENTITLEMENT, TEST_NOW } from "@/test/fixtures/records";
 
-import { buildReceipt, createArchive, createInstall } from "./backupSteps";
+import { buildReceipt, createArchive, createInstall } from "./backupContext";
 
 test("another ZIP library reads the documented entries with valid checksums", async () => {
   const receipt = buildReceipt();
@@ -26,7 +26,7 @@ test("another ZIP library reads the documented entries with valid checksums", as
 });
 
 test("a backup holds no entitlement, usage or install id", async () => {
-  const usage = [{ monthKey: "2026-04", scans: 5, exports: 3, invoices: 3 }];
+  const usage = buildUsage({ scans: 5, exports: 3, invoices: 3 });
   const install = await createInstall({ entitlement: PRO_ENTITLEMENT, usage });
 
   const archiveText = (await createArchive(install)).toString();

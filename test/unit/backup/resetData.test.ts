@@ -4,9 +4,14 @@ import { createScanQueue } from "@/src/actions/scan/scanQueue";
 import { crashAtEachWrite } from "@/test/doubles/testContext";
 import { createFileUri, readMediaFiles, writeMediaFiles } from "@/test/fixtures/files";
 import { buildClient, buildInvoice } from "@/test/fixtures/invoices";
-import { buildDraft, buildExtractionResult, PRO_ENTITLEMENT } from "@/test/fixtures/records";
+import {
+  buildDraft,
+  buildExtractionResult,
+  buildUsage,
+  PRO_ENTITLEMENT,
+} from "@/test/fixtures/records";
 
-import { buildReceipt, createInstall, readUserData } from "./backupSteps";
+import { buildReceipt, createInstall, readUserData } from "./backupContext";
 
 const CLIENT = buildClient({ name: "Private client" });
 const STATE = {
@@ -15,7 +20,7 @@ const STATE = {
   clients: [CLIENT],
   profile: { name: "Private studio", logoUri: createFileUri("png"), nextInvoiceNo: 2 },
   entitlement: PRO_ENTITLEMENT,
-  usage: [{ monthKey: "2026-04", scans: 5, exports: 3, invoices: 3 }],
+  usage: buildUsage({ scans: 5, exports: 3, invoices: 3 }),
 };
 
 test("a reset leaves the records of a new install", async () => {

@@ -5,7 +5,7 @@ import { createTaskMonitor } from "@/test/doubles/taskMonitor";
 import { crashAtEachWrite, launchApp } from "@/test/doubles/testContext";
 import { createFileUri, readMediaFiles, writeMediaFiles } from "@/test/fixtures/files";
 import { buildClient, buildInvoice } from "@/test/fixtures/invoices";
-import { buildExpense, PRO_ENTITLEMENT, TEST_NOW } from "@/test/fixtures/records";
+import { buildExpense, buildUsage, PRO_ENTITLEMENT, TEST_NOW } from "@/test/fixtures/records";
 
 import {
   buildReceipt,
@@ -14,7 +14,7 @@ import {
   readUserData,
   restoreArchive,
   verifyArchive,
-} from "./backupSteps";
+} from "./backupContext";
 
 const BACKUP_RECEIPT = buildReceipt({ vendor: "From the backup" });
 const CURRENT_RECEIPT = buildReceipt({ vendor: "On the phone" });
@@ -115,7 +115,7 @@ test("an expense of a deleted category is restored under Other", async () => {
 });
 
 test("the device keeps its entitlement, usage, install id, lock and language", async () => {
-  const usage = [{ monthKey: "2026-04", scans: 5, exports: 3, invoices: 3 }];
+  const usage = buildUsage({ scans: 5, exports: 3, invoices: 3 });
   const target = await createTarget({ usage, settings: { lockEnabled: true, language: "de" } });
   const { entitlement, settings } = target.store.getState();
 

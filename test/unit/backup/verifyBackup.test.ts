@@ -12,7 +12,7 @@ import {
   readUserData,
   restoreArchive,
   verifyArchive,
-} from "./backupSteps";
+} from "./backupContext";
 
 const DIRECTORY_HEADER_BYTES = 46;
 const SIZE_FIELD_OFFSET = 24;

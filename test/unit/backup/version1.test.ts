@@ -5,7 +5,7 @@ import { createTestServices, launchApp } from "@/test/doubles/testContext";
 import fileHashes from "@/test/fixtures/version1/fileHashes.json";
 import storedValues from "@/test/fixtures/version1/store.json";
 
-import { createInstall, readUserData, restoreArchive } from "./backupSteps";
+import { createInstall, readUserData, restoreArchive } from "./backupContext";
 
 // These fixtures stand for data on users' phones. If a test fails, add a migration; never rewrite
 // them. The store's last commit, which added INV-0002, is still in its journal.

@@ -3,14 +3,14 @@ import { shareExport } from "@/src/actions/exporting/shareExport";
 import { writeWorkbookFile } from "@/src/actions/exporting/writeExportFile";
 import { updateRecords } from "@/src/store/changes";
 import { createTestContext } from "@/test/doubles/testContext";
-import { buildExpense, PRO_ENTITLEMENT } from "@/test/fixtures/records";
+import { buildExpense, buildUsage, PRO_ENTITLEMENT } from "@/test/fixtures/records";
 
 import { createMonthsRequest } from "./exportWorkbook";
 
 const EXPENSE = buildExpense();
 
 function createContext(exportCount, state = {}) {
-  const usage = [{ monthKey: "2026-04", scans: 0, exports: exportCount, invoices: 0 }];
+  const usage = buildUsage({ exports: exportCount });
   return createTestContext({ expenses: [EXPENSE], usage, ...state });
 }
 

@@ -10,7 +10,6 @@ import { createNewInvoiceValues } from "@/src/domain/invoices/invoiceDefaults";
 import { createInvoiceFormSchema, formatInvoice } from "@/src/domain/invoices/invoiceForm";
 
 export const VALID_IBAN = "DE79000000001234567890";
-export const GERMAN_FORMAT = { localeTag: "de-DE", region: "DE", decimalSeparator: "," };
 
 export function buildDefaultsContext(state = {}) {
   return {

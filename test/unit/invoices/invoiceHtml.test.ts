@@ -3,8 +3,9 @@ import fc from "fast-check";
 import { renderInvoiceHtml } from "@/src/documents/invoice/invoiceHtml";
 import { paginateBlocks } from "@/src/documents/invoice/paginate";
 import { buildClient, buildInvoice } from "@/test/fixtures/invoices";
+import { GERMAN_FORMAT } from "@/test/fixtures/records";
 
-import { GERMAN_FORMAT, VALID_IBAN } from "./invoiceContext";
+import { VALID_IBAN } from "./invoiceContext";
 
 function renderHtml(fields) {
   return renderInvoiceHtml(buildInvoice(fields), null).replaceAll("\u00a0", " ");

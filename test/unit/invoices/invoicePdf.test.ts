@@ -5,12 +5,12 @@ import { saveLogo, updateProfile } from "@/src/actions/invoices/profile";
 import { printInvoice, shareInvoice } from "@/src/actions/invoices/sendInvoice";
 import { updateSettings } from "@/src/actions/updateSettings";
 import { createTestContext, launchApp } from "@/test/doubles/testContext";
+import { GERMAN_FORMAT } from "@/test/fixtures/records";
 
 import {
   createInvoice,
   createPickedImage,
   editInvoice,
-  GERMAN_FORMAT,
   listMediaFiles,
   readPrintedHtml,
 } from "./invoiceContext";

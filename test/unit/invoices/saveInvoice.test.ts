@@ -6,7 +6,7 @@ import { updateProfile } from "@/src/actions/invoices/profile";
 import { saveInvoice } from "@/src/actions/invoices/saveInvoice";
 import { getCurrentUsage } from "@/src/domain/quota";
 import { crashAtEachWrite, createTestContext } from "@/test/doubles/testContext";
-import { PRO_ENTITLEMENT, TEST_NOW } from "@/test/fixtures/records";
+import { buildUsage, PRO_ENTITLEMENT, TEST_NOW } from "@/test/fixtures/records";
 
 import { buildValues, createInvoice, editInvoice, parseValues } from "./invoiceContext";
 
@@ -20,10 +20,6 @@ function summarizeState({ invoices, clients, profile, usage }) {
     nextInvoiceNo: profile.nextInvoiceNo,
     monthlyCount: getCurrentUsage(usage, TEST_NOW).invoices,
   };
-}
-
-function buildUsage(invoices) {
-  return [{ monthKey: "2026-04", scans: 0, exports: 0, invoices }];
 }
 
 test("invoice, client, number and count are saved together or not at all", async () => {
@@ -46,19 +42,22 @@ test("two concurrent saves of one form store one invoice", async () => {
 });
 
 test("a fourth free invoice in a month is refused and changes nothing", async () => {
-  const context = await createTestContext({ usage: buildUsage(3) });
+  const context = await createTestContext({ usage: buildUsage({ invoices: 3 }) });
   const stateBefore = context.store.getState();
   expect(await createInvoice(context)).toEqual({ ok: false, reason: "quotaExceeded" });
   expect(context.store.getState()).toBe(stateBefore);
 });
 
 test("Pro has no monthly limit", async () => {
-  const context = await createTestContext({ usage: buildUsage(3), entitlement: PRO_ENTITLEMENT });
+  const context = await createTestContext({
+    usage: buildUsage({ invoices: 3 }),
+    entitlement: PRO_ENTITLEMENT,
+  });
   expect(await createInvoice(context)).toMatchObject({ number: "INV-0001" });
 });
 
 test("an invoice stays editable at the monthly limit", async () => {
-  const context = await createTestContext({ usage: buildUsage(2) });
+  const context = await createTestContext({ usage: buildUsage({ invoices: 2 }) });
   const edited = await editInvoice(context, await createInvoice(context), { taxRatePct: "10" });
   expect(edited.total).toBe(13750);
 });

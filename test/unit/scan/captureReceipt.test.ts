@@ -2,7 +2,7 @@ import sharp from "sharp";
 
 import { MAX_UPLOAD_BYTES } from "@/contract/extraction";
 
-import { createBlankImage, createScanContext, SUCCESS_RESPONSE } from "./scanContext";
+import { createBlankJpeg, createScanContext, SUCCESS_RESPONSE } from "./scanContext";
 
 /** Scans `image` and returns the metadata of the uploaded parts and the stored files. */
 async function scanImage(image) {
@@ -28,7 +28,7 @@ async function scanImage(image) {
 
 test("fault case 19: a sideways photo is uploaded upright at 2000 px", async () => {
   const { uploads, thumbnail } = await scanImage(
-    createBlankImage(4000, 3000).withMetadata({ orientation: 6 }),
+    createBlankJpeg(4000, 3000).withMetadata({ orientation: 6 }),
   );
 
   expect(uploads).toMatchObject([{ width: 1500, height: 2000 }]);
@@ -36,50 +36,48 @@ test("fault case 19: a sideways photo is uploaded upright at 2000 px", async () 
 });
 
 test("a small photo is not enlarged", async () => {
-  expect((await scanImage(createBlankImage(600, 800))).uploads).toMatchObject([
+  expect((await scanImage(createBlankJpeg(600, 800))).uploads).toMatchObject([
     { width: 600, height: 800 },
   ]);
 });
 
 test("a small photo loses its metadata too", async () => {
-  const { stored } = await scanImage(
-    createBlankImage().withExif({ IFD3: { GPSLatitudeRef: "N" } }),
-  );
+  const { stored } = await scanImage(createBlankJpeg().withExif({ IFD3: { GPSLatitudeRef: "N" } }));
 
   expect(stored.exif).toBeUndefined();
 });
 
 test("fault case 20: a HEIF image is uploaded as JPEG", async () => {
-  const { uploads } = await scanImage(createBlankImage().heif({ compression: "av1" }));
+  const { uploads } = await scanImage(createBlankJpeg().heif({ compression: "av1" }));
 
   expect(uploads).toMatchObject([{ format: "jpeg" }]);
 });
 
 test("fault case 21: a long receipt is stored at its full width", async () => {
-  expect((await scanImage(createBlankImage(900, 7200))).stored).toMatchObject({
+  expect((await scanImage(createBlankJpeg(900, 7200))).stored).toMatchObject({
     width: 900,
     height: 7200,
   });
 });
 
 test("fault case 21: a long receipt is uploaded in slices at its full width", async () => {
-  const { uploads } = await scanImage(createBlankImage(900, 7200));
+  const { uploads } = await scanImage(createBlankJpeg(900, 7200));
 
   expect(uploads).toMatchObject(Array(4).fill({ width: 900, height: 1800 }));
 });
 
 test("a receipt too long for five slices is scaled to fit them", async () => {
-  const { uploads } = await scanImage(createBlankImage(600, 12_000));
+  const { uploads } = await scanImage(createBlankJpeg(600, 12_000));
 
   expect(uploads).toMatchObject(Array(5).fill({ width: 500, height: 2000 }));
 });
 
 test("a receipt three times as tall as wide is uploaded whole", async () => {
-  expect((await scanImage(createBlankImage(900, 2700))).uploads).toMatchObject([{ height: 2000 }]);
+  expect((await scanImage(createBlankJpeg(900, 2700))).uploads).toMatchObject([{ height: 2000 }]);
 });
 
 test("a scan leaves no temporary file", async () => {
-  expect((await scanImage(createBlankImage(300, 2400))).cachedFiles).toEqual([]);
+  expect((await scanImage(createBlankJpeg(300, 2400))).cachedFiles).toEqual([]);
 });
 
 describe.each([

@@ -1,12 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import sharp from "sharp";
-
 import { captureReceipt } from "@/src/actions/scan/captureReceipt";
 import { createScanQueue } from "@/src/actions/scan/scanQueue";
 import { getCurrentUsage } from "@/src/domain/quota";
 import { createTestContext } from "@/test/doubles/testContext";
-import { buildExtractionResult } from "@/test/fixtures/records";
+import { createBlankImage } from "@/test/fixtures/receiptImages";
+import { buildExtractionResult, buildUsage } from "@/test/fixtures/records";
 
 export const SUCCESS_RESPONSE = { type: "success", result: buildExtractionResult() };
 export const OFFLINE_RESPONSE = { type: "transientFailure", failure: "network" };
@@ -15,12 +14,12 @@ export const OFFLINE_RESPONSE = { type: "transientFailure", failure: "network" }
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] }));
 afterEach(() => jest.useRealTimers());
 
-export function createBlankImage(width = 60, height = 80) {
-  return sharp({ create: { width, height, channels: 3, background: "white" } }).jpeg();
+export function createBlankJpeg(width = 60, height = 80) {
+  return createBlankImage(width, height).jpeg();
 }
 
 export async function createScanContext({ usedScans = 0, ...state } = {}) {
-  const usage = [{ monthKey: "2026-04", scans: usedScans, exports: 0, invoices: 0 }];
+  const usage = buildUsage({ scans: usedScans });
   const actionContext = await createTestContext({ usage, ...state });
   const context = { ...actionContext, scanQueue: createScanQueue(actionContext) };
   const { store, services } = context;
@@ -29,7 +28,7 @@ export async function createScanContext({ usedScans = 0, ...state } = {}) {
   async function capture(bytes, source = "photo") {
     const uri = services.fileSystem.writeBytes(
       `cache/${randomUUID()}`,
-      bytes ?? (await createBlankImage().toBuffer()),
+      bytes ?? (await createBlankJpeg().toBuffer()),
     );
     return (await captureReceipt(context, uri, source)).id;
   }

@@ -13,11 +13,10 @@ import { createLocalizer } from "@/src/i18n/localizer";
 import { renameCategory } from "@/src/i18n/renameCategory";
 import { MAX_IDS_PER_COMMIT } from "@/src/store/store";
 import { crashAtEachWrite, createTestContext } from "@/test/doubles/testContext";
-import { buildExpense } from "@/test/fixtures/records";
+import { buildExpense, US_FORMAT } from "@/test/fixtures/records";
 
-const REGIONAL_FORMAT = { localeTag: "en-US", region: "US", decimalSeparator: "." };
-const german = createLocalizer("de", REGIONAL_FORMAT);
-const french = createLocalizer("fr", REGIONAL_FORMAT);
+const german = createLocalizer("de", US_FORMAT);
+const french = createLocalizer("fr", US_FORMAT);
 const [MEALS] = createBuiltInCategories();
 
 function buildCategories(categoryCount) {

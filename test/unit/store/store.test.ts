@@ -2,10 +2,10 @@ import { refuse } from "@/src/domain/outcome";
 import { putRecord, removeRecords, setSingleton, updateRecords } from "@/src/store/changes";
 import { indexById } from "@/src/store/state";
 import { crashAtEachWrite, createTestContext, launchApp } from "@/test/doubles/testContext";
-import { buildExpense } from "@/test/fixtures/records";
+import { buildExpense, buildUsage } from "@/test/fixtures/records";
 
 const EXPENSE = buildExpense();
-const USAGE = [{ monthKey: "2026-04", scans: 1, exports: 0, invoices: 0 }];
+const USAGE = buildUsage({ scans: 1 });
 
 const commitTwoKeys = ({ store }) =>
   store.commit(() => [putRecord("expenses", EXPENSE), setSingleton("usage", USAGE)]);

@@ -1,10 +1,8 @@
-import { createFreeEntitlement } from "@/src/domain/entitlement";
 import { calculateYearlySavingPercent } from "@/src/domain/planPrices";
 import { getQuotaResetDay, getRemainingQuota, incrementUsage } from "@/src/domain/quota";
-import { PRO_ENTITLEMENT, TEST_NOW } from "@/test/fixtures/records";
+import { buildUsage, FREE_ENTITLEMENT, PRO_ENTITLEMENT, TEST_NOW } from "@/test/fixtures/records";
 
-const FREE_ENTITLEMENT = createFreeEntitlement(TEST_NOW);
-const EXHAUSTED_APRIL = [{ monthKey: "2026-04", scans: 5, exports: 3, invoices: 3 }];
+const EXHAUSTED_APRIL = buildUsage({ scans: 5, exports: 3, invoices: 3 });
 
 test.each([
   ["scans", 5],

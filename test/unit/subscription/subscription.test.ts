@@ -1,9 +1,7 @@
 import { purchasePlan, refreshEntitlement, restorePurchase } from "@/src/actions/subscription";
-import { createFreeEntitlement } from "@/src/domain/entitlement";
 import { createTestContext, launchApp } from "@/test/doubles/testContext";
-import { buildExpense, PRO_ENTITLEMENT, TEST_NOW } from "@/test/fixtures/records";
+import { buildExpense, FREE_ENTITLEMENT, PRO_ENTITLEMENT } from "@/test/fixtures/records";
 
-const FREE_ENTITLEMENT = createFreeEntitlement(TEST_NOW);
 const PURCHASED = { status: "purchased", entitlement: PRO_ENTITLEMENT };
 
 const getTier = ({ store }) => store.getState().entitlement.tier;

@@ -4,7 +4,12 @@ import { verifyBackup } from "@/src/actions/backup/verifyBackup";
 import { listReferencedFiles, selectUserRecords } from "@/src/domain/backup/userRecords";
 import { createTaskMonitor } from "@/test/doubles/taskMonitor";
 import { createTestContext } from "@/test/doubles/testContext";
-import { createFileUri, hashFiles, readMediaFiles, writeMediaFiles } from "@/test/fixtures/files";
+import {
+  createFileUri,
+  readMediaFiles,
+  summarizeUserData,
+  writeMediaFiles,
+} from "@/test/fixtures/files";
 import { buildExpense } from "@/test/fixtures/records";
 
 export function buildReceipt(fields = {}) {
@@ -27,17 +32,8 @@ export async function createInstall(state = {}) {
   return { ...context, scanQueue: { run: jest.fn() } };
 }
 
-/** Returns the records and the hash of each media file. */
 export function readUserData(context) {
-  const { profile, categories, clients, expenses, invoices } = context.store.getState();
-  return {
-    profile,
-    categories,
-    clients,
-    expenses,
-    invoices,
-    fileHashes: hashFiles(readMediaFiles(context)),
-  };
+  return summarizeUserData(context.store.getState(), readMediaFiles(context));
 }
 
 /** Returns the bytes of a new backup. */

@@ -30,16 +30,16 @@ export function CameraScreen() {
     );
   }
 
-  const problem = isUnavailable ? "unavailable" : "denied";
+  const failure = isUnavailable ? "unavailable" : "denied";
   return (
     <ScrollScreen header={<ScreenHeader leading="close" title={t("scan.capture.camera")} />}>
       {permission && (
         <EmptyState
           icon="camera-outline"
-          title={t(`scan.camera.${problem}`)}
-          message={t(`scan.camera.${problem}Message`)}
+          title={t(`scan.camera.${failure}`)}
+          message={t(`scan.camera.${failure}Message`)}
         >
-          {problem === "denied" && (
+          {failure === "denied" && (
             <Button label={t("scan.camera.openSettings")} onPress={openSystemSettings} />
           )}
           <Button

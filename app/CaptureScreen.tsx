@@ -8,7 +8,7 @@ import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { ListCard } from "@/components/list/ListCard";
 import { MenuRow } from "@/components/list/MenuRow";
 import { ImportProgress } from "@/components/scan/ImportProgress";
-import { ScansLeftNotice } from "@/components/scan/ScansLeftNotice";
+import { RemainingScansNotice } from "@/components/scan/RemainingScansNotice";
 import { MAX_PDF_PAGES, MAX_UPLOAD_MEGABYTES } from "@/contract/extraction";
 import { MAX_PHOTOS_PER_PICK, useReceiptImport } from "@/src/hooks/scan/useReceiptImport";
 import { useText } from "@/src/hooks/useText";
@@ -55,7 +55,7 @@ export function CaptureScreen() {
           onPress={() => navigation.dispatch(StackActions.replace("Review"))}
         />
       </ListCard>
-      <ScansLeftNotice />
+      <RemainingScansNotice />
       <View style={styles.privacy}>
         <Icon name="lock-closed-outline" size="field" color="textMuted" />
         <Text variant="small" color="textMuted" style={styles.privacyText}>

@@ -15,7 +15,7 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { Card } from "@/components/list/Card";
 import { ListCard } from "@/components/list/ListCard";
-import { ScanActions } from "@/components/scan/ScanActions";
+import { ScanButtons } from "@/components/scan/ScanButtons";
 import { ScanStatusNotice } from "@/components/scan/ScanStatusNotice";
 import { isReadyForReview } from "@/src/domain/expenses/drafts";
 import type { DraftExpense } from "@/src/domain/expenses/expense";
@@ -53,7 +53,7 @@ export function ExpenseDetailScreen({ route }: StaticScreenProps<{ expenseId: st
           }
         />
       }
-      footer={isDraft && <DraftActions draft={expense} onOpenForm={openForm} />}
+      footer={isDraft && <DraftButtons draft={expense} onOpenForm={openForm} />}
     >
       <ExpenseHero expense={expense} />
       {isDraft && <ScanStatusNotice scan={expense.scan} />}
@@ -96,9 +96,9 @@ export function ExpenseDetailScreen({ route }: StaticScreenProps<{ expenseId: st
   );
 }
 
-function DraftActions({ draft, onOpenForm }: { draft: DraftExpense; onOpenForm: () => void }) {
+function DraftButtons({ draft, onOpenForm }: { draft: DraftExpense; onOpenForm: () => void }) {
   const { t } = useText();
   if (isReadyForReview(draft))
     return <Button label={t("scan.detail.review")} onPress={onOpenForm} />;
-  return <ScanActions draft={draft} onManualEntry={onOpenForm} />;
+  return <ScanButtons draft={draft} onManualEntry={onOpenForm} />;
 }

@@ -4,11 +4,11 @@ import { View } from "react-native";
 
 import { Button } from "@/components/base/Button";
 import { SegmentedControl } from "@/components/base/SegmentedControl";
-import { ExportsLeft } from "@/components/exporting/ExportsLeft";
 import { ExportSummary } from "@/components/exporting/ExportSummary";
 import { MonthChecklist } from "@/components/exporting/MonthChecklist";
+import { RemainingExportsNote } from "@/components/exporting/RemainingExportsNote";
 import { SelectedExpenses } from "@/components/exporting/SelectedExpenses";
-import { Deferred } from "@/components/layout/Deferred";
+import { DeferredContent } from "@/components/layout/DeferredContent";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { ListCard } from "@/components/list/ListCard";
@@ -53,7 +53,7 @@ export function ExportScreen({ route: { params } }: ExportScreenProps) {
         <>
           <View>
             <ExportSummary request={request} records={records} />
-            <ExportsLeft />
+            <RemainingExportsNote />
           </View>
           <Button
             label={t("exporting.generate")}
@@ -80,7 +80,7 @@ export function ExportScreen({ route: { params } }: ExportScreenProps) {
           onChange={setIsPack}
         />
       </ListCard>
-      <Deferred>
+      <DeferredContent>
         {mode === "months" ? (
           <MonthChecklist
             selectedMonths={selectedMonths}
@@ -90,7 +90,7 @@ export function ExportScreen({ route: { params } }: ExportScreenProps) {
         ) : (
           <SelectedExpenses expenses={records.expenses} />
         )}
-      </Deferred>
+      </DeferredContent>
     </ScrollScreen>
   );
 }

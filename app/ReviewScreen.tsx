@@ -55,7 +55,7 @@ export function ReviewScreen({ route }: StaticScreenProps<{ expenseId: string } 
   );
 }
 
-/** The id is taken once, so a second tap on Save writes the same record. */
+/** The id is generated once, so a second tap on Save writes the same record. */
 function useNewExpense(): Expense {
   const { createId, getNow } = useServices();
   const today = useToday();

@@ -12,8 +12,8 @@ import { QuickActions } from "@/components/dashboard/QuickActions";
 import { SpendingCharts } from "@/components/dashboard/SpendingCharts";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { TabHeader } from "@/components/layout/TabHeader";
+import { RemainingScansNotice } from "@/components/scan/RemainingScansNotice";
 import { ScanPrompt } from "@/components/scan/ScanPrompt";
-import { ScansLeftNotice } from "@/components/scan/ScansLeftNotice";
 import { AdBanner } from "@/components/subscription/AdBanner";
 import { getMonthKey } from "@/src/domain/dates";
 import { useLatestExpenses } from "@/src/hooks/expenses/useLatestExpenses";
@@ -26,13 +26,13 @@ export function DashboardScreen() {
   const navigation = useNavigation();
   const currentMonthKey = getMonthKey(useToday());
   // Null follows the current month, also when that changes while the app is open.
-  const [chosenMonthKey, setChosenMonthKey] = useState<string | null>(null);
+  const [selectedMonthKey, setSelectedMonthKey] = useState<string | null>(null);
   const months = useSpending();
-  const latestExpenses = useLatestExpenses(chosenMonthKey);
+  const latestExpenses = useLatestExpenses(selectedMonthKey);
 
-  const monthKey = chosenMonthKey ?? currentMonthKey;
+  const monthKey = selectedMonthKey ?? currentMonthKey;
   const month = months.find((candidate) => candidate.monthKey === monthKey);
-  const showMonth = (key: string) => setChosenMonthKey(key === currentMonthKey ? null : key);
+  const showMonth = (key: string) => setSelectedMonthKey(key === currentMonthKey ? null : key);
 
   return (
     <ScrollScreen
@@ -66,9 +66,9 @@ export function DashboardScreen() {
         <ScanPrompt title={t("dashboard.empty.title")} message={t("dashboard.empty.message")} />
       )}
       <DraftsNotice />
-      <ScansLeftNotice />
+      <RemainingScansNotice />
       {month && <SpendingCharts month={month} months={months} />}
-      <LatestExpenses expenses={latestExpenses} monthKey={chosenMonthKey} />
+      <LatestExpenses expenses={latestExpenses} monthKey={selectedMonthKey} />
       <BackupReminder />
       <AdBanner />
     </ScrollScreen>

@@ -10,7 +10,7 @@ import { ResultsBar } from "@/components/expenseList/ResultsBar";
 import { SearchBar } from "@/components/expenseList/SearchBar";
 import { SelectionFooter } from "@/components/expenseList/SelectionFooter";
 import { SelectionHeader } from "@/components/expenseList/SelectionHeader";
-import { Deferred } from "@/components/layout/Deferred";
+import { DeferredContent } from "@/components/layout/DeferredContent";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { ScanPrompt } from "@/components/scan/ScanPrompt";
@@ -48,7 +48,7 @@ export function ExpensesScreen({ route }: StaticScreenProps<FilterParams | undef
     <Screen>
       {header}
       <SearchBar filter={filter} matchCount={matches.length} onChange={setFilter} />
-      <Deferred>
+      <DeferredContent>
         <ExpenseList
           items={items}
           filter={listFilter}
@@ -72,7 +72,7 @@ export function ExpensesScreen({ route }: StaticScreenProps<FilterParams | undef
             </EmptyState>
           }
         />
-      </Deferred>
+      </DeferredContent>
       {isSelecting && <SelectionFooter />}
     </Screen>
   );

@@ -4,7 +4,7 @@ import { Button } from "@/components/base/Button";
 import { IconButton } from "@/components/base/IconButton";
 import { EmptyState } from "@/components/content/EmptyState";
 import { InvoiceOverview } from "@/components/invoices/InvoiceOverview";
-import { Deferred } from "@/components/layout/Deferred";
+import { DeferredContent } from "@/components/layout/DeferredContent";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { TabHeader } from "@/components/layout/TabHeader";
@@ -38,9 +38,9 @@ export function InvoicesScreen() {
       <TabHeader title={t("common.tabs.Invoices")}>
         <IconButton variant="filled" icon="add" label={t("invoices.new")} onPress={openEditor} />
       </TabHeader>
-      <Deferred>
+      <DeferredContent>
         <InvoiceOverview invoices={listInvoices(invoices)} />
-      </Deferred>
+      </DeferredContent>
     </Screen>
   );
 }

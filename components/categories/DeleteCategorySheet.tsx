@@ -22,7 +22,7 @@ export function DeleteCategorySheet({
   const { deleteCategory } = useCategoryActions();
   const fallback = getCategoryName(useCategory(OTHER_CATEGORY_ID));
 
-  async function confirmDeletion() {
+  async function confirmDelete() {
     await deleteCategory(category.id);
     showToast("success", t("settings.categories.deleted"));
     onDeleted();
@@ -37,7 +37,7 @@ export function DeleteCategorySheet({
           : t("settings.categories.deleteEmpty")
       }
       confirmLabel={t("common.delete")}
-      onConfirm={confirmDeletion}
+      onConfirm={confirmDelete}
       onClose={onClose}
     />
   );

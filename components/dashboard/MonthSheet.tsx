@@ -34,8 +34,8 @@ export function MonthSheet({
   const previousYear = years.findLast((candidate) => candidate < year);
   const nextYear = years.find((candidate) => candidate > year);
 
-  function chooseMonth(chosenKey: string) {
-    onChange(chosenKey);
+  function selectMonth(selectedKey: string) {
+    onChange(selectedKey);
     onClose();
   }
 
@@ -47,7 +47,7 @@ export function MonthSheet({
         <Button
           variant="secondary"
           label={t("dashboard.month.current")}
-          onPress={() => chooseMonth(currentMonthKey)}
+          onPress={() => selectMonth(currentMonthKey)}
         />
       }
     >
@@ -75,7 +75,7 @@ export function MonthSheet({
             monthKey={optionKey}
             expenseCount={countByMonth.get(optionKey) ?? 0}
             isSelected={optionKey === monthKey}
-            onPress={() => chooseMonth(optionKey)}
+            onPress={() => selectMonth(optionKey)}
           />
         ))}
       </View>

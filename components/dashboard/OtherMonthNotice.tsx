@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Notice } from "@/components/content/Notice";
 import { getMonthKey } from "@/src/domain/dates";
 import type { SavedExpense } from "@/src/domain/expenses/expense";
-import { wasJustSaved } from "@/src/domain/expenses/recentExpenses";
+import { wasRecentlySaved } from "@/src/domain/expenses/recentExpenses";
 import { useLatestExpenses } from "@/src/hooks/expenses/useLatestExpenses";
 import { useClock } from "@/src/hooks/useClock";
 import { useText } from "@/src/hooks/useText";
@@ -17,13 +17,13 @@ interface OtherMonthNoticeProps {
 export function OtherMonthNotice({ shownMonthKey, onShowMonth }: OtherMonthNoticeProps) {
   const { t, formatMoney, formatMonth } = useText();
   const [expense] = useLatestExpenses(null);
-  const [seenExpense, setSeenExpense] = useState<SavedExpense>();
-  const isRecent = useClock((now) => expense !== undefined && wasJustSaved(expense, now));
-  if (!expense || !isRecent || expense === seenExpense) return null;
+  const [acknowledgedExpense, setAcknowledgedExpense] = useState<SavedExpense>();
+  const isRecent = useClock((now) => expense !== undefined && wasRecentlySaved(expense, now));
+  if (!expense || !isRecent || expense === acknowledgedExpense) return null;
 
   const monthKey = getMonthKey(expense.date);
   if (monthKey === shownMonthKey) {
-    setSeenExpense(expense);
+    setAcknowledgedExpense(expense);
     return null;
   }
 

@@ -16,7 +16,7 @@ export function QuickActions({ monthKey }: { monthKey: string }) {
   const styles = useStyles();
   const { t } = useText();
   const navigation = useNavigation();
-  const runWithInvoiceQuota = useQuotaGate("invoices");
+  const runWithQuota = useQuotaGate("invoices");
 
   return (
     <View style={styles.actions}>
@@ -28,7 +28,7 @@ export function QuickActions({ monthKey }: { monthKey: string }) {
       <QuickAction
         icon="document-text-outline"
         label={t("invoices.new")}
-        onPress={() => runWithInvoiceQuota(() => navigation.navigate("InvoiceEditor"))}
+        onPress={() => runWithQuota(() => navigation.navigate("InvoiceEditor"))}
       />
       <QuickAction
         icon="share-outline"

@@ -19,26 +19,27 @@ interface SpendingChartsProps {
 export function SpendingCharts({ month, months }: SpendingChartsProps) {
   const { t } = useText();
   const openExpenses = useOpenExpenses();
-  const [chosenCurrency, setChosenCurrency] = useState<string>();
+  const [selectedCurrency, setSelectedCurrency] = useState<string>();
   // The month's name and totals respond first; the charts follow in a later render.
   const { monthKey, currencies } = useDeferredValue(month);
-  const spending = currencies.find(({ currency }) => currency === chosenCurrency) ?? currencies[0];
+  const spending =
+    currencies.find(({ currency }) => currency === selectedCurrency) ?? currencies[0];
   if (!spending) return null;
 
-  const hasSeveralCurrencies = currencies.length > 1;
-  const currencyParams = hasSeveralCurrencies ? { currency: spending.currency } : {};
+  const hasMultipleCurrencies = currencies.length > 1;
+  const currencyParams = hasMultipleCurrencies ? { currency: spending.currency } : {};
 
   return (
     <>
       <SectionHeader title={t("dashboard.categories.title")} />
-      {hasSeveralCurrencies && (
+      {hasMultipleCurrencies && (
         <ChipGroup isScrolling label={t("common.fields.currency")}>
           {currencies.map(({ currency }) => (
             <Chip
               key={currency}
               label={currency}
               isSelected={currency === spending.currency}
-              onPress={() => setChosenCurrency(currency)}
+              onPress={() => setSelectedCurrency(currency)}
             />
           ))}
         </ChipGroup>

@@ -5,7 +5,7 @@ import { Text } from "@/components/base/Text";
 import { useText } from "@/src/hooks/useText";
 import { spacing } from "@/src/theme/metrics";
 
-/** Stands where a missing or undecodable file would be shown. */
+/** Replaces a file that is missing or cannot be decoded. */
 export function DocumentPlaceholder() {
   const { t } = useText();
   return (

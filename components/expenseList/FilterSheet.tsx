@@ -8,8 +8,8 @@ import { Sheet } from "@/components/sheet/Sheet";
 import {
   getPeriodRange,
   isSameRange,
+  normalizeRange,
   OPEN_RANGE,
-  orderRange,
   PERIODS,
 } from "@/src/domain/expenses/dateRange";
 import {
@@ -56,12 +56,12 @@ export function FilterSheet({ filter, onChange, matchCount, onClose }: FilterShe
         <DateField
           label={t("expenses.filter.from")}
           value={filter.from ?? ""}
-          onChange={(from) => onChange({ ...filter, ...orderRange({ from, to: filter.to }) })}
+          onChange={(from) => onChange({ ...filter, ...normalizeRange({ from, to: filter.to }) })}
         />
         <DateField
           label={t("expenses.filter.to")}
           value={filter.to ?? ""}
-          onChange={(to) => onChange({ ...filter, ...orderRange({ from: filter.from, to }) })}
+          onChange={(to) => onChange({ ...filter, ...normalizeRange({ from: filter.from, to }) })}
         />
       </FieldPair>
       <CurrencyChips filter={filter} onChange={onChange} />

@@ -12,7 +12,7 @@ import { useText } from "@/src/hooks/useText";
 import { PAGE_GUTTER, spacing } from "@/src/theme/metrics";
 
 import { ExportFileCard } from "./ExportFileCard";
-import { ExportsLeft } from "./ExportsLeft";
+import { RemainingExportsNote } from "./RemainingExportsNote";
 import { SheetTable } from "./SheetTable";
 
 export function ExportPreview({ prepared }: { prepared: PreparedExport }) {
@@ -37,7 +37,7 @@ export function ExportPreview({ prepared }: { prepared: PreparedExport }) {
         {selectedSheet && <SheetTable key={selectedSheet.name} sheet={selectedSheet} />}
       </View>
       <Footer>
-        <ExportsLeft isCounted={isCounted} />
+        <RemainingExportsNote isCounted={isCounted} />
         <Button
           icon="share-outline"
           label={t("exporting.preview.share")}

@@ -8,7 +8,7 @@ import { createThemedStyles } from "@/src/theme/theme";
 
 interface DisclosureProps {
   title: string;
-  /** Shown while collapsed, so that no value is hidden without a trace. */
+  /** Shown while collapsed, so that the values inside stay visible. */
   summary?: string;
   /** Expands the section, and keeps it from collapsing. */
   hasError?: boolean;

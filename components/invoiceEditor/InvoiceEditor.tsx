@@ -31,7 +31,7 @@ export function InvoiceEditor({ original, template }: InvoiceFormSource) {
   const navigation = useNavigation();
   const { createId } = useServices();
   const { saveInvoice } = useInvoiceActions();
-  // The id is taken once, so a second tap on Save writes the same record.
+  // The id is generated once, so a second tap on Save writes the same record.
   const [invoiceId] = useState(() => original?.id ?? createId());
   const form = useInvoiceForm({ original, template });
   const { control, handleSubmit, setError } = form;

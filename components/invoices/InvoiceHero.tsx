@@ -35,10 +35,10 @@ export function InvoiceHero({ invoice }: { invoice: Invoice }) {
 function describeTiming(invoice: Invoice, today: string, { t, formatDay }: Localizer): string {
   const paidDay = getPaidDay(invoice);
   if (paidDay !== null) return formatDay(paidDay, "longDay");
-  const daysLeft = countDaysBetween(today, invoice.dueDate);
-  if (daysLeft === 0) return t("invoices.detail.dueToday");
-  return t(daysLeft > 0 ? "invoices.detail.dueIn" : "invoices.detail.overdueBy", {
-    count: Math.abs(daysLeft),
+  const remainingDays = countDaysBetween(today, invoice.dueDate);
+  if (remainingDays === 0) return t("invoices.detail.dueToday");
+  return t(remainingDays > 0 ? "invoices.detail.dueIn" : "invoices.detail.overdueBy", {
+    count: Math.abs(remainingDays),
   });
 }
 

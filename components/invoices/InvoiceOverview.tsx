@@ -22,7 +22,7 @@ import { spacing } from "@/src/theme/metrics";
 import { InvoiceList } from "./InvoiceList";
 import { ReceivablesCard } from "./ReceivablesCard";
 
-/** A shorter list is quicker to scan than to search. */
+/** A shorter list is shown without a search field. */
 const MIN_SEARCHABLE_COUNT = 10;
 
 /** The receivables, the filters and the invoices that match them, in one scrolling list. */

@@ -17,7 +17,7 @@ const PREVIEW_HEIGHT = 400;
 export function InvoicePreview({ invoice }: { invoice: Invoice }) {
   const styles = useStyles();
   const { t } = useText();
-  const { fileUri, hasFailed, retry } = useInvoicePdf(invoice);
+  const { fileUri, hasFailed, retryPrinting } = useInvoicePdf(invoice);
 
   if (fileUri) return <DocumentPreview fileUri={fileUri} height={PREVIEW_HEIGHT} />;
   if (hasFailed) {
@@ -27,7 +27,7 @@ export function InvoicePreview({ invoice }: { invoice: Invoice }) {
         icon="alert-circle"
         title={t("invoices.detail.pdfFailed")}
         message={t("invoices.detail.pdfFailedHelp")}
-        action={{ label: t("common.retry"), onPress: retry }}
+        action={{ label: t("common.retry"), onPress: retryPrinting }}
       />
     );
   }

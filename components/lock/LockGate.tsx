@@ -11,7 +11,7 @@ import { LockScreen } from "./LockScreen";
  * scroll positions and picker results survive.
  */
 export function LockGate({ children }: { children: ReactNode }) {
-  const { appLock, isLocked, hasBeenUnlocked, isCovered, wasDenied, unlock } = useLockGate();
+  const { appLock, isLocked, hasBeenUnlocked, isCovered, wasDenied, unlockApp } = useLockGate();
   return (
     <AppLockContext value={appLock}>
       <View
@@ -24,7 +24,7 @@ export function LockGate({ children }: { children: ReactNode }) {
       </View>
       {isCovered && (
         <View style={StyleSheet.absoluteFill}>
-          <LockScreen isLocked={isLocked} wasDenied={wasDenied} onUnlock={unlock} />
+          <LockScreen isLocked={isLocked} wasDenied={wasDenied} onUnlock={unlockApp} />
         </View>
       )}
     </AppLockContext>

@@ -37,7 +37,7 @@ export function AmountFields({ form }: { form: ExpenseForm }) {
   );
 }
 
-/** Most receipts have neither, so these stay folded until they hold a value or are asked for. */
+/** Most receipts have neither, so these stay collapsed until they hold a value or are expanded. */
 function TipAndRefundFields({ form }: { form: ExpenseForm }) {
   const { t } = useText();
   const { field: refundField } = useController({ control: form.control, name: "isRefund" });
@@ -93,7 +93,7 @@ function AmountField({
           ? t("common.fieldErrors.tooManyDecimals")
           : flag && t(`scan.flags.${flag}`)
       }
-      onTextChange={() => name !== "tip" && form.markChecked(name)}
+      onTextChange={() => name !== "tip" && form.markFieldChecked(name)}
     />
   );
 }

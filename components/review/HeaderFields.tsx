@@ -9,18 +9,18 @@ import { useText } from "@/src/hooks/useText";
 /** Vendor, date and currency. */
 export function HeaderFields({ form }: { form: ExpenseForm }) {
   const { t } = useText();
-  const { control, flags, markChecked } = form;
+  const { control, flags, markFieldChecked } = form;
   const date = useFormField({ control, name: "date" });
   const currency = useFormField({ control, name: "currency" });
 
   function changeDate(day: string) {
     date.onChange(day);
-    markChecked("date");
+    markFieldChecked("date");
   }
 
   function changeCurrency(code: string) {
     currency.onChange(code);
-    markChecked("currency");
+    markFieldChecked("currency");
   }
 
   return (

@@ -8,7 +8,7 @@ import { DeleteExpenseSheet } from "@/components/expenses/DeleteExpenseSheet";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { BatchProgress } from "@/components/scan/BatchProgress";
-import { ScanActions } from "@/components/scan/ScanActions";
+import { ScanButtons } from "@/components/scan/ScanButtons";
 import { ScanStatusNotice } from "@/components/scan/ScanStatusNotice";
 import { isBeingScanned } from "@/src/domain/expenses/drafts";
 import type { DraftExpense } from "@/src/domain/expenses/expense";
@@ -23,7 +23,7 @@ interface PendingScanProps {
   onNext?: () => void;
 }
 
-/** What Review shows until its draft has been read or the user takes over. */
+/** What Review shows until its draft has been read or the user selects manual entry. */
 export function PendingScan({ draft, batch, onNext }: PendingScanProps) {
   const { t } = useText();
   const navigation = useNavigation();
@@ -48,7 +48,7 @@ export function PendingScan({ draft, batch, onNext }: PendingScanProps) {
   );
   const footer = (
     <>
-      <ScanActions draft={draft} />
+      <ScanButtons draft={draft} />
       {onNext && !isBeingScanned(draft) && (
         <TextButton label={t("scan.review.skip")} onPress={onNext} />
       )}

@@ -63,7 +63,7 @@ export function ReviewForm({ initialExpense, isNew, batch, onSaved, onNext }: Re
     return form.handleSubmit(saveFields, () => showToast("error", t("common.fixErrors")))();
   });
 
-  function confirmAndOpenNext() {
+  function continueToNextDraft() {
     showToast("success", t("scan.review.saved"));
     onNext?.();
   }
@@ -79,7 +79,7 @@ export function ReviewForm({ initialExpense, isNew, batch, onSaved, onNext }: Re
       <Button
         label={t(onNext ? "scan.review.saveAndNext" : "common.save")}
         isBusy={saveTask.isRunning}
-        onPress={() => saveTask.run(onNext ? confirmAndOpenNext : onSaved)}
+        onPress={() => saveTask.run(onNext ? continueToNextDraft : onSaved)}
       />
       {onNext && <TextButton label={t("common.save")} onPress={() => saveTask.run(onSaved)} />}
     </>
@@ -96,7 +96,7 @@ export function ReviewForm({ initialExpense, isNew, batch, onSaved, onNext }: Re
         suggestedId={
           isStoredDraft && original.scan.state === "extracted" ? original.categoryId : null
         }
-        onChange={form.chooseCategory}
+        onChange={form.selectCategory}
       />
       <ExpenseItemsField form={form} />
       <TextField

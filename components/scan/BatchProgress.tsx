@@ -7,7 +7,7 @@ import type { DraftExpense } from "@/src/domain/expenses/expense";
 import { useText } from "@/src/hooks/useText";
 import { PAGE_GUTTER, spacing } from "@/src/theme/metrics";
 
-/** Shows how far the background reading of several drafts has come. */
+/** Shows the scan progress of `drafts`, if there are at least two. */
 export function BatchProgress({ drafts }: { drafts: DraftExpense[] }) {
   const { t } = useText();
   if (drafts.length < 2) return null;

@@ -9,15 +9,15 @@ import { useText } from "@/src/hooks/useText";
 import { ScanProgress } from "./ScanProgress";
 
 /** Replaces a capture screen while picked files become drafts. */
-export function ImportProgress({ doneCount, totalCount }: ReceiptImportProgress) {
+export function ImportProgress({ completedCount, totalCount }: ReceiptImportProgress) {
   const { t } = useText();
   useScreenWakeLock();
   return (
     <ScrollScreen header={<ScreenHeader leading="close" title={t("scan.capture.title")} />}>
       <View style={styles.centered}>
         <ScanProgress
-          title={t("scan.capture.importing", { count: totalCount, position: doneCount + 1 })}
-          fraction={totalCount > 1 ? doneCount / totalCount : undefined}
+          title={t("scan.capture.importing", { count: totalCount, position: completedCount + 1 })}
+          fraction={totalCount > 1 ? completedCount / totalCount : undefined}
         />
       </View>
     </ScrollScreen>

@@ -5,7 +5,7 @@ import { useText } from "@/src/hooks/useText";
 
 import { ScanProgress } from "./ScanProgress";
 
-/** Says where a draft's scan stands and why. */
+/** Shows the state of a draft's scan, with the reason for a failure. */
 export function ScanStatusNotice({ scan }: { scan: ScanStatus }) {
   const { t } = useText();
   switch (scan.state) {

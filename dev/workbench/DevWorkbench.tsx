@@ -25,7 +25,7 @@ export function shouldShowWorkbench(): boolean {
 export function DevWorkbench({ services }: { services: Services }) {
   const styles = useStyles();
   const [areFontsLoaded] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
-  const { frameState, frameRef, restartAfter } = useAppFrame(services);
+  const { frameState, frameRef, restartAfterTask } = useAppFrame(services);
 
   function sendAppToBackground(durationMs: number) {
     const appDocument = frameRef.current?.contentDocument;
@@ -54,7 +54,7 @@ export function DevWorkbench({ services }: { services: Services }) {
                 message={frameState.error}
               />
             )}
-            <SamplesCard restartAfter={restartAfter} />
+            <SamplesCard restartAfterTask={restartAfterTask} />
             <OptionsCard onBackground={sendAppToBackground} />
           </>
         )}

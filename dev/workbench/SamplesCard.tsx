@@ -12,23 +12,23 @@ import { updateSettings } from "@/src/actions/updateSettings";
 import { PanelSection } from "./PanelSection";
 import type { StoreTask } from "./useAppFrame";
 
-export function SamplesCard({ restartAfter }: { restartAfter: (task: StoreTask) => void }) {
+export function SamplesCard({ restartAfterTask }: { restartAfterTask: (task: StoreTask) => void }) {
   function scanSample(sample: SampleReceipt) {
-    restartAfter(async (context) => {
+    restartAfterTask(async (context) => {
       const draft = await captureSampleReceipt(context, sample);
       return `/review?expenseId=${draft.id}`;
     });
   }
 
-  function loadSet(sampleSet: SampleSet) {
-    restartAfter(async (context, onProgress) => {
+  function loadSampleSet(sampleSet: SampleSet) {
+    restartAfterTask(async (context, onProgress) => {
       await loadSampleRecords(context, sampleSet, onProgress);
       return "/";
     });
   }
 
   function reinstallApp() {
-    restartAfter(async ({ services }) => {
+    restartAfterTask(async ({ services }) => {
       const store = await createEmptyStore(services);
       await updateSettings({ services, store }, { isCleanupPending: true });
       return "/";
@@ -53,7 +53,7 @@ export function SamplesCard({ restartAfter }: { restartAfter: (task: StoreTask) 
             key={sampleSet.label}
             role="button"
             label={sampleSet.label}
-            onPress={() => loadSet(sampleSet)}
+            onPress={() => loadSampleSet(sampleSet)}
           />
         ))}
         <Chip role="button" label="New install" onPress={reinstallApp} />

@@ -28,7 +28,7 @@ export function useAppFrame(services: Services) {
   }
 
   /** Unloads the app for the duration of `task`, as the store allows only one writer. */
-  function restartAfter(task: StoreTask): void {
+  function restartAfterTask(task: StoreTask): void {
     if (frameState.status === "stopped") return;
     showProgress(0);
     runOnStore(task).then(
@@ -37,5 +37,5 @@ export function useAppFrame(services: Services) {
     );
   }
 
-  return { frameState, frameRef, restartAfter };
+  return { frameState, frameRef, restartAfterTask };
 }

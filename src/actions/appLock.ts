@@ -55,7 +55,7 @@ export function createAppLock(context: ActionContext): AppLock {
     return shouldLock;
   }
 
-  async function authenticate(promptKey: MessageKey): Promise<AuthenticationResult> {
+  async function authenticateUser(promptKey: MessageKey): Promise<AuthenticationResult> {
     // A second system prompt would cancel the first, so concurrent callers share one.
     activePrompt ??= showPrompt(context, promptKey)
       .catch((): AuthenticationResult => "denied")
@@ -72,7 +72,7 @@ export function createAppLock(context: ActionContext): AppLock {
   }
 
   async function setEnabled(lockEnabled: boolean): Promise<AuthenticationResult> {
-    const result = await authenticate("settings.lock.changePrompt");
+    const result = await authenticateUser("settings.lock.changePrompt");
     if (result !== "denied") await updateSettings(context, { lockEnabled });
     return result;
   }
@@ -80,7 +80,7 @@ export function createAppLock(context: ActionContext): AppLock {
   return {
     state,
     handleAppStateChange,
-    unlock: () => authenticate("settings.lock.unlockPrompt"),
+    unlock: () => authenticateUser("settings.lock.unlockPrompt"),
     setEnabled,
   };
 }

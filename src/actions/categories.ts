@@ -4,7 +4,7 @@ import {
   OTHER_CATEGORY_ID,
   upsertCategory,
 } from "@/src/domain/category";
-import { type Outcome, refuse } from "@/src/domain/outcome";
+import { createRefusal, type Outcome } from "@/src/domain/outcome";
 import { type Change, setSingleton, updateRecords } from "@/src/store/changes";
 import type { StoreState } from "@/src/store/state";
 import { MAX_IDS_PER_COMMIT } from "@/src/store/store";
@@ -17,7 +17,7 @@ export function saveCategory(
 ): Promise<Outcome<"limitReached">> {
   return store.commit((state) => {
     const categories = upsertCategory(state.categories, category);
-    if (categories.length > MAX_CATEGORY_COUNT) return refuse("limitReached");
+    if (categories.length > MAX_CATEGORY_COUNT) return createRefusal("limitReached");
     return [setSingleton("categories", categories)];
   });
 }

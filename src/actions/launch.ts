@@ -1,4 +1,4 @@
-import { type Refusal, refuse } from "@/src/domain/outcome";
+import { createRefusal, type Refusal } from "@/src/domain/outcome";
 import type { AppPath } from "@/src/services/interfaces/fileSystem";
 import type { Services } from "@/src/services/interfaces/services";
 import { writeGeneration } from "@/src/store/serialization";
@@ -6,7 +6,8 @@ import { NewerStoreError, readSnapshot } from "@/src/store/snapshot";
 import { createInitialState } from "@/src/store/state";
 import { createStore, type Store } from "@/src/store/store";
 
-// AsyncStorage starts empty when it cannot open its database. This file tells that from a new install.
+// AsyncStorage starts empty when it cannot open its database. This file distinguishes that case
+// from a new install.
 const MARKER_PATH: AppPath = "document/store.marker";
 
 export type LaunchFailure = "unreadable" | "newerVersion" | "missing";
@@ -18,10 +19,10 @@ export async function openStore(services: Services): Promise<LaunchResult> {
   try {
     const snapshot = await readSnapshot(storage);
     if (snapshot) return { ok: true, store: createStore(storage, snapshot, createId) };
-    if (await fileSystem.getUri(MARKER_PATH)) return refuse("missing");
+    if (await fileSystem.getUri(MARKER_PATH)) return createRefusal("missing");
     return { ok: true, store: await createEmptyStore(services) };
   } catch (error) {
-    return refuse(error instanceof NewerStoreError ? "newerVersion" : "unreadable");
+    return createRefusal(error instanceof NewerStoreError ? "newerVersion" : "unreadable");
   }
 }
 

@@ -23,12 +23,12 @@ export async function loadPdfViewerHtml(
   if (uri === null) return null;
   return readFile(services.fileSystem, uri, async (reader) => {
     if (reader.size > MAX_VIEWABLE_BYTES) return null;
-    return createPdfViewerHtml(await encodeInChunks(reader), mode);
+    return createPdfViewerHtml(await encodeBase64InChunks(reader), mode);
   });
 }
 
 /** Hermes has no JIT, so encoding a large PDF in one call would block touches for seconds. */
-async function encodeInChunks(source: ByteSource): Promise<string> {
+async function encodeBase64InChunks(source: ByteSource): Promise<string> {
   const parts: string[] = [];
   async function encodeChunk(chunk: Uint8Array) {
     if (parts.length > 0) await yieldToEventLoop();

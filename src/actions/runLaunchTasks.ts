@@ -4,7 +4,7 @@ import { runPendingCleanup } from "./backup/runPendingCleanup";
 import { recoverPickedPhotos } from "./photoPicker";
 import type { ScanContext } from "./scan/scanQueue";
 
-/** Finishes what the previous run of the app left undone. */
+/** Completes the tasks that are pending from the previous run of the app. */
 export async function runLaunchTasks(context: ScanContext): Promise<void> {
   // Recovered photos are in the cache, which the cleanup empties.
   await recoverPickedPhotos(context);

@@ -4,7 +4,7 @@ import { PLANS, purchaseProofSchema } from "@/contract/subscription";
 
 import { timestampSchema } from "./fieldSchemas";
 
-/** The last answer that `Billing` verified with the store. Nothing else may write it. */
+/** The last entitlement that `Billing` verified with the store. Nothing else may write it. */
 export const entitlementSchema = z.object({
   tier: z.enum(["free", "pro"]),
   plan: z.enum(PLANS).nullable(),

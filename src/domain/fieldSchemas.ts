@@ -21,7 +21,7 @@ export const notesSchema = z.string().max(MAX_NOTES_LENGTH);
 
 export const MEDIA_DIRECTORY = "media";
 
-/** "bin" is an image that could not be decoded and is kept as it came. */
+/** "bin" is an image that could not be decoded and is stored unchanged. */
 const MEDIA_EXTENSIONS = ["jpg", "png", "pdf", "bin"] as const;
 export type MediaExtension = (typeof MEDIA_EXTENSIONS)[number];
 

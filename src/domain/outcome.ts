@@ -6,6 +6,6 @@ export interface Refusal<Reason extends string> {
 
 export type Outcome<Reason extends string> = { ok: true } | Refusal<Reason>;
 
-export function refuse<Reason extends string>(reason: Reason): Refusal<Reason> {
+export function createRefusal<Reason extends string>(reason: Reason): Refusal<Reason> {
   return { ok: false, reason };
 }

@@ -18,7 +18,7 @@ export function useAsyncTask<Parameters extends unknown[]>(
   // State changes only with the next render, which can come after the second tap.
   const isRunningRef = useRef(false);
 
-  async function run(...parameters: Parameters): Promise<void> {
+  async function runTask(...parameters: Parameters): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -30,5 +30,5 @@ export function useAsyncTask<Parameters extends unknown[]>(
     setIsRunning(false);
   }
 
-  return { run, isRunning };
+  return { run: runTask, isRunning };
 }

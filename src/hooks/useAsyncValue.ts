@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
 /**
- * Returns what `load` gives for `key`: undefined while it loads, and null if `key` is null or
- * `load` rejects. A recycled list row never sees the value of its previous key.
+ * Returns what `loader` gives for `key`: undefined while it loads, and null if `key` is null or
+ * `loader` rejects. A recycled list row never sees the value of its previous key.
  */
 export function useAsyncValue<Value>(
   key: string | null,
-  load: (key: string) => Promise<Value | null>,
+  loader: (key: string) => Promise<Value | null>,
 ): Value | null | undefined {
   const [loaded, setLoaded] = useState<{ key: string; value: Value | null }>();
-  const loadValue = useEffectEvent(load);
+  const loadValue = useEffectEvent(loader);
 
   useEffect(() => {
     if (key === null) return;

@@ -8,9 +8,9 @@ import { useSession } from "./useSession";
 
 const MINUTE_MS = 60_000;
 
-/** Re-renders only when the result of `select` changes. */
-export function useClock<Selection>(select: (now: Date) => Selection): Selection {
-  return useStore(useSession().clock, ({ now }) => select(now));
+/** Re-renders only when the result of `selector` changes. */
+export function useClock<Selection>(selector: (now: Date) => Selection): Selection {
+  return useStore(useSession().clock, ({ now }) => selector(now));
 }
 
 export function useToday(): string {

@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef, useState } from "react";
 
-/** Holds back Close, the back button and the back gesture while a form has unsaved changes. */
+/** Blocks Close, the back button and the back gesture while a form has unsaved changes. */
 export function useLeaveGuard(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

@@ -4,7 +4,7 @@ import type { StoreState } from "@/src/store/state";
 
 import { useSession } from "./useSession";
 
-/** `select` must return a primitive or an existing object; derive new objects outside of it. */
-export function useStore<Selection>(select: (state: StoreState) => Selection): Selection {
-  return useZustandStore(useSession().store, select);
+/** `selector` must return a primitive or an existing object; derive new objects outside of it. */
+export function useStore<Selection>(selector: (state: StoreState) => Selection): Selection {
+  return useZustandStore(useSession().store, selector);
 }

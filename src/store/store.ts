@@ -27,11 +27,11 @@ export const MAX_IDS_PER_COMMIT = 10_000;
 
 export interface Store extends Omit<StoreApi<StoreState>, "setState"> {
   /**
-   * Runs `decide` on the latest state, after all earlier commits. Resolves once its changes are
+   * Runs `decideChanges` on the latest state, after all earlier commits. Resolves once its changes are
    * stored and published. Rejects, with the state unchanged, if they could not be stored.
    */
   commit<Reason extends string = never>(
-    decide: (state: StoreState) => Change[] | Refusal<Reason>,
+    decideChanges: (state: StoreState) => Change[] | Refusal<Reason>,
   ): Promise<Outcome<Reason>>;
   /** Replaces the whole state atomically. The old keys remain until `removeOldGenerations`. */
   replaceState(buildState: (state: StoreState) => StoreState): Promise<void>;
@@ -91,9 +91,9 @@ export function createStore(
   return {
     ...readApi,
 
-    commit: (decide) =>
+    commit: (decideChanges) =>
       enqueueTask(async () => {
-        const decision = decide(getState());
+        const decision = decideChanges(getState());
         if (!Array.isArray(decision)) return decision;
         await writeChanges(decision);
         return { ok: true };

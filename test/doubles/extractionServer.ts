@@ -23,10 +23,10 @@ export async function startExtractionServer({
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
 
-  function stop() {
+  function stopServer() {
     server.closeAllConnections();
     server.close();
   }
 
-  return { url: `http://127.0.0.1:${server.address().port}`, uploads, stop };
+  return { url: `http://127.0.0.1:${server.address().port}`, uploads, stop: stopServer };
 }

@@ -97,10 +97,10 @@ export async function crashAtEachWrite(createContext, action) {
   for (let successfulWrites = 0; ; successfulWrites++) {
     const context = await createContext();
     const { storage } = context.services;
-    const lastGoodWrite = storage.writeCount + successfulWrites;
-    storage.shouldFailWrite = (writeNumber) => writeNumber > lastGoodWrite;
+    const lastSuccessfulWrite = storage.writeCount + successfulWrites;
+    storage.shouldFailWrite = (writeNumber) => writeNumber > lastSuccessfulWrite;
     const [{ status }] = await Promise.allSettled([action(context)]);
-    const didCrash = storage.writeCount > lastGoodWrite;
+    const didCrash = storage.writeCount > lastSuccessfulWrite;
 
     storage.shouldFailWrite = () => false;
     const restarted = await launchApp(context.services);

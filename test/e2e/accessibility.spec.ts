@@ -18,7 +18,7 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
-function listFaultyControls(page) {
+function listInaccessibleControls(page) {
   return page
     .locator(CONTROL_SELECTOR)
     .evaluateAll((controls) =>
@@ -40,10 +40,13 @@ for (const { name, path, text } of listScreens()) {
     await openWithScreenState({ app, page }, path);
     await expect(app.getText(text).first()).toBeVisible();
 
-    const faults = [...(await listFaultyControls(page)), ...(await listSeriousViolations(page))];
+    const violations = [
+      ...(await listInaccessibleControls(page)),
+      ...(await listSeriousViolations(page)),
+    ];
     await page.emulateMedia({ colorScheme: "dark" });
-    faults.push(...(await listSeriousViolations(page)));
+    violations.push(...(await listSeriousViolations(page)));
 
-    expect(faults).toEqual([]);
+    expect(violations).toEqual([]);
   });
 }

@@ -2,7 +2,7 @@ import { getLocalDay, getMonthKey } from "@/src/domain/dates";
 import { buildClient, buildInvoice } from "@/test/fixtures/invoices";
 import { buildUsage } from "@/test/fixtures/records";
 
-import { leaveAppUntil } from "./support/appState";
+import { suspendAppUntil } from "./support/appState";
 import { expect, test } from "./support/fixtures";
 import { decodeQrCodes, shareInvoicePdf } from "./support/pdf";
 
@@ -66,7 +66,7 @@ test("acceptance 7: an invoice is overdue the day after its due date, until it i
   await app.open("/invoices", { state: STATE });
   const row = app.getButton(/INV-0001/);
   await expect(row).toContainText("Unpaid");
-  await leaveAppUntil(page, new Date("2026-05-02T08:00:00Z"));
+  await suspendAppUntil(page, new Date("2026-05-02T08:00:00Z"));
   await expect(row).toContainText("Overdue");
 
   await row.click();

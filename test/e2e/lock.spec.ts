@@ -1,6 +1,6 @@
 import { buildExpense } from "@/test/fixtures/records";
 
-import { leaveAppUntil } from "./support/appState";
+import { suspendAppUntil } from "./support/appState";
 import { expect, test } from "./support/fixtures";
 
 const TWO_MINUTES_MS = 120_000;
@@ -15,7 +15,7 @@ test("acceptance 10: the app lock applies on return", async ({ app, page }) => {
   await expect(app.getText("Café Lumière")).toBeVisible();
   await app.setDevOptions({ biometricOutcome: "failure" });
 
-  await leaveAppUntil(page, Date.now() + TWO_MINUTES_MS);
+  await suspendAppUntil(page, Date.now() + TWO_MINUTES_MS);
 
   // The hint follows a failed prompt, so the prompt opened without a tap.
   await expect(app.getText("You can also unlock with your phone’s passcode.")).toBeVisible();
@@ -45,7 +45,7 @@ test("a half-filled form survives the lock", async ({ app, page }) => {
   await app.open("/review", { state });
   await app.getField("Vendor").fill("Kiosk Nord");
   await app.setDevOptions({ biometricOutcome: "failure" });
-  await leaveAppUntil(page, Date.now() + TWO_MINUTES_MS);
+  await suspendAppUntil(page, Date.now() + TWO_MINUTES_MS);
   await expect(app.getField("Vendor")).toBeHidden();
 
   await app.setDevOptions({ biometricOutcome: "success" });

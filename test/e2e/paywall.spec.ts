@@ -3,7 +3,7 @@ import { addMonths } from "date-fns";
 import { EXTRACTION_URL } from "@/dev/addresses";
 import { buildExpense, buildUsage } from "@/test/fixtures/records";
 
-import { leaveAppUntil, setAppState } from "./support/appState";
+import { setAppState, suspendAppUntil } from "./support/appState";
 import { expect, test } from "./support/fixtures";
 import { createReceiptPhoto } from "./support/receipts";
 
@@ -91,7 +91,7 @@ test("the count resets when the month turns while the app is open", async ({ app
   await app.open("/settings", { state });
   await expect(app.getText("0 of 5 left")).toBeVisible();
 
-  await leaveAppUntil(page, addMonths(new Date(), 1));
+  await suspendAppUntil(page, addMonths(new Date(), 1));
 
   await expect(app.getText("5 of 5 left")).toBeVisible();
 });

@@ -113,10 +113,10 @@ test("fault case 19: all eight EXIF orientations are stored upright with the sam
   const photos = await Promise.all(
     inverseOrientations.map(async (inverse, index) => {
       const tagged = await sharp(photo.buffer).withMetadata({ orientation: inverse }).toBuffer();
-      const turned = await sharp(tagged).autoOrient().toBuffer();
+      const rotated = await sharp(tagged).autoOrient().toBuffer();
       return {
         ...photo,
-        buffer: await sharp(turned)
+        buffer: await sharp(rotated)
           .withMetadata({ orientation: index + 1 })
           .toBuffer(),
       };

@@ -31,7 +31,7 @@ import { expenseSchema } from "@/src/domain/expenses/expense";
 import { businessProfileSchema } from "@/src/domain/invoices/businessProfile";
 import { clientSchema } from "@/src/domain/invoices/client";
 import { invoiceSchema } from "@/src/domain/invoices/invoice";
-import { type Refusal, refuse } from "@/src/domain/outcome";
+import { createRefusal, type Refusal } from "@/src/domain/outcome";
 
 import { type BackupReader, createBackupReader } from "./backupReader";
 
@@ -57,7 +57,7 @@ export async function verifyBackup(
     const isContentError = [ZipFormatError, SyntaxError, ZodError].some(
       (errorClass) => error instanceof errorClass,
     );
-    if (isContentError) return refuse("damaged");
+    if (isContentError) return createRefusal("damaged");
     throw error;
   }
 }
@@ -67,22 +67,22 @@ async function readBackup(
   source: ByteSource,
   monitor: TaskMonitor,
 ): Promise<Verification> {
-  if (!(await hasZipSignature(source))) return refuse("foreign");
+  if (!(await hasZipSignature(source))) return createRefusal("foreign");
   const entries = await listZipEntries(source);
-  if (entries.some(({ path }) => isUnsafePath(path))) return refuse("unsafePath");
-  if (!entries.some(({ path }) => path === BACKUP_PATHS.manifest)) return refuse("foreign");
-  if (exceedsSizeLimits(entries)) return refuse("tooLarge");
+  if (entries.some(({ path }) => isUnsafePath(path))) return createRefusal("unsafePath");
+  if (!entries.some(({ path }) => path === BACKUP_PATHS.manifest)) return createRefusal("foreign");
+  if (exceedsSizeLimits(entries)) return createRefusal("tooLarge");
 
   const advanceProgress = trackProgress(monitor, sumUnpackedBytes(entries));
   const reader = createBackupReader(source, entries, advanceProgress);
   const manifestJson = await reader.readJson(BACKUP_PATHS.manifest);
   const header = manifestHeaderSchema.safeParse(manifestJson);
-  if (!header.success) return refuse("foreign");
-  if (header.data.version > BACKUP_VERSION) return refuse("newerVersion");
+  if (!header.success) return createRefusal("foreign");
+  if (header.data.version > BACKUP_VERSION) return createRefusal("newerVersion");
   const manifest = manifestSchema.parse(manifestJson);
 
   const records = await readRecords(reader);
-  if (!areRecordsConsistent(records)) return refuse("damaged");
+  if (!areRecordsConsistent(records)) return createRefusal("damaged");
 
   const missingFiles = new Set(manifest.missingFiles);
   const fileEntries: ZipEntry[] = [];

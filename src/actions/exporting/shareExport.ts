@@ -2,7 +2,7 @@ import type { ActionContext } from "@/src/actions/actionContext";
 import { ZIP_MIME_TYPE } from "@/src/documents/archive/zipWriter";
 import { WORKBOOK_MIME_TYPE } from "@/src/documents/workbook/buildWorkbook";
 import type { PreparedExport } from "@/src/domain/exporting/preparedExport";
-import { type Outcome, refuse } from "@/src/domain/outcome";
+import { createRefusal, type Outcome } from "@/src/domain/outcome";
 import { FREE_MONTHLY_LIMITS, getRemainingQuota, incrementUsage } from "@/src/domain/quota";
 import { setSingleton } from "@/src/store/changes";
 
@@ -21,7 +21,7 @@ export async function shareExport(
   const openedAt = services.getNow();
   const isCounted = state.settings.countedExportKeys.includes(contentKey);
   if (!isCounted && getRemainingQuota(state, "exports", openedAt) === 0) {
-    return refuse("quotaExceeded");
+    return createRefusal("quotaExceeded");
   }
 
   await services.sharing.shareFile(uri, MIME_TYPES[format]);

@@ -17,15 +17,15 @@ export async function writeFileInChunks(
   return writer.finish();
 }
 
-/** Opens the file at `uri` for the duration of `read`. */
+/** Opens the file at `uri` for the duration of `readContent`. */
 export async function readFile<Result>(
   fileSystem: FileSystem,
   uri: string,
-  read: (reader: FileReader) => Promise<Result>,
+  readContent: (reader: FileReader) => Promise<Result>,
 ): Promise<Result> {
   const reader = await fileSystem.openReader(uri);
   try {
-    return await read(reader);
+    return await readContent(reader);
   } finally {
     reader.close();
   }

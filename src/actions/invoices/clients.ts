@@ -1,7 +1,7 @@
 import type { ActionContext } from "@/src/actions/actionContext";
 import type { ClientFields } from "@/src/domain/invoices/client";
 import { countInvoicesByClient, findClientByName } from "@/src/domain/invoices/clientList";
-import { type Outcome, refuse } from "@/src/domain/outcome";
+import { createRefusal, type Outcome } from "@/src/domain/outcome";
 import { removeRecords, updateRecords } from "@/src/store/changes";
 
 /** Saved invoices keep the details that they were saved with. */
@@ -12,7 +12,7 @@ export function updateClient(
 ): Promise<Outcome<"duplicateName">> {
   return store.commit(({ clients }) => {
     const match = findClientByName(clients, fields.name);
-    if (match && match.id !== clientId) return refuse("duplicateName");
+    if (match && match.id !== clientId) return createRefusal("duplicateName");
     return [updateRecords("clients", [clientId], fields)];
   });
 }
@@ -23,7 +23,7 @@ export function deleteClient(
 ): Promise<Outcome<"clientInUse">> {
   return store.commit(({ invoices }) =>
     countInvoicesByClient(invoices).has(clientId)
-      ? refuse("clientInUse")
+      ? createRefusal("clientInUse")
       : [removeRecords("clients", [clientId])],
   );
 }

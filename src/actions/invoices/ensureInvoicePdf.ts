@@ -6,7 +6,7 @@ import { removeMediaFiles } from "@/src/actions/files/mediaFiles";
 import { renderInvoiceHtml } from "@/src/documents/invoice/invoiceHtml";
 import type { Invoice } from "@/src/domain/invoices/invoice";
 import { PAPER_SIZES } from "@/src/domain/invoices/paper";
-import { refuse } from "@/src/domain/outcome";
+import { createRefusal } from "@/src/domain/outcome";
 import type { Services } from "@/src/services/interfaces/services";
 import { updateRecords } from "@/src/store/changes";
 
@@ -21,7 +21,7 @@ export async function ensureInvoicePdf(context: ActionContext, invoiceId: string
   const outcome = await store.commit(({ invoices }) =>
     invoices.get(invoiceId) === invoice
       ? [updateRecords("invoices", [invoiceId], { pdfUri })]
-      : refuse("recordChanged"),
+      : createRefusal("recordChanged"),
   );
   if (outcome.ok) return pdfUri;
 

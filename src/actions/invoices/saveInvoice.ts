@@ -5,10 +5,10 @@ import type { Client } from "@/src/domain/invoices/client";
 import { type Invoice, invoiceSchema, listInvoiceFiles } from "@/src/domain/invoices/invoice";
 import { findInvoiceClient, mergeClientDetails } from "@/src/domain/invoices/invoiceClient";
 import type { InvoiceFields } from "@/src/domain/invoices/invoiceForm";
-import { advanceSequence, isNumberUsed } from "@/src/domain/invoices/invoiceNumber";
+import { advanceSequence, isInvoiceNumberUsed } from "@/src/domain/invoices/invoiceNumber";
 import { calculateInvoiceTotals } from "@/src/domain/invoices/invoiceTotals";
 import { getRegionPaper } from "@/src/domain/invoices/paper";
-import { type Outcome, refuse } from "@/src/domain/outcome";
+import { createRefusal, type Outcome } from "@/src/domain/outcome";
 import { getRemainingQuota, incrementUsage } from "@/src/domain/quota";
 import type { Services } from "@/src/services/interfaces/services";
 import { putRecord, setSingleton } from "@/src/store/changes";
@@ -30,9 +30,10 @@ export async function saveInvoice(
   const outcome = await store.commit<SaveRefusal>((state) => {
     const now = services.getNow();
     const original = state.invoices.get(invoiceId);
-    if (isNumberUsed(state.invoices, fields.number, invoiceId)) return refuse("duplicateNumber");
+    if (isInvoiceNumberUsed(state.invoices, fields.number, invoiceId))
+      return createRefusal("duplicateNumber");
     if (!original && getRemainingQuota(state, "invoices", now) === 0)
-      return refuse("quotaExceeded");
+      return createRefusal("quotaExceeded");
 
     const client = createClientRecord(services, state, fields, original);
     const invoice = createInvoiceRecord(services, state, {

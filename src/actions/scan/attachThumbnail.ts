@@ -1,6 +1,6 @@
 import type { ActionContext } from "@/src/actions/actionContext";
 import { removeMediaFiles } from "@/src/actions/files/mediaFiles";
-import { refuse } from "@/src/domain/outcome";
+import { createRefusal } from "@/src/domain/outcome";
 import { updateRecords } from "@/src/store/changes";
 
 /** Stores the rendered first page of an expense's PDF as its thumbnail. */
@@ -15,7 +15,7 @@ export async function attachThumbnail(
   const outcome = await context.store.commit(({ expenses }) =>
     expenses.has(expenseId)
       ? [updateRecords("expenses", [expenseId], { thumbUri })]
-      : refuse("deleted"),
+      : createRefusal("deleted"),
   );
   if (!outcome.ok) await removeMediaFiles(context, [thumbUri]);
 }

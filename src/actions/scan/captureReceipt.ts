@@ -15,7 +15,7 @@ import { storeReceiptImage, storeReceiptPdf } from "./storeReceipt";
 
 export type CaptureSource = Exclude<SourceType, "manual">;
 
-/** Stores the temporary file at `uri`, commits a draft for it and wakes the scan queue. */
+/** Stores the temporary file at `uri`, commits a draft for it and runs the scan queue. */
 export async function captureReceipt(
   context: ScanContext,
   uri: string,

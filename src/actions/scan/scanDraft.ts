@@ -24,7 +24,7 @@ export async function scanDraft(
   const response = await uploadReceipt(context, draft, controller.signal).finally(unsubscribe);
 
   await store.commit((state) => {
-    // A response never overwrites typing and never revives a deleted draft.
+    // A response never overwrites user input and never recreates a deleted draft.
     const latest = state.expenses.get(draft.id);
     if (latest?.status !== "draft" || !isWaitingForScan(latest)) return [];
     return listResponseChanges(state, latest, response, services);

@@ -26,7 +26,7 @@ export function createScanQueue(context: ActionContext): ScanQueue {
   let backoffMs = INITIAL_BACKOFF_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function run(): Promise<void> {
+  function runQueue(): Promise<void> {
     clearTimeout(retryTimer);
     isPassRequested = true;
     activeRun ??= runRequestedPasses();
@@ -53,11 +53,11 @@ export function createScanQueue(context: ActionContext): ScanQueue {
       backoffMs = INITIAL_BACKOFF_MS;
       return;
     }
-    retryTimer = setTimeout(run, Math.max(backoffMs, minDelayMs));
+    retryTimer = setTimeout(runQueue, Math.max(backoffMs, minDelayMs));
     backoffMs = Math.min(2 * backoffMs, MAX_BACKOFF_MS);
   }
 
-  return { run, cancelScheduledRun: () => clearTimeout(retryTimer) };
+  return { run: runQueue, cancelScheduledRun: () => clearTimeout(retryTimer) };
 }
 
 /** Uploads each waiting draft at most once. Returns the delay that the server asked for, or 0. */

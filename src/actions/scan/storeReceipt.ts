@@ -11,7 +11,7 @@ const PDF_HEADER_BYTES = 1024;
 export interface StoredReceipt {
   fileUri: string;
   thumbUri: string | null;
-  /** Why the file cannot be uploaded. It is kept all the same. */
+  /** Why the file cannot be uploaded. It is stored regardless. */
   failure: PermanentFailure | null;
 }
 
@@ -31,7 +31,7 @@ export async function storeReceiptImage(
   return { fileUri, thumbUri: await media.thumb(fileUri), failure: null };
 }
 
-/** The function rules on page count and encryption. The thumbnail is rendered later, in a view. */
+/** The function checks the page count and encryption. The thumbnail is rendered later, in a view. */
 export async function storeReceiptPdf(
   { media, fileSystem }: Services,
   uri: string,

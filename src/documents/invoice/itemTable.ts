@@ -33,10 +33,13 @@ export function createItemTable(
   };
   const rows = lineItems.map((item) => formatCells(item, localizer));
   const numberColumns = NUMBER_COLUMNS.map((name) => {
-    const figures = rows.map((cells) => cells[name]);
+    const cellTexts = rows.map((cells) => cells[name]);
     return {
       name,
-      width: Math.max(getColumnWidth([headings[name]], "label"), getColumnWidth(figures, "strong")),
+      width: Math.max(
+        getColumnWidth([headings[name]], "label"),
+        getColumnWidth(cellTexts, "strong"),
+      ),
     };
   });
 

@@ -44,7 +44,7 @@ export function createOpeningSection(
         parties.map(({ label, party }) => ({ layout: createParty(label, party, localizer) })),
         32,
       ),
-      createKeyFacts(invoice, localizer),
+      createSummaryPanel(invoice, localizer),
     ],
     28,
   );
@@ -68,7 +68,10 @@ function createParty(label: string, party: Buyer, { t }: InvoiceLocalizer): Layo
   ]);
 }
 
-function createKeyFacts(invoice: Invoice, { t, formatDay, formatMoney }: InvoiceLocalizer): Layout {
+function createSummaryPanel(
+  invoice: Invoice,
+  { t, formatDay, formatMoney }: InvoiceLocalizer,
+): Layout {
   const dateColumns = DATE_NAMES.flatMap((name) => {
     const day = invoice[name];
     if (day === null) return [];

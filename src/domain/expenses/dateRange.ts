@@ -35,7 +35,7 @@ export function isSameRange(left: DateRange, right: DateRange): boolean {
 }
 
 /** Swaps the bounds when `from` is later than `to`. */
-export function orderRange({ from, to }: DateRange): DateRange {
+export function normalizeRange({ from, to }: DateRange): DateRange {
   return from !== null && to !== null && from > to ? { from: to, to: from } : { from, to };
 }
 

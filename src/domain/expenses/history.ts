@@ -19,17 +19,17 @@ export function findLastCategoryId(expenses: ExpensesById, vendor: string): stri
     ?.categoryId;
 }
 
-/** Replaces the extracted vendor and category with what the user last saved for the same reading. */
+/** Replaces the extracted vendor and category with those last saved for the same `extractedVendor`. */
 export function applyVendorHistory(draft: DraftExpense, expenses: ExpensesById): DraftExpense {
   if (draft.scan.state !== "extracted" || !draft.extractedVendor) return draft;
 
-  const readingKey = getVendorKey(draft.extractedVendor);
-  const sameReading = findLastSaved(
+  const extractedKey = getVendorKey(draft.extractedVendor);
+  const previousMatch = findLastSaved(
     expenses,
     (expense) =>
-      expense.vendor !== "" && getVendorKey(expense.extractedVendor ?? "") === readingKey,
+      expense.vendor !== "" && getVendorKey(expense.extractedVendor ?? "") === extractedKey,
   );
-  const vendor = sameReading?.vendor ?? draft.vendor;
+  const vendor = previousMatch?.vendor ?? draft.vendor;
   return { ...draft, vendor, categoryId: findLastCategoryId(expenses, vendor) ?? draft.categoryId };
 }
 

@@ -4,7 +4,7 @@ import type { SavedExpense } from "./expense";
 import { groupByMonth } from "./monthGroups";
 
 const LATEST_EXPENSE_COUNT = 3;
-const JUST_SAVED_WINDOW_MS = 10 * 60_000;
+const RECENT_SAVE_WINDOW_MS = 10 * 60_000;
 
 /** Returns the expenses that were saved last, whatever their date, without sorting all of them. */
 export function listRecentlySaved(expenses: readonly SavedExpense[]): SavedExpense[] {
@@ -28,6 +28,6 @@ export function listLatestInMonth(
 }
 
 /** `now` may be slightly before `updatedAt`, as the views' clock advances once a minute. */
-export function wasJustSaved({ updatedAt }: SavedExpense, now: Date): boolean {
-  return Math.abs(now.getTime() - Date.parse(updatedAt)) < JUST_SAVED_WINDOW_MS;
+export function wasRecentlySaved({ updatedAt }: SavedExpense, now: Date): boolean {
+  return Math.abs(now.getTime() - Date.parse(updatedAt)) < RECENT_SAVE_WINDOW_MS;
 }

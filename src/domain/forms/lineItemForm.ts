@@ -67,7 +67,7 @@ export function parseLineItem(
     return { ok: false, errors: { quantity: quantity.error, unitPrice: typedPrice.error } };
   }
 
-  const price = values.isDiscount ? makeNegative(typedPrice.value) : typedPrice.value;
+  const price = values.isDiscount ? applyNegativeSign(typedPrice.value) : typedPrice.value;
   if (!isAmountInRange(multiplyDecimals(quantity.value, price))) {
     return { ok: false, errors: { unitPrice: "tooLarge" } };
   }
@@ -83,7 +83,7 @@ export function parseLineItem(
   };
 }
 
-function makeNegative({ coefficient, scale }: Decimal): Decimal {
+function applyNegativeSign({ coefficient, scale }: Decimal): Decimal {
   return { coefficient: coefficient > 0n ? -coefficient : coefficient, scale };
 }
 

@@ -21,7 +21,11 @@ export function getNextInvoiceNumber(invoices: Invoices, nextInvoiceNo: number):
 }
 
 /** Returns whether an invoice other than `invoiceId` has `number`. */
-export function isNumberUsed(invoices: Invoices, number: string, invoiceId: string): boolean {
+export function isInvoiceNumberUsed(
+  invoices: Invoices,
+  number: string,
+  invoiceId: string,
+): boolean {
   const key = createMatchKey(number);
   return [...invoices.values()].some(
     (invoice) => invoice.id !== invoiceId && createMatchKey(invoice.number) === key,

@@ -25,7 +25,7 @@ export function useExpenseForm(original: Expense) {
   const today = useToday();
   const expenses = useStore((state) => state.expenses);
   const [checkedFields, setCheckedFields] = useState<ReadonlySet<UncertainField>>(new Set());
-  const [isCategoryChosen, setIsCategoryChosen] = useState(original.status === "saved");
+  const [isCategorySelected, setIsCategorySelected] = useState(original.status === "saved");
 
   const { control, handleSubmit, setValue } = useForm<ExpenseValues, unknown, ExpenseFields>({
     defaultValues: formatExpense(original, decimalSeparator),
@@ -37,18 +37,18 @@ export function useExpenseForm(original: Expense) {
   const values = useWatch({ control, compute: (allValues: ExpenseValues) => allValues });
   const { fields, errors } = parseExpense(values, decimalSeparator);
 
-  function markChecked(field: UncertainField) {
+  function markFieldChecked(field: UncertainField) {
     if (!checkedFields.has(field)) setCheckedFields(new Set([...checkedFields, field]));
   }
 
   function handleVendorChange(vendor: string) {
-    markChecked("vendor");
-    if (!isCategoryChosen)
+    markFieldChecked("vendor");
+    if (!isCategorySelected)
       setValue("categoryId", findLastCategoryId(expenses, vendor) ?? original.categoryId);
   }
 
-  function chooseCategory(categoryId: string) {
-    setIsCategoryChosen(true);
+  function selectCategory(categoryId: string) {
+    setIsCategorySelected(true);
     setValue("categoryId", categoryId, { shouldDirty: true });
   }
 
@@ -63,8 +63,8 @@ export function useExpenseForm(original: Expense) {
     liveErrors: errors,
     flags: findReviewFlags(original, { date: fields.date, checkedFields, today }),
     duplicate: findDuplicate(expenses, { ...fields, id: original.id }),
-    markChecked,
+    markFieldChecked,
     handleVendorChange,
-    chooseCategory,
+    selectCategory,
   };
 }

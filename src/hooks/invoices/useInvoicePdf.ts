@@ -8,9 +8,9 @@ import { useInvoiceActions } from "./useInvoiceActions";
 /** Prints the invoice's PDF whenever it has none: after a save, or if the file is lost. */
 export function useInvoicePdf({ id, pdfUri, updatedAt }: Invoice) {
   const { ensureInvoicePdf } = useInvoiceActions();
-  const [attempt, setAttempt] = useState(0);
+  const [retryCount, setRetryCount] = useState(0);
   const [verifiedUri, setVerifiedUri] = useState<string>();
-  const result = useAsyncValue(`${id} ${updatedAt} ${pdfUri} ${attempt}`, () =>
+  const result = useAsyncValue(`${id} ${updatedAt} ${pdfUri} ${retryCount}`, () =>
     ensureInvoicePdf(id),
   );
   // Marking the invoice paid repeats the check, and must not hide the PDF meanwhile.
@@ -20,6 +20,6 @@ export function useInvoicePdf({ id, pdfUri, updatedAt }: Invoice) {
     /** Undefined until the file is known to exist. */
     fileUri: verifiedUri === pdfUri ? verifiedUri : undefined,
     hasFailed: result === null,
-    retry: () => setAttempt(attempt + 1),
+    retryPrinting: () => setRetryCount(retryCount + 1),
   };
 }

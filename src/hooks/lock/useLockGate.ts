@@ -49,6 +49,6 @@ export function useLockGate() {
     /** Also true while the app switcher may be showing the unlocked app. */
     isCovered: isLocked || (isEnabled && !isAppActive),
     wasDenied,
-    unlock: unlockTask.run,
+    unlockApp: unlockTask.run,
   };
 }

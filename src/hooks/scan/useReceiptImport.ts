@@ -12,7 +12,7 @@ export const MAX_PHOTOS_PER_PICK = 100;
 type ImportSource = "photo" | "pdf";
 
 export interface ReceiptImportProgress {
-  doneCount: number;
+  completedCount: number;
   totalCount: number;
 }
 
@@ -33,7 +33,7 @@ export function useReceiptImport() {
     const drafts: DraftExpense[] = [];
     // One at a time, as each photo is decoded at full size.
     for (const uri of uris) {
-      setProgress({ doneCount: drafts.length, totalCount: uris.length });
+      setProgress({ completedCount: drafts.length, totalCount: uris.length });
       drafts.push(await captureReceipt(uri, source));
     }
     openReview(drafts);

@@ -23,9 +23,9 @@ function openAndroidDialog({ day, onChange }: DatePickerProps): void {
   const subscription = AppState.addEventListener("change", () => {
     void DateTimePickerAndroid.dismiss("date");
   });
-  function handleChange(chosenDay: string) {
+  function handleChange(selectedDay: string) {
     subscription.remove();
-    onChange(chosenDay);
+    onChange(selectedDay);
   }
   DateTimePickerAndroid.open({
     ...createUtcOptions({ day, onChange: handleChange }),

@@ -8,7 +8,7 @@ function splitPath(path: AppPath): [Directory, ...string[]] {
   return [root === "document" ? Paths.document : Paths.cache, ...segments];
 }
 
-function deleteIfPresent(entry: File | Directory): void {
+function deleteEntryIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
@@ -54,7 +54,7 @@ export const deviceFileSystem: FileSystem = {
       },
       async abort() {
         handle.close();
-        deleteIfPresent(stagingFile);
+        deleteEntryIfExists(stagingFile);
       },
     };
   },
@@ -78,8 +78,8 @@ export const deviceFileSystem: FileSystem = {
     return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
 
-  removeFile: async (path) => deleteIfPresent(new File(...splitPath(path))),
-  removeDirectory: async (path) => deleteIfPresent(new Directory(...splitPath(path))),
-  removeTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
-  clearCache: async () => Paths.cache.list().forEach(deleteIfPresent),
+  removeFile: async (path) => deleteEntryIfExists(new File(...splitPath(path))),
+  removeDirectory: async (path) => deleteEntryIfExists(new Directory(...splitPath(path))),
+  removeTemporaryFile: async (uri) => deleteEntryIfExists(new File(uri)),
+  clearCache: async () => Paths.cache.list().forEach(deleteEntryIfExists),
 };

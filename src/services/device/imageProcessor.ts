@@ -17,12 +17,12 @@ const SAVE_OPTIONS = {
 // the garbage collector.
 async function processImage<Result>(
   context: ImageManipulatorContext,
-  process: (image: ImageRef) => Promise<Result>,
+  consumeImage: (image: ImageRef) => Promise<Result>,
 ): Promise<Result> {
   let image: ImageRef | undefined;
   try {
     image = await context.renderAsync();
-    return await process(image);
+    return await consumeImage(image);
   } finally {
     image?.release();
     context.release();

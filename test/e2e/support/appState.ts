@@ -9,7 +9,7 @@ export function setAppState(page, appState: "active" | "background") {
   );
 }
 
-export async function leaveAppUntil(page, returnTime: Date | number) {
+export async function suspendAppUntil(page, returnTime: Date | number) {
   await setAppState(page, "background");
   await page.clock.setSystemTime(returnTime);
   await setAppState(page, "active");

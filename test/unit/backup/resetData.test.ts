@@ -46,7 +46,7 @@ test("a reset keeps the entitlement, the usage, the install id and the lock", as
   expect(install.store.getState()).toMatchObject({ entitlement, usage, settings });
 });
 
-test("a scan that answers after a reset does not revive its draft", async () => {
+test("a scan that answers after a reset does not recreate its draft", async () => {
   const draft = buildDraft({
     sourceType: "pdf",
     fileUri: createFileUri("pdf"),

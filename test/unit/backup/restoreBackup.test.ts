@@ -141,7 +141,7 @@ test("invoice numbers issued after the backup are not issued again", async () =>
   expect(target.store.getState().profile.nextInvoiceNo).toBe(20);
 });
 
-test("a restore wakes the scan queue for the backup's waiting drafts", async () => {
+test("a restore runs the scan queue for the backup's waiting drafts", async () => {
   const target = await createTarget();
   await restoreArchive(target, await createArchive(await createSource()));
 

@@ -1,4 +1,4 @@
-import { findCoveredMonth, getPeriodRange, orderRange } from "@/src/domain/expenses/dateRange";
+import { findCoveredMonth, getPeriodRange, normalizeRange } from "@/src/domain/expenses/dateRange";
 import {
   countFilterCriteria,
   EMPTY_FILTER,
@@ -40,7 +40,7 @@ test.each([
 });
 
 test("reversed date bounds are swapped", () => {
-  expect(orderRange({ from: "2026-05-01", to: "2026-04-01" })).toEqual({
+  expect(normalizeRange({ from: "2026-05-01", to: "2026-04-01" })).toEqual({
     from: "2026-04-01",
     to: "2026-05-01",
   });

@@ -1,7 +1,7 @@
 import {
   listLatestInMonth,
   listRecentlySaved,
-  wasJustSaved,
+  wasRecentlySaved,
 } from "@/src/domain/expenses/recentExpenses";
 import { buildExpense, TEST_NOW } from "@/test/fixtures/records";
 
@@ -30,6 +30,6 @@ test.each([
   [9, true],
   [10, false],
   [-600, false],
-])("wasJustSaved %d minutes after the save is %s", (minuteCount, expected) => {
-  expect(wasJustSaved(buildExpenseSavedAgo(minuteCount), TEST_NOW)).toBe(expected);
+])("wasRecentlySaved %d minutes after the save is %s", (minuteCount, expected) => {
+  expect(wasRecentlySaved(buildExpenseSavedAgo(minuteCount), TEST_NOW)).toBe(expected);
 });

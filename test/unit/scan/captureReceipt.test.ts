@@ -16,7 +16,7 @@ async function scanImage(image) {
   });
 
   const { fileUri, thumbUri } = context.getExpense(
-    await context.captureAndScan(await image.toBuffer()),
+    await context.scanReceipt(await image.toBuffer()),
   );
   return {
     uploads,
@@ -89,7 +89,7 @@ describe.each([
   test("is rejected without an upload", async () => {
     const context = await createScanContext();
 
-    const id = await context.captureAndScan(content, source);
+    const id = await context.scanReceipt(content, source);
 
     expect(context.getExpense(id).scan).toEqual({ state: "rejected", failure });
     expect(context.services.extractDocument).not.toHaveBeenCalled();
@@ -99,7 +99,7 @@ describe.each([
   test("is kept with its draft", async () => {
     const context = await createScanContext();
 
-    const { fileUri } = context.getExpense(await context.captureAndScan(content, source));
+    const { fileUri } = context.getExpense(await context.scanReceipt(content, source));
 
     expect(context.services.fileSystem.files.get(`document/${fileUri}`)).toHaveLength(
       content.length,
@@ -111,7 +111,7 @@ test("a draft that cannot be stored leaves no file behind", async () => {
   const context = await createScanContext();
   context.services.storage.shouldFailWrite = () => true;
 
-  await expect(context.capture()).rejects.toThrow("failed");
+  await expect(context.captureFile()).rejects.toThrow("failed");
 
   expect(await context.services.fileSystem.listFiles("document/media")).toEqual([]);
 });

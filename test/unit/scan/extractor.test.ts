@@ -21,21 +21,21 @@ function sendRequest(url, { timeoutMs, ...request } = {}) {
   });
 }
 
-async function callStandIn(behavior, request) {
+async function callStubServer(behavior, request) {
   const server = await startExtractionServer(behavior);
   const response = await sendRequest(server.url, request).finally(server.stop);
   return { response, upload: server.uploads[0] };
 }
 
 test("a JSON answer is returned as the result", async () => {
-  expect((await callStandIn()).response).toEqual({
+  expect((await callStubServer()).response).toEqual({
     type: "success",
     result: buildExtractionResult(),
   });
 });
 
 test("the upload carries the fields of the contract", async () => {
-  const { upload } = await callStandIn(
+  const { upload } = await callStubServer(
     {},
     { priority: true, purchaseProof: PRO_ENTITLEMENT.proof },
   );
@@ -49,7 +49,7 @@ test("the upload carries the fields of the contract", async () => {
 });
 
 test("slices are sent in order as repeated file parts", async () => {
-  const { upload } = await callStandIn();
+  const { upload } = await callStubServer();
 
   expect(await Promise.all(upload.getAll("file").map((file) => file.text()))).toEqual([
     "top",
@@ -58,7 +58,7 @@ test("slices are sent in order as repeated file parts", async () => {
 });
 
 test("a refusal by the function is permanent", async () => {
-  const { response } = await callStandIn({
+  const { response } = await callStubServer({
     status: 422,
     body: { error: { code: "tooManyPages", message: "" } },
   });
@@ -72,20 +72,20 @@ test.each([
   ["a proxy's 403", { status: 403, body: "Forbidden" }],
   ["a result with an invalid currency", { body: buildExtractionResult({ currency: "€" }) }],
 ])("%s is a transient failure", async (_name, behavior) => {
-  expect((await callStandIn(behavior)).response).toEqual({
+  expect((await callStubServer(behavior)).response).toEqual({
     type: "transientFailure",
     failure: "server",
   });
 });
 
 test("a 429 passes on its Retry-After", async () => {
-  const { response } = await callStandIn({ status: 429, headers: { "Retry-After": "7" } });
+  const { response } = await callStubServer({ status: 429, headers: { "Retry-After": "7" } });
 
   expect(response).toEqual({ type: "transientFailure", failure: "busy", retryAfterMs: 7000 });
 });
 
 test("a call that outlasts the timeout is aborted", async () => {
-  const { response } = await callStandIn({ delayMs: 30_000 }, { timeoutMs: 300 });
+  const { response } = await callStubServer({ delayMs: 30_000 }, { timeoutMs: 300 });
 
   expect(response).toEqual({ type: "transientFailure", failure: "timeout" });
 });

@@ -11,7 +11,7 @@ function buildExtractedDraft(vendor) {
   });
 }
 
-test("a vendor's last category beats the suggestion", () => {
+test("a vendor's last category overrides the suggestion", () => {
   const expenses = indexById([
     buildExpense({
       vendor: "CAFE LUMIERE",

@@ -25,7 +25,7 @@ export async function createScanContext({ usedScans = 0, ...state } = {}) {
   const { store, services } = context;
 
   /** Returns the draft's id without waiting for its scan. */
-  async function capture(bytes, source = "photo") {
+  async function captureFile(bytes, source = "photo") {
     const uri = services.fileSystem.writeBytes(
       `cache/${randomUUID()}`,
       bytes ?? (await createBlankJpeg().toBuffer()),
@@ -38,10 +38,10 @@ export async function createScanContext({ usedScans = 0, ...state } = {}) {
 
   return {
     ...context,
-    capture,
+    captureFile,
     waitForQueue,
-    async captureAndScan(bytes, source) {
-      const id = await capture(bytes, source);
+    async scanReceipt(bytes, source) {
+      const id = await captureFile(bytes, source);
       await waitForQueue();
       return id;
     },

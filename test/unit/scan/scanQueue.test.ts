@@ -8,10 +8,10 @@ import { PRO_ENTITLEMENT } from "@/test/fixtures/records";
 import { createScanContext, OFFLINE_RESPONSE, SUCCESS_RESPONSE } from "./scanContext";
 
 /** Captures `count` receipts offline, then restores the connection without running the queue. */
-async function captureOffline(context, count = 1) {
+async function captureReceiptsOffline(context, count = 1) {
   context.services.extractDocument.mockResolvedValue(OFFLINE_RESPONSE);
   const ids = [];
-  for (let index = 0; index < count; index++) ids.push(await context.captureAndScan());
+  for (let index = 0; index < count; index++) ids.push(await context.scanReceipt());
   context.services.extractDocument.mockReset().mockResolvedValue(SUCCESS_RESPONSE);
   return ids;
 }
@@ -19,7 +19,7 @@ async function captureOffline(context, count = 1) {
 test("a successful scan fills the draft and is counted", async () => {
   const context = await createScanContext();
 
-  const id = await context.captureAndScan();
+  const id = await context.scanReceipt();
 
   expect(context.getExpense(id)).toMatchObject({
     status: "draft",
@@ -34,13 +34,13 @@ test("a suggestion for a deleted category becomes Other", async () => {
     categories: createBuiltInCategories().filter(({ id }) => id !== "Meals"),
   });
 
-  expect(context.getExpense(await context.captureAndScan()).categoryId).toBe("Other");
+  expect(context.getExpense(await context.scanReceipt()).categoryId).toBe("Other");
 });
 
 test("Pro uploads with priority and its purchase proof", async () => {
   const context = await createScanContext({ entitlement: PRO_ENTITLEMENT });
 
-  await context.captureAndScan();
+  await context.scanReceipt();
 
   expect(context.services.extractDocument).toHaveBeenCalledWith(
     expect.objectContaining({ priority: true, purchaseProof: PRO_ENTITLEMENT.proof }),
@@ -51,7 +51,7 @@ test("the result and its count are stored together or not at all", async () => {
   jest.spyOn(console, "error").mockImplementation(() => undefined);
   async function createContext() {
     const context = await createScanContext();
-    await captureOffline(context);
+    await captureReceiptsOffline(context);
     return context;
   }
 
@@ -67,14 +67,14 @@ describe("failures", () => {
   test("an offline capture waits and is not counted", async () => {
     const context = await createScanContext();
 
-    const [id] = await captureOffline(context);
+    const [id] = await captureReceiptsOffline(context);
 
     expect(context.getExpense(id).scan).toEqual({ state: "waiting", failure: "network" });
     expect(context.getScanCount()).toBe(0);
   });
 
   test("the delay between retries doubles", async () => {
-    const { services, captureAndScan } = await createScanContext();
+    const { services, scanReceipt } = await createScanContext();
     const startTime = Date.now();
     const attemptTimes = [];
     services.extractDocument.mockImplementation(async () => {
@@ -82,34 +82,34 @@ describe("failures", () => {
       return OFFLINE_RESPONSE;
     });
 
-    await captureAndScan("%PDF-1.7", "pdf");
+    await scanReceipt("%PDF-1.7", "pdf");
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(attemptTimes).toEqual([0, 5_000, 15_000, 35_000]);
   });
 
   test("a retry waits as long as the server asks", async () => {
-    const { services, captureAndScan } = await createScanContext();
+    const { services, scanReceipt } = await createScanContext();
     services.extractDocument.mockResolvedValue({
       type: "transientFailure",
       failure: "busy",
       retryAfterMs: 30_000,
     });
 
-    await captureAndScan("%PDF-1.7", "pdf");
+    await scanReceipt("%PDF-1.7", "pdf");
     await jest.advanceTimersByTimeAsync(30_000);
 
     expect(services.extractDocument).toHaveBeenCalledTimes(2);
   });
 
   test("a refused file is not retried", async () => {
-    const { services, captureAndScan, scanQueue } = await createScanContext();
+    const { services, scanReceipt, scanQueue } = await createScanContext();
     services.extractDocument.mockResolvedValue({
       type: "permanentFailure",
       failure: "nothingReadable",
     });
 
-    await captureAndScan();
+    await scanReceipt();
     await scanQueue.run();
 
     expect(services.extractDocument).toHaveBeenCalledTimes(1);
@@ -117,7 +117,7 @@ describe("failures", () => {
 
   test("a draft that the server fails on does not block the next", async () => {
     const context = await createScanContext();
-    const ids = await captureOffline(context, 2);
+    const ids = await captureReceiptsOffline(context, 2);
     context.services.extractDocument.mockResolvedValueOnce({
       type: "transientFailure",
       failure: "server",
@@ -130,7 +130,7 @@ describe("failures", () => {
 
   test("a draft whose file is gone is rejected", async () => {
     const context = await createScanContext();
-    const [id] = await captureOffline(context);
+    const [id] = await captureReceiptsOffline(context);
     await context.services.media.remove(context.getExpense(id).fileUri);
 
     await context.scanQueue.run();
@@ -140,7 +140,7 @@ describe("failures", () => {
 
   test("fault case 25: two taps on Retry while the queue runs make one expense and one scan", async () => {
     const context = await createScanContext();
-    const [id] = await captureOffline(context);
+    const [id] = await captureReceiptsOffline(context);
 
     await Promise.all([context.scanQueue.run(), retryScan(context, id), retryScan(context, id)]);
     await context.waitForQueue();
@@ -152,9 +152,9 @@ describe("failures", () => {
 });
 
 describe("a result that arrives late", () => {
-  async function scanWhile(action) {
+  async function scanWithConcurrentAction(action) {
     const context = await createScanContext();
-    const [id] = await captureOffline(context);
+    const [id] = await captureReceiptsOffline(context);
     context.services.extractDocument.mockImplementation(() =>
       action(context, id).then(() => SUCCESS_RESPONSE),
     );
@@ -163,14 +163,16 @@ describe("a result that arrives late", () => {
   }
 
   test("does not overwrite manual entry or count", async () => {
-    expect(await scanWhile(cancelScan)).toMatchObject({
+    expect(await scanWithConcurrentAction(cancelScan)).toMatchObject({
       expense: { vendor: "", scan: { state: "manual" } },
       scanCount: 0,
     });
   });
 
-  test("does not revive a deleted draft", async () => {
-    const { expense } = await scanWhile((context, id) => deleteExpenses(context, [id]));
+  test("does not recreate a deleted draft", async () => {
+    const { expense } = await scanWithConcurrentAction((context, id) =>
+      deleteExpenses(context, [id]),
+    );
 
     expect(expense).toBeUndefined();
   });
@@ -180,7 +182,7 @@ describe("the quota", () => {
   test("holds a sixth scan without uploading it", async () => {
     const context = await createScanContext({ usedScans: 5 });
 
-    const id = await context.captureAndScan();
+    const id = await context.scanReceipt();
 
     expect(context.getExpense(id).scan).toEqual({ state: "held" });
     expect(context.services.extractDocument).not.toHaveBeenCalled();
@@ -188,7 +190,7 @@ describe("the quota", () => {
 
   test("reads the oldest two of eight drafts when two scans are left", async () => {
     const context = await createScanContext({ usedScans: 3 });
-    const ids = await captureOffline(context, 8);
+    const ids = await captureReceiptsOffline(context, 8);
 
     await context.scanQueue.run();
 
@@ -201,7 +203,7 @@ describe("the quota", () => {
 
   test("does not spend a new month's scans on held drafts", async () => {
     const context = await createScanContext({ usedScans: 5 });
-    const id = await context.captureAndScan();
+    const id = await context.scanReceipt();
     context.services.getNow = () => new Date("2026-05-15T12:00:00Z");
 
     await context.scanQueue.run();
@@ -211,7 +213,7 @@ describe("the quota", () => {
 
   test("releases held drafts after a purchase", async () => {
     const context = await createScanContext({ usedScans: 5 });
-    const id = await context.captureAndScan();
+    const id = await context.scanReceipt();
     await context.store.commit(() => [setSingleton("entitlement", PRO_ENTITLEMENT)]);
 
     await context.scanQueue.run();
@@ -220,13 +222,13 @@ describe("the quota", () => {
   });
 
   test("charges the month in which the answer arrives", async () => {
-    const { services, store, captureAndScan } = await createScanContext();
+    const { services, store, scanReceipt } = await createScanContext();
     services.extractDocument.mockImplementation(async () => {
       services.getNow = () => new Date("2026-05-15T12:00:00Z");
       return SUCCESS_RESPONSE;
     });
 
-    await captureAndScan();
+    await scanReceipt();
 
     expect(store.getState().usage).toMatchObject([
       { monthKey: "2026-04", scans: 0 },

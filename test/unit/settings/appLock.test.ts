@@ -12,7 +12,7 @@ async function createTestLock(settings = { lockEnabled: true }) {
     biometrics: context.services.biometrics,
     isLocked: () => lock.state.getState().isLocked,
     isEnabled: () => context.store.getState().settings.lockEnabled,
-    leaveApp(appState, durationMs) {
+    simulateAppState(appState, durationMs) {
       lock.handleAppStateChange(appState);
       nowMs += durationMs;
     },
@@ -48,10 +48,10 @@ test.each([
 ])(
   "lockEnabled $lockEnabled, $appState for $durationMs ms: locked is $expected",
   async ({ lockEnabled, appState, durationMs, expected }) => {
-    const { lock, isLocked, leaveApp } = await createTestLock({ lockEnabled });
+    const { lock, isLocked, simulateAppState } = await createTestLock({ lockEnabled });
     await lock.unlock();
 
-    leaveApp(appState, durationMs);
+    simulateAppState(appState, durationMs);
     lock.handleAppStateChange("active");
 
     expect(isLocked()).toBe(expected);
@@ -59,9 +59,9 @@ test.each([
 );
 
 test("a short absence does not unlock a locked app", async () => {
-  const { lock, isLocked, leaveApp } = await createTestLock();
+  const { lock, isLocked, simulateAppState } = await createTestLock();
 
-  leaveApp("background", 1_000);
+  simulateAppState("background", 1_000);
   lock.handleAppStateChange("active");
 
   expect(isLocked()).toBe(true);
@@ -107,10 +107,10 @@ test.each([
   ["a slow passcode entry does not lock the app", true],
   ["leaving the app during a prompt still locks it", false],
 ])("%s", async (_title, isConfirmed) => {
-  const { lock, biometrics, isLocked, leaveApp } = await createTestLock();
+  const { lock, biometrics, isLocked, simulateAppState } = await createTestLock();
   await lock.unlock();
   biometrics.authenticate.mockImplementation(async () => {
-    leaveApp("background", 120_000);
+    simulateAppState("background", 120_000);
     return isConfirmed;
   });
 

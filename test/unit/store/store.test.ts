@@ -1,4 +1,4 @@
-import { refuse } from "@/src/domain/outcome";
+import { createRefusal } from "@/src/domain/outcome";
 import { putRecord, removeRecords, setSingleton, updateRecords } from "@/src/store/changes";
 import { indexById } from "@/src/store/state";
 import { crashAtEachWrite, createTestContext, launchApp } from "@/test/doubles/testContext";
@@ -50,7 +50,7 @@ test("concurrent commits each decide on the latest state", async () => {
 test("a refusal is returned to the caller", async () => {
   const { store } = await createTestContext();
 
-  expect(await store.commit(() => refuse("clientInUse"))).toEqual({
+  expect(await store.commit(() => createRefusal("clientInUse"))).toEqual({
     ok: false,
     reason: "clientInUse",
   });

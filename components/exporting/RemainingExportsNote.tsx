@@ -5,7 +5,7 @@ import { useRemainingQuota } from "@/src/hooks/subscription/useRemainingQuota";
 import { useText } from "@/src/hooks/useText";
 
 /** Shows nothing for Pro. `isCounted` means that the export on screen was already shared. */
-export function ExportsLeft({ isCounted }: { isCounted?: boolean }) {
+export function RemainingExportsNote({ isCounted }: { isCounted?: boolean }) {
   const { t } = useText();
   const isPro = useIsPro();
   const remaining = useRemainingQuota("exports");

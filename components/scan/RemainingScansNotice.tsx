@@ -7,7 +7,7 @@ import { useRemainingQuota } from "@/src/hooks/subscription/useRemainingQuota";
 import { useText } from "@/src/hooks/useText";
 
 /** Shows nothing for Pro. */
-export function ScansLeftNotice() {
+export function RemainingScansNotice() {
   const { t } = useText();
   const navigation = useNavigation();
   const isPro = useIsPro();

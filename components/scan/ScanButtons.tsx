@@ -10,16 +10,16 @@ import { useText } from "@/src/hooks/useText";
 /** Offline, a retry fails within a frame, which would look like a tap without effect. */
 const MIN_RETRY_SPINNER_MS = 700;
 
-interface ScanActionsProps {
+interface ScanButtonsProps {
   draft: DraftExpense;
   onManualEntry?: () => void;
 }
 
 /** Retry and Enter manually, for a draft that has not been read. */
-export function ScanActions({ draft, onManualEntry }: ScanActionsProps) {
+export function ScanButtons({ draft, onManualEntry }: ScanButtonsProps) {
   const { t } = useText();
   const { cancelScan, retryScan } = useScanActions();
-  const runWithinQuota = useQuotaGate("scans");
+  const runWithQuota = useQuotaGate("scans");
   const cooldown = useCooldown(MIN_RETRY_SPINNER_MS);
   const retryTask = useAsyncTask(() => {
     cooldown.start();
@@ -35,7 +35,7 @@ export function ScanActions({ draft, onManualEntry }: ScanActionsProps) {
           icon="refresh"
           label={t("common.retry")}
           isBusy={cooldown.isActive}
-          onPress={() => runWithinQuota(retryTask.run)}
+          onPress={() => runWithQuota(retryTask.run)}
         />
       )}
       <Button

@@ -98,7 +98,8 @@ export function ExpenseDetailScreen({ route }: StaticScreenProps<{ expenseId: st
 
 function DraftButtons({ draft, onOpenForm }: { draft: DraftExpense; onOpenForm: () => void }) {
   const { t } = useText();
-  if (isReadyForReview(draft))
+  if (isReadyForReview(draft)) {
     return <Button label={t("scan.detail.review")} onPress={onOpenForm} />;
+  }
   return <ScanButtons draft={draft} onManualEntry={onOpenForm} />;
 }

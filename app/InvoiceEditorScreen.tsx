@@ -16,7 +16,8 @@ export function InvoiceEditorScreen({
 
   if (sourceId === undefined) return <InvoiceEditor />;
   if (!source) return <NotFound />;
-  if (invoiceId === undefined)
+  if (invoiceId === undefined) {
     return <InvoiceEditor key={`duplicate ${sourceId}`} template={source} />;
+  }
   return <InvoiceEditor key={sourceId} original={source} />;
 }

@@ -1,6 +1,7 @@
+import { View } from "react-native";
+
 import { radius } from "@/src/theme/metrics";
 import { createThemedStyles } from "@/src/theme/theme";
-import { View } from "react-native";
 
 export function EmptyAdSlot() {
   return <View testID="ad-slot" style={useStyles().box} />;

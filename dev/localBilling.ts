@@ -1,10 +1,11 @@
+import axios from "axios";
+import { addMonths } from "date-fns";
+import { toast } from "sonner-native";
+
 import { type Plan, purchaseProofSchema } from "@/contract/subscription";
 import { createFreeEntitlement, type Entitlement } from "@/src/domain/entitlement";
 import type { PlanPrices } from "@/src/domain/planPrices";
 import type { Billing } from "@/src/services/interfaces/billing";
-import axios from "axios";
-import { addMonths } from "date-fns";
-import { toast } from "sonner-native";
 
 import { DEV_SERVER_URL } from "./addresses";
 import { readDevOptions, updateDevOptions } from "./devOptions";

@@ -59,8 +59,9 @@ export function ClientSheet({ client, onClose }: { client: Client; onClose: () =
     );
   }
   if (view === "delete") return <DeleteClientSheet client={client} onClose={showForm} />;
-  if (view === "invoices" && invoiceCount > 0)
+  if (view === "invoices" && invoiceCount > 0) {
     return <ClientInvoicesSheet client={client} onClose={showForm} />;
+  }
 
   return (
     <Sheet

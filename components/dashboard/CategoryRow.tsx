@@ -26,8 +26,9 @@ export function CategoryRow({ spending, currency, onPress }: CategoryRowProps) {
 
   function formatShare(): string {
     if (total < 0) return t("scan.review.refund");
-    if (share > 0 && share < ONE_PERCENT)
+    if (share > 0 && share < ONE_PERCENT) {
       return `<${formatNumber(ONE_PERCENT, { style: "percent" })}`;
+    }
     return formatNumber(share, { style: "percent" });
   }
 

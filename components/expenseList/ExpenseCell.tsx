@@ -31,9 +31,9 @@ export function ExpenseCell({ expense, layout }: ExpenseCellProps) {
 
   function handlePress() {
     if (wasLongPress) setWasLongPress(false);
-    else if (isChecked === undefined)
+    else if (isChecked === undefined) {
       navigation.navigate("ExpenseDetail", { expenseId: expense.id });
-    else if (isChecked) deselectIds([expense.id]);
+    } else if (isChecked) deselectIds([expense.id]);
     else selectIds([expense.id]);
   }
 

@@ -49,7 +49,7 @@ export function ExpenseItemsField({ form }: { form: ExpenseForm }) {
   function renderItem(values: ExpenseItemValues) {
     const item = parseExpenseItem(values, format);
     const onPress = () => setOpenItem(values);
-    if (item.ok)
+    if (item.ok) {
       return (
         <LineItemRow
           key={values.id}
@@ -58,6 +58,7 @@ export function ExpenseItemsField({ form }: { form: ExpenseForm }) {
           onPress={onPress}
         />
       );
+    }
     return (
       <ListRow
         key={values.id}

@@ -20,8 +20,9 @@ export function PdfThumbnailRenderer() {
 
   function handleFinish(expenseId: string, message: PdfViewerMessage) {
     setAttemptedIds([...attemptedIds, expenseId]);
-    if (message.type === "thumbnail")
+    if (message.type === "thumbnail") {
       attachThumbnail(expenseId, message.jpegBase64).catch(console.error);
+    }
   }
 
   return (

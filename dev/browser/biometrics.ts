@@ -1,6 +1,5 @@
-import type { Biometrics } from "@/src/services/interfaces/biometrics";
-
 import { readDevOptions } from "@/dev/devOptions";
+import type { Biometrics } from "@/src/services/interfaces/biometrics";
 
 export const browserBiometrics: Biometrics = {
   getDeviceSecurity: async () => (await readDevOptions()).deviceSecurity,

@@ -1,3 +1,6 @@
+import { randomUUID } from "expo-crypto";
+import { toast } from "sonner-native";
+
 import { type AppendFilePart, createExtractor } from "@/src/services/device/extractor";
 import { deviceImageProcessor } from "@/src/services/device/imageProcessor";
 import { readDeviceLocale } from "@/src/services/device/locale";
@@ -5,8 +8,6 @@ import { createMediaStore } from "@/src/services/device/mediaStore";
 import { subscribeToReconnect } from "@/src/services/device/network";
 import { devicePickers } from "@/src/services/device/pickers";
 import type { PlatformServices } from "@/src/services/interfaces/services";
-import { randomUUID } from "expo-crypto";
-import { toast } from "sonner-native";
 
 import { browserBiometrics } from "./biometrics";
 import { BrowserDateInput } from "./BrowserDateInput";

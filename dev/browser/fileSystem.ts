@@ -1,6 +1,7 @@
-import type { FileSystem } from "@/src/services/interfaces/fileSystem";
 import { decode } from "base64-arraybuffer";
 import { createStore, del, get, keys, set } from "idb-keyval";
+
+import type { FileSystem } from "@/src/services/interfaces/fileSystem";
 
 async function fetchBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();

@@ -1,7 +1,7 @@
-import type { Printer } from "@/src/services/interfaces/printer";
 import axios from "axios";
 
 import { DEV_SERVER_URL } from "@/dev/addresses";
+import type { Printer } from "@/src/services/interfaces/printer";
 
 export const browserPrinter: Printer = {
   async createPdf(html, page) {

@@ -1,5 +1,6 @@
-import type { KeyValueStorage } from "@/src/domain/keyValueStorage";
 import { createStore, delMany, getMany, keys, set } from "idb-keyval";
+
+import type { KeyValueStorage } from "@/src/domain/keyValueStorage";
 
 /** AsyncStorage uses localStorage in a browser, which ends at 5 MB. */
 export function createBrowserStorage(): KeyValueStorage {

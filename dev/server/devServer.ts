@@ -1,9 +1,9 @@
 import { createServer, type IncomingMessage, type Server } from "node:http";
 import { json } from "node:stream/consumers";
 
-import { PLANS } from "@/contract/subscription";
 import { z } from "zod";
 
+import { PLANS } from "@/contract/subscription";
 import { APP_URL, LOOPBACK_HOST, METRO_PORT } from "@/dev/addresses";
 
 import { printPdf } from "./printPdf";
@@ -34,10 +34,11 @@ export function createDevServer(signer: PurchaseSigner): Server {
 
   return createServer((request, response) => {
     const origin = ALLOWED_ORIGINS.find((allowed) => allowed === request.headers.origin);
-    if (origin)
+    if (origin) {
       response
         .setHeader("Access-Control-Allow-Origin", origin)
         .setHeader("Access-Control-Allow-Headers", "Content-Type");
+    }
     handleRequest(request).then(
       (body) => response.end(body),
       (error: unknown) => {

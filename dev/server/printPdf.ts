@@ -1,5 +1,6 @@
-import type { PageSetup } from "@/src/services/interfaces/printer";
 import { type Browser, chromium } from "playwright-core";
+
+import type { PageSetup } from "@/src/services/interfaces/printer";
 
 import { getChromiumOptions } from "./chromium";
 

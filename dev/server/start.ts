@@ -3,8 +3,6 @@ import { execSync, spawn } from "node:child_process";
 import { writeFileSync } from "node:fs";
 import { parseArgs } from "node:util";
 
-import firebaseConfig from "@/firebase.json";
-
 import {
   APP_URL,
   DEV_SERVER_PORT,
@@ -13,6 +11,7 @@ import {
   LOOPBACK_HOST,
   METRO_PORT,
 } from "@/dev/addresses";
+import firebaseConfig from "@/firebase.json";
 
 import { createDevServer } from "./devServer";
 import { createOfflineEnvironment } from "./offlineEnvironment";

@@ -20,8 +20,9 @@ export async function fetchOffers(): Promise<Record<Plan, StoreOffer>> {
 
 function getOffer(products: readonly ProductOrSubscription[], sku: string): StoreOffer {
   const product = products.find(({ id }) => id === sku);
-  if (product?.type !== "subs")
+  if (product?.type !== "subs") {
     throw new Error(`the store returned no subscription for sku "${sku}"`);
+  }
   if (product.platform === "ios") {
     return { sku, displayPrice: product.displayPrice, price: product.price ?? null };
   }
@@ -30,8 +31,9 @@ function getOffer(products: readonly ProductOrSubscription[], sku: string): Stor
   const basePlan = product.subscriptionOffers.find(
     ({ pricingPhasesAndroid }) => pricingPhasesAndroid?.pricingPhaseList.length === 1,
   );
-  if (!basePlan?.offerTokenAndroid)
+  if (!basePlan?.offerTokenAndroid) {
     throw new Error(`the store returned no base plan for sku "${sku}"`);
+  }
   const { displayPrice, price, offerTokenAndroid: offerToken } = basePlan;
   return { sku, displayPrice, price, offerToken };
 }

@@ -24,8 +24,9 @@ export function saveCategory(
 
 /** Moves the category's expenses to Other in batches, and removes the category with the last one. */
 export async function deleteCategory({ store }: ActionContext, categoryId: string): Promise<void> {
-  if (categoryId === OTHER_CATEGORY_ID)
+  if (categoryId === OTHER_CATEGORY_ID) {
     throw new Error(`categoryId "${categoryId}" cannot be deleted`);
+  }
   while (store.getState().categories.some(({ id }) => id === categoryId)) {
     await store.commit((state) => listNextBatchChanges(state, categoryId));
   }

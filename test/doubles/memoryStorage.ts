@@ -7,15 +7,17 @@ export function createMemoryStorage(initialValues: Iterable<[string, string]> = 
 
   function countWrite() {
     storage.writeCount += 1;
-    if (storage.shouldFailWrite(storage.writeCount))
+    if (storage.shouldFailWrite(storage.writeCount)) {
       throw new Error(`write ${storage.writeCount} failed`);
+    }
   }
 
   function readValue(key) {
     const value = values.get(key) ?? null;
     if (storage.shouldFailRead(key)) throw new Error(`read of key "${key}" failed`);
-    if (Buffer.byteLength(value ?? "") > MAX_READABLE_BYTES)
+    if (Buffer.byteLength(value ?? "") > MAX_READABLE_BYTES) {
       throw new Error("Row too big to fit into CursorWindow");
+    }
     return value;
   }
 

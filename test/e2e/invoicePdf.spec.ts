@@ -36,8 +36,9 @@ for (const paper of ["a4", "letter"]) {
     const pages = await printPages(browser, { paper, lineItems });
 
     expectNumberedPages(pages);
-    for (const text of pages)
+    for (const text of pages) {
       expect(text).toContain("Description Quantity Unit price (EUR) Amount (EUR) Start");
+    }
     expect(
       pages.flatMap((text) => text.match(/Start(\d+) [a-z ]+End\1 1 125\.00 125\.00/g)),
     ).toHaveLength(60);

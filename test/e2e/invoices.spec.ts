@@ -29,8 +29,9 @@ test("acceptance 6: the editor and the PDF show the same totals", async ({ app }
   await app.getButton("Add item").click();
   await app.getField("Unit price").nth(1).fill("25.00");
   await app.getField("Tax rate").fill("10");
-  for (const amount of ["$125.00", "$12.50", "$137.50"])
+  for (const amount of ["$125.00", "$12.50", "$137.50"]) {
     await expect(app.getText(amount)).toBeVisible();
+  }
 
   await app.getButton("Save").click();
   const pdf = await shareInvoicePdf(app);

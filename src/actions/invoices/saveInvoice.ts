@@ -30,10 +30,12 @@ export async function saveInvoice(
   const outcome = await store.commit<SaveRefusal>((state) => {
     const now = services.getNow();
     const original = state.invoices.get(invoiceId);
-    if (isInvoiceNumberUsed(state.invoices, fields.number, invoiceId))
+    if (isInvoiceNumberUsed(state.invoices, fields.number, invoiceId)) {
       return createRefusal("duplicateNumber");
-    if (!original && getRemainingQuota(state, "invoices", now) === 0)
+    }
+    if (!original && getRemainingQuota(state, "invoices", now) === 0) {
       return createRefusal("quotaExceeded");
+    }
 
     const client = createClientRecord(services, state, fields, original);
     const invoice = createInvoiceRecord(services, state, {
@@ -45,8 +47,9 @@ export async function saveInvoice(
     if (fields.number !== original?.number) {
       changes.push(setSingleton("profile", advanceSequence(state.profile, fields.number)));
     }
-    if (!original)
+    if (!original) {
       changes.push(setSingleton("usage", incrementUsage(state.usage, "invoices", now)));
+    }
     return changes;
   });
 

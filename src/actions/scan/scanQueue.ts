@@ -72,8 +72,9 @@ async function runPass(context: ActionContext): Promise<number> {
 
     attemptedIds.add(draft.id);
     const response = await scanDraft(context, draft);
-    if (response.type === "transientFailure" && isQueueWideFailure(response))
+    if (response.type === "transientFailure" && isQueueWideFailure(response)) {
       return response.retryAfterMs ?? 0;
+    }
   }
 }
 

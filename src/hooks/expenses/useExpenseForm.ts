@@ -43,8 +43,9 @@ export function useExpenseForm(original: Expense) {
 
   function handleVendorChange(vendor: string) {
     markFieldChecked("vendor");
-    if (!isCategorySelected)
+    if (!isCategorySelected) {
       setValue("categoryId", findLastCategoryId(expenses, vendor) ?? original.categoryId);
+    }
   }
 
   function selectCategory(categoryId: string) {

@@ -11,8 +11,9 @@ export const test = baseTest.extend({
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.message));
     page.on("console", (message) => {
-      if (message.type() === "error" && !NETWORK_ERROR_PATTERN.test(message.text()))
+      if (message.type() === "error" && !NETWORK_ERROR_PATTERN.test(message.text())) {
         errors.push(message.text());
+      }
     });
     // Against a running `npm run dev`, an edit must not hot-reload a page under test.
     await page.routeWebSocket(/./, () => undefined);

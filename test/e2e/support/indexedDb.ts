@@ -15,8 +15,9 @@ async function accessDatabase([storeName, entries, shouldRead]) {
   const database = await awaitRequest(openRequest);
 
   const writeStore = database.transaction(storeName, "readwrite").objectStore(storeName);
-  for (const [key, value] of entries)
+  for (const [key, value] of entries) {
     writeStore.put(typeof value === "string" ? value : new Blob([value]), key);
+  }
 
   // This transaction starts only after the one above has committed.
   const readStore = database.transaction(storeName).objectStore(storeName);

@@ -13,7 +13,7 @@ export const settingsSchema = z.object({
   countedExportKeys: z.array(z.string()),
   /** What the photo picker was last opened for. Android may restart the app behind the picker. */
   photoPickPurpose: z.enum(["receipt", "logo"]),
-  /** Set during a restore or reset, so that the next launch can remove what a crash left behind. */
+  /** Set from the moment a restore or reset switches the records until the old data is removed. */
   isCleanupPending: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;

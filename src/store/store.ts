@@ -35,7 +35,7 @@ export interface Store extends Omit<StoreApi<StoreState>, "setState"> {
   ): Promise<Outcome<Reason>>;
   /** Replaces the whole state atomically. The old keys remain until `removeOldGenerations`. */
   replaceState(buildState: (state: StoreState) => StoreState): Promise<void>;
-  removeOldGenerations(): Promise<void>;
+  removeOldGenerations(keptKeys?: readonly string[]): Promise<void>;
 }
 
 export function createStore(
@@ -110,12 +110,13 @@ export function createStore(
         setState(nextState, true);
       }),
 
-    removeOldGenerations: () =>
+    removeOldGenerations: (keptKeys = []) =>
       enqueueTask(async () => {
         const currentPrefix = getStorageKey(generation, "");
+        const excludedKeys = new Set([MANIFEST_KEY, ...keptKeys]);
         const oldKeys = (await storage.getAllKeys()).filter(
           (key) =>
-            key.startsWith(KEY_PREFIX) && key !== MANIFEST_KEY && !key.startsWith(currentPrefix),
+            key.startsWith(KEY_PREFIX) && !excludedKeys.has(key) && !key.startsWith(currentPrefix),
         );
         if (oldKeys.length > 0) await storage.multiRemove(oldKeys);
       }),

@@ -2,7 +2,6 @@ import type { ActionContext } from "@/src/actions/actionContext";
 import { readFile, writeFileInChunks } from "@/src/actions/files/fileStreams";
 import { type AdvanceProgress, type TaskMonitor, trackProgress } from "@/src/actions/progress";
 import type { ScanContext } from "@/src/actions/scan/scanQueue";
-import { updateSettings } from "@/src/actions/updateSettings";
 import { type ByteSource, readChunks } from "@/src/documents/archive/byteSource";
 import { updateCrc32 } from "@/src/documents/archive/crc32";
 import type { ZipEntry } from "@/src/documents/archive/zipDirectory";
@@ -12,6 +11,7 @@ import { renameReferencedFiles } from "@/src/domain/backup/userRecords";
 import { MEDIA_DIRECTORY } from "@/src/domain/fieldSchemas";
 
 import { replaceUserRecords } from "./replaceUserRecords";
+import { writeRestoreBaseline } from "./restoreBaseline";
 import { runPendingCleanup } from "./runPendingCleanup";
 import type { VerifiedBackup } from "./verifyBackup";
 
@@ -24,7 +24,7 @@ export async function restoreBackup(
   backup: VerifiedBackup,
   monitor: TaskMonitor,
 ): Promise<void> {
-  await updateSettings(context, { isCleanupPending: true });
+  await writeRestoreBaseline(context);
   try {
     const newFileUris = await readFile(context.services.fileSystem, backup.uri, (source) =>
       restoreFiles(context, source, backup.fileEntries, monitor),

@@ -1,3 +1,4 @@
+import { createEmptyStore } from "@/src/actions/launch";
 import { TaskCancelledError } from "@/src/actions/progress";
 import { runLaunchTasks } from "@/src/actions/runLaunchTasks";
 import { formatInvoiceNumber, getNextInvoiceNumber } from "@/src/domain/invoices/invoiceNumber";
@@ -178,6 +179,24 @@ test("a cancelled restore changes nothing", async () => {
     restoreArchive(target, await createArchive(await createSource()), monitor),
   ).rejects.toThrow(TaskCancelledError);
   expect(readUserData(target)).toEqual(readUserData(await createTarget()));
+});
+
+test("a cancelled restore keeps the keys and files of a store that could not be opened", async () => {
+  const unreadable = await createTarget();
+  const target = { ...unreadable, store: await createEmptyStore(unreadable.services) };
+  const readDevice = async () => [
+    await target.services.storage.getAllKeys(),
+    readMediaFiles(target),
+  ];
+  const expected = await readDevice();
+  const monitor = createTaskMonitor();
+  monitor.onProgress.mockImplementation(monitor.cancelTask);
+
+  await expect(
+    restoreArchive(target, await createArchive(await createSource()), monitor),
+  ).rejects.toThrow(TaskCancelledError);
+
+  expect(await readDevice()).toEqual(expected);
 });
 
 test("a restore that fills the disk removes the files that it wrote", async () => {

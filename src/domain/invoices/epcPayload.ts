@@ -11,6 +11,10 @@ const MAX_PAYEE_CHARACTERS = 70;
 const MAX_REFERENCE_CHARACTERS = 140;
 const MAX_PAYLOAD_BYTES = 331;
 
+/** For an account in any other SEPA country, the code is valid only with a BIC. */
+const EEA_IBAN_PATTERN =
+  /^(AT|BE|BG|CY|CZ|DE|DK|EE|ES|FI|FR|GR|HR|HU|IE|IS|IT|LI|LT|LU|LV|MT|NL|NO|PL|PT|RO|SE|SI|SK)/;
+
 function formatField(text: string, maxCharacters: number): string {
   return [...text.replace(/\s+/g, " ")].slice(0, maxCharacters).join("");
 }
@@ -20,6 +24,7 @@ export function createEpcPayload({ seller, currency, total, number }: Invoice): 
   const hasSepaAccount = isValidIBAN(seller.iban) && isSEPACountry(seller.iban.slice(0, 2));
   const isPayable = currency === "EUR" && total > 0 && total <= MAX_TOTAL_CENTS;
   if (!hasSepaAccount || !isPayable || seller.name === "") return null;
+  if (seller.bic === "" && !EEA_IBAN_PATTERN.test(seller.iban)) return null;
 
   const fields = {
     serviceTag: "BCD",

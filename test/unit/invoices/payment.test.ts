@@ -23,6 +23,7 @@ test.each([
   ["no IBAN", { seller: { iban: "" } }],
   ["a wrong checksum", { seller: { iban: "DE78000000001234567890" } }],
   ["an account outside SEPA", { seller: { iban: "BR9700360305000010009795493P1" } }],
+  ["a Swiss account and no BIC", { seller: { iban: "CH9800000000001234567" } }],
   ["no payee", { seller: { name: "" } }],
   ["a total of zero", { total: 0 }],
   ["a negative total", { total: -100 }],

@@ -3,7 +3,7 @@ import AxeBuilder from "@axe-core/playwright";
 import { listScreens } from "@/test/fixtures/screens";
 
 import { expect, test } from "./support/fixtures";
-import { openWithScreenState } from "./support/screens";
+import { openLocked, openWithNewerStore, openWithScreenState } from "./support/screens";
 
 const CONTROL_SELECTOR = ':is(input, textarea, [tabindex="0"]):visible';
 
@@ -35,18 +35,34 @@ function listInaccessibleControls(page) {
     );
 }
 
+async function auditBothThemes(page) {
+  const lightViolations = [
+    ...(await listInaccessibleControls(page)),
+    ...(await listSeriousViolations(page)),
+  ];
+  await page.emulateMedia({ colorScheme: "dark" });
+  return [...lightViolations, ...(await listSeriousViolations(page))];
+}
+
 for (const { name, path, text } of listScreens()) {
-  test(`${name} has no accessibility fault in either theme`, async ({ app, page }) => {
+  test(`${name} has no accessibility violation`, async ({ app, page }) => {
     await openWithScreenState({ app, page }, path);
     await expect(app.getText(text).first()).toBeVisible();
 
-    const violations = [
-      ...(await listInaccessibleControls(page)),
-      ...(await listSeriousViolations(page)),
-    ];
-    await page.emulateMedia({ colorScheme: "dark" });
-    violations.push(...(await listSeriousViolations(page)));
-
-    expect(violations).toEqual([]);
+    expect(await auditBothThemes(page)).toEqual([]);
   });
 }
+
+test("the lock screen has no accessibility violation", async ({ app, page }) => {
+  await openLocked(app);
+  await expect(app.getButton("Unlock")).toBeVisible();
+
+  expect(await auditBothThemes(page)).toEqual([]);
+});
+
+test("the recovery screen has no accessibility violation", async ({ app, page }) => {
+  await openWithNewerStore({ app, page });
+  await expect(app.getButton("Retry")).toBeVisible();
+
+  expect(await auditBothThemes(page)).toEqual([]);
+});

@@ -4,7 +4,7 @@ import { flattenMessages } from "@/test/fixtures/messages";
 import { listScreens } from "@/test/fixtures/screens";
 
 import { expect, test } from "./support/fixtures";
-import { openWithScreenState } from "./support/screens";
+import { openLocked, openWithNewerStore, openWithScreenState } from "./support/screens";
 
 function listWords(text) {
   return (
@@ -33,6 +33,11 @@ function readInterfaceText(page) {
   });
 }
 
+async function listEnglishWords(page) {
+  const words = listWords(await readInterfaceText(page));
+  return words.filter((word) => ENGLISH_WORDS.has(word) && !GERMAN_WORDS.has(word));
+}
+
 test("acceptance 11: language switches the interface", async ({ app, page }) => {
   test.slow();
   await openWithScreenState({ app, page }, "/settings");
@@ -44,12 +49,24 @@ test("acceptance 11: language switches the interface", async ({ app, page }) => 
   for (const { name, path, text } of listScreens("de")) {
     await page.goto(path);
     await expect(app.getText(text).first()).toBeVisible();
-    const words = listWords(await readInterfaceText(page));
-    expect
-      .soft(
-        words.filter((word) => ENGLISH_WORDS.has(word) && !GERMAN_WORDS.has(word)),
-        `English words on ${name}`,
-      )
-      .toEqual([]);
+    expect.soft(await listEnglishWords(page), `English words on ${name}`).toEqual([]);
   }
+});
+
+test("acceptance 11: the lock screen is in the chosen language", async ({ app, page }) => {
+  await openLocked(app, "de");
+  await expect(app.getButton(de.settings.lock.unlock)).toBeVisible();
+
+  expect(await listEnglishWords(page)).toEqual([]);
+});
+
+test.describe("on a German device", () => {
+  test.use({ locale: "de-DE" });
+
+  test("acceptance 11: the recovery screen is in the device's language", async ({ app, page }) => {
+    await openWithNewerStore({ app, page });
+    await expect(app.getButton(de.common.retry)).toBeVisible();
+
+    expect(await listEnglishWords(page)).toEqual([]);
+  });
 });

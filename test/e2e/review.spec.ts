@@ -1,8 +1,7 @@
-import { MANIFEST_KEY } from "@/src/store/keys";
 import { buildDraft, buildExpense } from "@/test/fixtures/records";
 
 import { expect, test } from "./support/fixtures";
-import { writeRecords } from "./support/indexedDb";
+import { openWithNewerStore } from "./support/screens";
 import { TIME_ZONES } from "./support/timeZones";
 
 test("a double tap on Save stores one manual expense and uses no scan", async ({ app }) => {
@@ -124,10 +123,7 @@ for (const timezoneId of TIME_ZONES) {
 }
 
 test("records from a newer version open the recovery screen", async ({ app, page }) => {
-  await app.open("/status");
-  await writeRecords(page, [[MANIFEST_KEY, '{"version":2}']]);
-
-  await page.goto("/");
+  await openWithNewerStore({ app, page });
 
   await expect(app.getText(/saved by a newer version/)).toBeVisible();
 });

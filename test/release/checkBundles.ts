@@ -17,6 +17,9 @@ function readJson(path) {
 
 function exportBundles(outputDirectory) {
   const platformArguments = PLATFORMS.flatMap((platform) => ["--platform", platform]);
+  // The Hermes compiler has no build for Linux on Arm.
+  const canCompileBytecode = process.platform !== "linux" || process.arch === "x64";
+  if (!canCompileBytecode) platformArguments.push("--no-bytecode");
   execFileSync(
     "npx",
     ["expo", "export", ...platformArguments, "--source-maps", "--output-dir", outputDirectory],

@@ -1,6 +1,8 @@
+import { MANIFEST_KEY } from "@/src/store/keys";
 import { TEST_NOW } from "@/test/fixtures/records";
 import { RECEIPT_FILE_URI, SCREEN_STATE } from "@/test/fixtures/screens";
 
+import { writeRecords } from "./indexedDb";
 import { createReceiptPhoto } from "./receipts";
 
 /** Opens `path` on the records and the date that `listScreens` is written for. */
@@ -8,4 +10,15 @@ export async function openWithScreenState({ app, page }, path) {
   await page.clock.setSystemTime(TEST_NOW);
   const files = { [RECEIPT_FILE_URI]: (await createReceiptPhoto()).buffer };
   await app.open(path, { state: SCREEN_STATE, files });
+}
+
+export function openLocked(app, language = "en") {
+  const state = { settings: { language, lockEnabled: true } };
+  return app.open("/", { state, devOptions: { biometricOutcome: "failure" } });
+}
+
+export async function openWithNewerStore({ app, page }) {
+  await app.open("/status");
+  await writeRecords(page, [[MANIFEST_KEY, '{"version":2}']]);
+  await page.goto("/");
 }

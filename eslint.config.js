@@ -45,6 +45,8 @@ module.exports = defineConfig([
       "import/resolver": { typescript: { project: "tsconfig.json" } },
     },
     rules: {
+      curly: ["error", "multi-line"],
+      "no-nested-ternary": "error",
       "import/no-restricted-paths": ["error", { zones: importZones }],
       "import/order": [
         "error",

@@ -9,7 +9,7 @@ export interface Caller {
 /** The most jobs that may wait in each scope. */
 export interface QueueLimits {
   perInstall: number;
-  /** An install id is only a claim, so this is the limit that a caller cannot avoid. */
+  /** An install id is unauthenticated, so this is the limit that a caller cannot avoid. */
   perAddress: number;
   total: number;
 }

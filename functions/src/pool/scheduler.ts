@@ -47,7 +47,8 @@ export class Scheduler {
         },
         shed: () => {
           clearTimeout(timer);
-          reject(new ExtractionError("busy", "Too many scans are queued."));
+          const message = `The job exceeded a queue limit or the queue timeout of ${this.options.queueTimeoutMs} ms.`;
+          reject(new ExtractionError("busy", message));
         },
       };
       const timer = setTimeout(() => {

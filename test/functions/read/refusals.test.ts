@@ -98,6 +98,9 @@ test("refuses a PDF whose image has too many pixels", async () => {
 });
 
 describe("a PDF stream that inflates past the memory limit", () => {
+  // PDFium logs its abort before it throws.
+  beforeAll(() => jest.spyOn(console, "error").mockImplementation(() => undefined));
+
   const compressedBytes = deflateSync(Buffer.alloc(300 * 1024 * 1024), { level: 1 });
   const registerStream = (context) =>
     context.register(context.stream(compressedBytes, { Filter: "FlateDecode" }));

@@ -48,7 +48,9 @@ export const CURRENCIES_BY_SIGN: Record<string, string[]> = {
   rm: ["MYR"],
   rp: ["IDR"],
   rs: ["INR", "PKR", "LKR", "NPR"],
+  dh: ["MAD", "AED"],
   dhs: ["AED", "MAD"],
+  ksh: ["KES"],
 };
 
 /** ISO 4217 codes that count when printed. The others collide with words: ALL, CUP, PEN, TOP. */

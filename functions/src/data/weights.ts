@@ -1,7 +1,7 @@
 import type { AmountRole } from "./amountRoles";
 import type { Keyword } from "./languages/language";
 
-// Weights are log-odds: a lead of 2.2 over the next candidate means 90 %.
+// Weights are log-odds: a score margin of 2.2 over the next candidate means 90 %.
 
 export const COUNTRY_WEIGHTS = {
   prior: 1,
@@ -45,6 +45,7 @@ export const DATE_LABEL_WEIGHTS: Partial<Record<Keyword, number>> = {
   startDate: -2.5,
   dueDate: -4,
   due: -4,
+  otherFigure: -4,
 };
 
 export const DATE_WEIGHTS = {
@@ -72,8 +73,10 @@ export const DATE_WEIGHTS = {
   excessAgeYears: -0.2,
 };
 
-/** The score of the answer that the document prints no date. */
-export const NO_DATE_SCORE = -3.5;
+/** The score of the answer that no candidate is the document's date. */
+export const NO_DATE_SCORE = -2;
+/** A weaker candidate is not offered even as a flagged guess. */
+export const MIN_DATE_SCORE = -3.5;
 
 export const TOTAL_LABEL_WEIGHTS: Record<AmountRole, number> = {
   grandTotal: 5.5,
@@ -132,6 +135,8 @@ export const TOTAL_WEIGHTS = {
   includesSuggestedTip: -6,
   isForeignCurrency: -4,
   isZero: -8,
+  /** Outweighs `isZero`. */
+  isFullyDiscounted: 11,
   isDamaged: -2.5,
   isAlternativeReading: -0.3,
   isUnprinted: -3.5,

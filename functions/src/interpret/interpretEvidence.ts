@@ -32,7 +32,7 @@ export interface Interpretation {
 /** A field with a lower confidence is listed in `uncertain`. A wrong total costs the most. */
 const MIN_CONFIDENCES: Record<UncertainField, number> = {
   vendor: 0.8,
-  date: 0.85,
+  date: 0.9,
   currency: 0.8,
   subtotal: 0.8,
   tax: 0.8,

@@ -11,6 +11,9 @@ test.each([
   ["an order date", "Order date: 03/02/2026\nDate: 03/14/2026"],
   ["a parking entry", "Entry  03/12/26 07:40\nExit  03/14/26 18:02"],
   ["an unlabeled parking entry", "In  03/12/26 07:40\nOut  03/14/26 18:02"],
+  ["a flight", "Apr 14, 2026 8:05 AM  DEN to ORD\nPurchased: Mar 14, 2026"],
+  ["a rental's start", "Pickup  03/12/2026 10:00\nDrop off  03/14/2026 09:41"],
+  ["a bank code", "Sort code: 10-11-24\n03/14/2026"],
   ["a billing period", "Feb 14, 2026 - Mar 13, 2026\nMar 14, 2026"],
 ])("the date is not confused with %s", (_trap, text) => {
   expect(interpretText(US_HEADER + text).date).toBe("2026-03-14");
@@ -50,4 +53,26 @@ test("does not flag an old receipt", () => {
   const result = interpretText(`${US_HEADER}03/14/2011`);
   expect(result.date).toBe("2011-03-14");
   expect(result.uncertain).not.toContain("date");
+});
+
+test("a word for date at the end of a deadline's label does not mark the issue date", () => {
+  const text = "Facture n° 88 du 02 octobre 2026\nSomme à payer le 06 octobre 2026  39,99 €";
+  expect(interpretText(text).date).toBe("2026-10-02");
+});
+
+test("flags a deadline that is the only date", () => {
+  expect(interpretText(`${US_HEADER}Expires 03/14/2026 23:59`).uncertain).toContain("date");
+});
+
+test.each([
+  ["Sun, Dec 20 9:14 PM", "2026-12-20"],
+  ["01/05 14:35", "2027-01-05"],
+])("offers the last past day for %s, flagged", (text, expectedDate) => {
+  const result = interpretText(US_HEADER + text);
+  expect(result.date).toBe(expectedDate);
+  expect(result.uncertain).toContain("date");
+});
+
+test.each(["Paid 12.05 14:35", "REG 03 12 14:35"])("guesses no date from %s", (text) => {
+  expect(interpretText(US_HEADER + text).date).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { createPage } from "./createEvidence";
 import { interpretText } from "./interpretText";
 
 test.each([
@@ -147,4 +148,44 @@ describe("refunds", () => {
   test("ignores a payment that is printed as a negative amount", () => {
     expect(interpretText("Summe  6,40\nEC-Karte  -6,40").total).toBe(6.4);
   });
+});
+
+test.each([
+  ["Total  7'50", 7.5],
+  ["Total  £8·20", 8.2],
+  ["Fahrpreis  24,- €", 24],
+])("reads the price in %s", (text, expectedTotal) => {
+  expect(interpretText(text).total).toBe(expectedTotal);
+});
+
+test.each([
+  ["credits", "Charges  $41.37\nCredits  -$41.37\nTax  $0.00\nTotal  $0.00"],
+  ["a discount", "Lizenz  49,00\nZwischensumme  49,00\nRabatt  -49,00\nGesamtbetrag  0,00"],
+])("the total is zero after %s", (_cause, text) => {
+  expect(interpretText(text).total).toBe(0);
+});
+
+test.each([
+  [
+    "the labeled total is zero",
+    "Plan  20.00\nSubtotal  20.00\nStartup credit  -20.00\nTotal  0.00",
+  ],
+  ["the card payment is larger", "Subtotal  30.00\nTax  2.40\nTotal  32.40\nVisa  38.15"],
+  ["the items do not add up to it", "Soup  8.00\nPie  11.50\nTea  3.00\nTotal  47.10"],
+])("flags the total where %s", (_conflict, text) => {
+  expect(interpretText(text).uncertain).toContain("total");
+});
+
+test("ignores the amount and the date in the terms on a receipt's back", () => {
+  const front = [
+    "Maple Hardware",
+    "Austin, TX 78701",
+    "03/14/2026 12:05",
+    "Saw  20.00",
+    "Tax  1.65",
+    "Total  21.65",
+  ];
+  const back = ["Refunds over $250.00 are paid by check.", "Policy revised 01/15/2025"];
+  const result = interpretText("", { pages: [createPage(front), createPage(back)] });
+  expect(result).toMatchObject({ total: 21.65, date: "2026-03-14" });
 });

@@ -6,10 +6,10 @@ import type { BuiltInCategory } from "../../../../contract/extraction";
  */
 export const PATHS_BY_CATEGORY: Record<Exclude<BuiltInCategory, "Software" | "Other">, string[]> = {
   Meals: [
-    ...["bar", "cafe", "fast_food", "ice_cream", "pub", "restaurant"].map(toAmenityPath),
-    ...["alcohol", "bakery", "beverages", "butcher", "cheese", "chocolate"].map(toShopPath),
-    ...["coffee", "confectionery", "convenience", "dairy", "deli", "frozen_food"].map(toShopPath),
-    ...["greengrocer", "health_food", "pastry", "supermarket", "tea", "wholesale"].map(toShopPath),
+    ...["bar", "cafe", "fast_food", "ice_cream", "pub", "restaurant"].map(getAmenityPath),
+    ...["alcohol", "bakery", "beverages", "butcher", "cheese", "chocolate"].map(getShopPath),
+    ...["coffee", "confectionery", "convenience", "dairy", "deli", "frozen_food"].map(getShopPath),
+    ...["greengrocer", "health_food", "pastry", "supermarket", "tea", "wholesale"].map(getShopPath),
   ],
   Travel: [
     "brands/amenity/car_rental",
@@ -19,8 +19,8 @@ export const PATHS_BY_CATEGORY: Record<Exclude<BuiltInCategory, "Software" | "Ot
     "brands/tourism/motel",
   ],
   Transport: [
-    ...["car_sharing", "car_wash", "charging_station", "fuel", "parking"].map(toAmenityPath),
-    ...["car_parts", "car_repair", "tyres"].map(toShopPath),
+    ...["car_sharing", "car_wash", "charging_station", "fuel", "parking"].map(getAmenityPath),
+    ...["car_parts", "car_repair", "tyres"].map(getShopPath),
     "operators/amenity/car_sharing",
     "transit/route/ferry",
     "transit/route/light_rail",
@@ -29,7 +29,7 @@ export const PATHS_BY_CATEGORY: Record<Exclude<BuiltInCategory, "Software" | "Ot
     "transit/route/tram",
   ],
   Office: [
-    ...["books", "copyshop", "printer_ink", "stationery"].map(toShopPath),
+    ...["books", "copyshop", "printer_ink", "stationery"].map(getShopPath),
     "brands/amenity/post_office",
     "brands/office/coworking",
     "operators/amenity/post_office",
@@ -41,26 +41,26 @@ export const PATHS_BY_CATEGORY: Record<Exclude<BuiltInCategory, "Software" | "Ot
     "operators/office/water_utility",
   ],
   Equipment: [
-    ...["appliance", "camera", "computer", "doityourself", "electrical"].map(toShopPath),
-    ...["electronics", "furniture", "hardware", "hifi", "lighting"].map(toShopPath),
-    ...["mobile_phone", "musical_instrument", "tool_hire", "trade"].map(toShopPath),
+    ...["appliance", "camera", "computer", "doityourself", "electrical"].map(getShopPath),
+    ...["electronics", "furniture", "hardware", "hifi", "lighting"].map(getShopPath),
+    ...["mobile_phone", "musical_instrument", "tool_hire", "trade"].map(getShopPath),
   ],
 };
 
 /** Banks and card acquirers appear on other businesses' receipts; the rest issue none. */
 export const EXCLUDED_PATHS = [
-  ...["atm", "bank", "money_transfer", "payment_centre", "payment_terminal"].map(toAmenityPath),
-  ...["bicycle_rental", "parcel_locker", "recycling", "vending_machine"].map(toAmenityPath),
+  ...["atm", "bank", "money_transfer", "payment_centre", "payment_terminal"].map(getAmenityPath),
+  ...["bicycle_rental", "parcel_locker", "recycling", "vending_machine"].map(getAmenityPath),
   "brands/advertising/totem",
   "brands/man_made/charge_point",
   "brands/office/government",
   "brands/shop/mall",
 ];
 
-function toAmenityPath(value: string): string {
+function getAmenityPath(value: string): string {
   return `brands/amenity/${value}`;
 }
 
-function toShopPath(value: string): string {
+function getShopPath(value: string): string {
   return `brands/shop/${value}`;
 }

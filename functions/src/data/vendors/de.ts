@@ -22,11 +22,14 @@ export const de: VendorTerms = {
     unser, unsere, wiedersehen, willkommen, wir`,
   street: `
     allee, chaussee, damm, gasse, platz, postfach, ring, str, strabe, strasse, straße, ufer, weg`,
+  venue: `
+    einkaufszentrum, flughafen, hauptbahnhof`,
   contact: `
     fon, inh, inhaber, mwst nr, st nr, steuer nr, steuernummer, tel nr, telefax, telefon, uid,
     uid nr, ust id, ust id nr`,
   imprint: `
-    amtsgericht, geschäftsführer, handelsregister, hrb, registergericht, sitz der gesellschaft`,
+    amtsgericht, geschäftsführer, handelsregister, hrb, registergericht, sitz der gesellschaft,
+    alle rechte vorbehalten`,
   descriptor: `
     betrieb, filiale, gruppe, handel, haus, laden, markt, vertrieb, zentrum`,
   particles: `

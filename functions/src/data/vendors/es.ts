@@ -9,7 +9,8 @@ export const es: VendorTerms = {
     proveedor, razón social, vendedor`,
   customerLabel: `
     adquiriente, cliente, comprador, datos del cliente, destinatario, dirección de envío,
-    dirección de facturación, facturado a, facturar a, receptor, señor, señores, sr`,
+    dirección de facturación, facturado a, facturar a, receptor, señor, señores, sr,
+    apellido y nombre, nombre receptor, titular, huésped, pasajero, señora, sra, dña`,
   boilerplate: `
     artículo, billete, boleta, caja, cajero, camarero, cantidad, comprobante, consumidor final,
     copia, copia cliente, descripción, documento, electrónica, factura, factura simplificada,
@@ -21,10 +22,12 @@ export const es: VendorTerms = {
   street: `
     avda, avenida, calle, calzada, carrer, carrera, carretera, col, colonia, cra, ctra, km, local,
     paseo, passeig, piso, plaza, polígono, pza, rambla, ronda`,
+  venue: `
+    aeropuerto, centro comercial, parque comercial`,
   contact: `
     cif, cuit, nif, nit, rfc, ruc, rut, teléfono, telf, tfno, tlf`,
   imprint: `
-    domicilio social, registro mercantil`,
+    domicilio social, registro mercantil, todos los derechos reservados, inscrita en`,
   descriptor: `
     almacén, almacenes, casa, comercial, comercializadora, distribuidora, empresa, grupo,
     operadora, servicios, tienda, tiendas`,

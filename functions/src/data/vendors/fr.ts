@@ -8,7 +8,8 @@ export const fr: VendorTerms = {
     commerçant, émetteur, expéditeur, fournisseur, prestataire, raison sociale, vendeur`,
   customerLabel: `
     à l'attention de, acheteur, adressé à, adresse de facturation, adresse de livraison,
-    destinataire, facturé à, facturer à, livré à, madame, monsieur`,
+    destinataire, facturé à, facturer à, livré à, madame, monsieur, mme, nom du client,
+    titulaire du contrat, passager`,
   boilerplate: `
     à conserver, à emporter, addition, article, avoir, billet, caisse, caissier, carte bancaire,
     commande, copie client, copie du client, couverts, désignation, devis, duplicata, facture,
@@ -20,10 +21,12 @@ export const fr: VendorTerms = {
   street: `
     av, bd, boul, bp, cedex, centre commercial, chemin, cours, faubourg, impasse, promenade, quai,
     rue, zac, zi`,
+  venue: `
+    aéroport, centre commercial, galerie marchande`,
   contact: `
     ape, courriel, n tva, naf, siren, siret, téléphone, tva intra`,
   imprint: `
-    au capital, rcs, siège social`,
+    au capital, rcs, siège social, tous droits réservés`,
   descriptor: `
     atelier, boutique, chez, établissements, groupe, magasin, maison, société`,
   particles: `

@@ -1,14 +1,14 @@
 /** Formats that make a line an address even without a known word for "street". */
 export const ADDRESS_PATTERNS = [
-  // 75004 Paris
+  // 69002 Lyon
   /(?:^|[,•·|-] ?)\d{5} ?\p{L}{3}/u,
-  // CH-6005 Luzern, 4500 Huy
+  // CH-3011 Bern, 9000 Gent
   /^[A-Z]{1,2}-\d{4} ?\p{L}{3}|^\d{4} \p{L}{3,}$/u,
-  // 1249-109 Lisboa, 30140-140
+  // 1000-001 Lisboa, 01000-000
   /\b\d{4,5}-\d{3}(?![\d-])/,
   // Austin, TX 78701
   /\b[A-Z]{2},? ?\d{5}(?!\d)/,
-  // EH3 8DN, V7T 1B6
+  // AB1 2CD, A1B 2C3
   /\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d]\b/,
   // 2400 N. Lamar
   /^\d{2,5} [NSEW]\.? \w/,
@@ -28,9 +28,15 @@ export const NAME_END_PATTERNS = [
   /(?: [-–—]|[-–—] |,)(?=.*\d)/,
   // The same where OCR lost the spaces: "Vogt-Amselweg 4-50667 Köln"
   /-(?=[^-]{6,} \d+\w? ?-)/,
+  // A greeting whose subject is the name
+  / (?:thanks you|welcomes you|bedankt sich|dankt|vous (?:remercie|accueille|souhaite)|(?:les? |te )?agradece)\b/i,
   // A store or registration number
   /\([^)]*\d| ?(?:store )?#| n[o°r][.:] ?\d| \d{4,}/i,
 ];
 
-/** What precedes a name: a labelled tax number in Brazil, and "de" before the owner in Portugal. */
-export const NAME_PREFIX_PATTERN = /^(?:[A-Z]{3,4}:? ?\d[\d./-]{12,}|de:?) (?=\p{L}{3})/u;
+/** What precedes a name: a tax number in Brazil, "de" in Portugal, or a copyright's year. */
+export const NAME_PREFIX_PATTERN =
+  /^(?:[A-Z]{3,4}:? ?\d[\d./-]{12,}|de:?|(?:Copyright |© ?)+\d{4}) (?=\p{L}{3})/u;
+
+/** Words that are too common to mark the recipient without their punctuation: "To:", "M. Roy". */
+export const RECIPIENT_PATTERN = /^(?:(?:To|TO|An|À|Pour|Para) ?:|M\. \p{Lu}\p{Ll}+ \p{Lu})/u;

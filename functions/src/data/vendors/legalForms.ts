@@ -7,7 +7,7 @@ export const LEGAL_FORMS: PhraseList = `
   OHG, GbR, UG, e.K., e.U., e.V., eG, S.A., SAS, SASU, SARL, EURL, SNC, SPRL, SRL, BVBA, Ltée,
   S.L., S.L.U., S.A.U., S.A.C., S.A. de C.V., S.A.B. de C.V., S. de R.L. de C.V., SpA, Lda,
   Unipessoal Lda, Ltda, Ltda ME, Ltda EPP, Eireli, Eireli ME, E.P.E., B.V., N.V., ApS, Sdn Bhd,
-  Bhd, Berhad, S/B`;
+  Bhd, Berhad, S/B, Oy, A/S, S/A, s.r.o., Sp. z o.o., UAB, E.I.R.L., S.Coop.`;
 
 /** French and Belgian companies may put their legal form first: "SARL Dupont". */
 export const LEADING_LEGAL_FORM_PATTERN =

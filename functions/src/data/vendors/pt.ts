@@ -9,7 +9,7 @@ export const pt: VendorTerms = {
     razão social`,
   customerLabel: `
     adquirente, consumidor, dados do cliente, exma, exmo, exmos, morada de faturação, pagador,
-    tomador, tomador de serviços`,
+    tomador, tomador de serviços, destinatário, nome do cliente, hóspede, passageiro`,
   boilerplate: `
     artigo, atendente, bilhete, caixa, chave de acesso, código, comprovante, comprovativo,
     conferência, consulta de mesa, cupom, cupom fiscal, danfe, data, descrição,
@@ -20,10 +20,12 @@ export const pt: VendorTerms = {
     bem vindo, nossa, nosso, obrigada, obrigado, pela, seu, sua, você, volte sempre`,
   street: `
     alameda, andar, bairro, calçada, cep, estrada, largo, lote, praça, rod, rodovia, rua, travessa`,
+  venue: `
+    aeroporto`,
   contact: `
     cnpj, contribuinte, fone, inscrição estadual, nipc, telefone, telemóvel`,
   imprint: `
-    capital social, conservatória, sede`,
+    capital social, conservatória, sede, todos os direitos reservados`,
   descriptor: `
     comércio, companhia, indústria, loja, lojas, serviços, sociedade`,
   particles: `

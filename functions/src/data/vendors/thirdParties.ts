@@ -1,12 +1,15 @@
 import type { PhraseList } from "../phraseList";
 
-/** Card schemes, acquirers and point-of-sale systems, which print their names on receipts. */
+/** Card schemes, acquiring banks and point-of-sale systems, which print their names on receipts. */
 export const PAYMENT_PROVIDERS: PhraseList = `
-  adyen, american express, amex, bancontact, banorte, barclaycard, bbva, caixabank, cielo,
-  comercia, concardis, discover, elavon, first data, getnet, girocard, global payments, ingenico,
-  interac, izettle, lightspeed, maestro, mastercard, mercado pago, moneris, multibanco, mypos,
-  nexi, orderbird, pagbank, pagseguro, payone, paypal, powered by, redeban, redsys, redunicre,
-  santander, sibs, sumup, telecash, transbank, verifone, visa, worldline, worldpay, zettle`;
+  adyen, american express, amex, banamex, banco, bancontact, bankinter, banorte, banque,
+  barclaycard, bbva, bnp paribas, caisse d'épargne, caixa geral, caixabank, cardnet, cielo,
+  citibanamex, comercia, concardis, crédit agricole, crédit mutuel, discover, elavon, first data,
+  getnet, girocard, global payments, ingenico, interac, izettle, lcl, lightspeed, maestro,
+  mastercard, mercado pago, millennium bcp, moneris, multibanco, mypos, nexi, orderbird, pagbank,
+  pagseguro, paymentech, payone, paypal, powered by, raiffeisenbank, redeban, redsys, redunicre,
+  safrapay, santander, sibs, sicredi, société générale, sparkasse, sumup, telecash, transbank,
+  verifone, visa, volksbank, worldline, worldpay, zettle`;
 
 /** Domain labels of mail providers, social networks, review sites and tax authorities. */
 export const SHARED_DOMAINS: PhraseList = `

@@ -12,6 +12,8 @@ export const TERM_KINDS = [
   /** Occurs in slogans and sentences, and rarely in names: "your", "please". */
   "prose",
   "street",
+  /** Names a building that houses many businesses: "airport", "shopping centre". */
+  "venue",
   /** Labels a phone number, a tax number or a company registration. */
   "contact",
   /** Occurs in the legal notice about the issuing company: "registered office". */

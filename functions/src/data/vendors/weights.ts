@@ -25,6 +25,7 @@ export const VENDOR_WEIGHTS = {
 
   hasLegalForm: 3,
   hasBusinessTerm: 1.5,
+  isVenue: -3,
 
   isGeneric: -4,
   amountLabelShare: -2.5,
@@ -45,5 +46,5 @@ export type VendorFeature = keyof typeof VENDOR_WEIGHTS;
 
 /** A document whose best candidate scores lower is taken not to show its vendor. */
 export const MIN_VENDOR_SCORE = -1;
-/** The score at which a candidate without rivals is as likely wrong as right. */
+/** The score at which the only candidate is as likely wrong as right. */
 export const EVEN_ODDS_SCORE = 1;

@@ -53,7 +53,7 @@ export function createSumChecker(context: AmountContext, taxLines: TaxLine[]) {
     if (total.features.isBelowLabeledTotal) return omissions;
     return {
       ...omissions,
-      // A derived amount earns nothing for the sum that it came from.
+      // The sum that an amount was derived from does not add to its score.
       ...(total.isDerived || tax.isDerived ? {} : checkNet(total.value, tax.value)),
       ...checkRates(total.value, tax.value, tax.runs),
     };

@@ -25,8 +25,9 @@ export function findHeadingRole(
   if (
     !heading?.role ||
     (row.prices.length === 1 && (row.hasWords || heading.index < row.index - 1))
-  )
+  ) {
     return null;
+  }
 
   // A boxed form aligns headings left and amounts right, so only their order relates them.
   const cell =
@@ -62,8 +63,9 @@ function getCellRole(
   price: TaggedAmount,
 ): AmountRole | null {
   const keywords = heading.keywords.filter((keyword) => isOverlapping(keyword, cell));
-  if (row.prices.filter((other) => getGap(cell, other) < 0).length <= 1)
+  if (row.prices.filter((other) => getGap(cell, other) < 0).length <= 1) {
     return resolveRole(keywords);
+  }
   const nearest = findNearest(
     keywords.map((keyword) => ({ ...keyword, ...getHorizontalExtent(heading, keyword) })),
     price,

@@ -11,15 +11,20 @@ type PrintedSign = TaggedCurrencySign & { row: TaggedRow };
 
 /** Below this, the user's default currency is a better guess. */
 const MIN_PROBABILITY = 0.4;
+/** Two totals that differ by a smaller factor may be in one currency, before and after a discount. */
+const MIN_EXCHANGE_RATE = 3;
 
 /** Weighs the printed signs and codes against the currency of the document's country. */
 export function answerCurrency(
   { rows, regions }: TaggedDocument,
   facts: StructuredFacts[],
 ): FieldAnswer<string> {
+  const firstTotal = rows.map(getTotal).find(Boolean) ?? 0;
   const signs = rows
     .flatMap((row) => row.currencySigns.map((sign) => ({ ...sign, row })))
-    .filter(({ isCode, row }) => isCode || row.prices.length > 0);
+    .filter(
+      ({ isCode, row }) => (isCode || row.prices.length > 0) && !isConversion(row, firstTotal),
+    );
   // A conversion into a second currency follows the total.
   const firstTotalSign = signs.find(({ row, isCode }) => isCode && TOTAL_ROLES.includes(row.role));
   const codes = new Set([
@@ -43,6 +48,16 @@ export function answerCurrency(
   );
   if (!best || best.probability < MIN_PROBABILITY) return { value: null, confidence: 0 };
   return { value: best.code, confidence: best.probability };
+}
+
+function getTotal({ role, prices }: TaggedRow): number {
+  return TOTAL_ROLES.includes(role) ? Math.abs(prices[0]?.value ?? 0) : 0;
+}
+
+/** True for "Total USD 20.47" below a total of 348.00 pesos. */
+function isConversion(row: TaggedRow, firstTotal: number): boolean {
+  const total = getTotal(row);
+  return total > 0 && total * MIN_EXCHANGE_RATE < firstTotal;
 }
 
 function describeSigns(signs: PrintedSign[]): Features<keyof typeof CURRENCY_WEIGHTS> {

@@ -1,8 +1,9 @@
-import { DATE_WEIGHTS, NO_DATE_SCORE } from "../../data/weights";
+import { DATE_WEIGHTS, MIN_DATE_SCORE, NO_DATE_SCORE } from "../../data/weights";
 import { DOUBT_FACTOR, type FieldAnswer } from "../fieldAnswer";
 import type { Cell } from "../layout/row";
 import { estimateReadConfidence, isClearlyRead } from "../readConfidence";
 import { addProbabilities, scoreFeatures, sortByScore } from "../scoring";
+import { guessYearlessDate } from "./guessYearlessDate";
 import { proposeDates } from "./proposeDates";
 import type { StructuredFacts } from "../structured/structuredFacts";
 import { resemblesDate } from "../tag/findDates";
@@ -40,8 +41,12 @@ export function answerDate(
   });
 
   const [best] = addProbabilities(scoredDates, NO_DATE_SCORE);
-  if (!best || best.score < NO_DATE_SCORE) {
-    return { value: null, confidence: 0, sourceCells: listDateLikeCells(document) };
+  if (!best || best.score < MIN_DATE_SCORE) {
+    return {
+      value: guessYearlessDate(document, today),
+      confidence: 0,
+      sourceCells: listDateLikeCells(document),
+    };
   }
   const isContradicted =
     best.cells.length === 0 && candidates.some(({ cell }) => isClearlyRead(cell));

@@ -4,7 +4,7 @@ import { type Cell, getHorizontalExtent, isOverlapping } from "../layout/row";
 import { scoreFeatures } from "../scoring";
 import { estimateDateOrders } from "./estimateDateOrders";
 import { hasKeyword } from "../tag/resolveRole";
-import type { TaggedDate, TaggedDocument, TaggedRow } from "../tag/taggedDocument";
+import type { TaggedDate, TaggedDocument, TaggedKeyword, TaggedRow } from "../tag/taggedDocument";
 
 /** One reading of one printed date. */
 export interface DateCandidate {
@@ -64,8 +64,6 @@ export function proposeDates(document: TaggedDocument): DateCandidate[] {
 
 /** Returns the date label just before `date`, or else the one printed above it. */
 function findLabel(rows: TaggedRow[], row: TaggedRow, date: TaggedDate): Keyword | undefined {
-  const listLabels = ({ keywords }: TaggedRow) =>
-    keywords.filter(({ keyword }) => keyword in DATE_LABEL_WEIGHTS);
   const inlineLabel = listLabels(row).findLast(
     ({ end }) => end <= date.start && date.start - end <= MAX_LABEL_GAP,
   );
@@ -76,6 +74,15 @@ function findLabel(rows: TaggedRow[], row: TaggedRow, date: TaggedDate): Keyword
     const extent = getHorizontalExtent(above, label);
     return extent.left < right && left < extent.right;
   })?.keyword;
+}
+
+/** Leaves out a word for "date" that only ends another label, as in "à payer le". */
+function listLabels({ keywords, text }: TaggedRow): TaggedKeyword[] {
+  const labels = keywords.filter(({ keyword }) => keyword in DATE_LABEL_WEIGHTS);
+  return labels.filter(
+    ({ keyword, start }) =>
+      keyword !== "date" || !labels.some(({ end }) => text.slice(end, start) === " "),
+  );
 }
 
 function isLedgerEntry({ dates, prices }: TaggedRow): boolean {

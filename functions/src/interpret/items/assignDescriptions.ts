@@ -50,8 +50,9 @@ function pairWithPrecedingRows(rows: ClassifiedRow[], column: PriceColumn): Desc
       const canBeSkewed = row.prices.some(({ cell }) => cell.confidence < 1);
       run = run[0]?.kind === "text" && canBeSkewed ? [...run, row] : [];
     } else if (price > 0 || run.length === 1) {
-      for (const [index, descriptionRow] of run.entries())
+      for (const [index, descriptionRow] of run.entries()) {
         pairs.set(run[index + 1] ?? row, descriptionRow);
+      }
       run = [];
     }
   }

@@ -34,7 +34,7 @@ export interface ClassifiedRow {
 /** The share of a row's letters that column headings must cover. */
 const MIN_HEADING_COVERAGE = 0.3;
 const MIN_SINGLE_CELL_HEADING_COVERAGE = 0.5;
-/** "Server: Ana", "Check #33" */
+/** "Server: Ana", "Check #208" */
 const FIELD_PATTERN = /:|^\S+ ?#/;
 
 const HEADINGS = new Set(Object.values(COLUMN_HEADINGS).flatMap(splitPhraseList).map(foldText));

@@ -11,7 +11,7 @@ export const MULTIPLICATION_PATTERN = new RegExp(
   "i",
 );
 
-/** "1.000 STK", "15.00 Units" */
+/** "3.000 PCS", "4.00 Units" */
 export const MEASURE_PATTERN = new RegExp(String.raw`${QUANTITY}\s?${UNIT}x?(?![a-z])`, "gi");
 
 /** "/kg", " EUR/Liter" */

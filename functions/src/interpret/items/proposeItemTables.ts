@@ -62,8 +62,9 @@ function mergeDrafts(drafts: TableDraft[]): TableDraft[] {
 function listAdjustmentVariants({ entries, features }: TableDraft): TableDraft[] {
   const goods = entries.filter(({ isAdjustment }) => !isAdjustment);
   const variants = [{ entries: goods, features }];
-  if (goods.length < entries.length)
+  if (goods.length < entries.length) {
     variants.push({ entries, features: { ...features, hasAdjustments: true } });
+  }
   return variants;
 }
 

@@ -45,9 +45,12 @@ const STRICT_FORMATS: FormatDefinition[] = [
   ...defineNumericFormats(YEAR_FIRST, [FULL_YEAR, FIELD, FIELD + END]),
   [DAY_FIRST, START + [ORDINAL_DAY, MONTH_NAME, FULL_YEAR].join(GAP)],
   [MONTH_FIRST, [MONTH_NAME, ORDINAL_DAY, FULL_YEAR].join(GAP)],
+  // May 6 10:31:02 CDT 2026
+  [MONTH_FIRST, `${MONTH_NAME} ?${FIELD} \\d\\d?:[\\d:]{2,5} (?:[a-z]{2,4} )?${FULL_YEAR}`],
   [YEAR_FIRST, START + [FULL_YEAR, MONTH_NAME, FIELD].join(GAP) + END],
   ...defineNumericFormats(ANY_ORDER, [FIELD, FIELD, SHORT_YEAR]),
-  // In "4 Sep21'22" the apostrophe marks the year, so 4 is not the day.
+  ...defineNumericFormats(YEAR_LAST, [FIELD, FIELD, `'${SHORT_YEAR}`]),
+  // In "4 Mar14'26" the apostrophe marks the year, so 4 is not the day.
   [DAY_FIRST, START + [ORDINAL_DAY, MONTH_NAME, `${SHORT_YEAR}(?! ?['"] ?\\d)`].join(GAP)],
   [MONTH_FIRST, [MONTH_NAME, `${ORDINAL_DAY}(?![.,]?\\d)`, SHORT_YEAR].join(GAP)],
 ];
@@ -55,6 +58,8 @@ const STRICT_FORMATS: FormatDefinition[] = [
 const LOOSE_FORMATS: FormatDefinition[] = [
   // 23,09. 2026
   [YEAR_LAST, ["(\\d\\d|\\b\\d)", PAIR, FULL_YEAR].join(MIXED_SEPARATOR)],
+  // 23:09.2026 and 23|09|2026
+  [YEAR_LAST, START + [PAIR, PAIR, FULL_YEAR].join(/[./:|\\_]/.source)],
   // 4719/23/2026, where a code touches the date
   [YEAR_LAST, `(?<=\\d\\d)(\\d)/${FIELD}/${FULL_YEAR}`],
   // 23709/2026 and 2309.2026
@@ -77,8 +82,9 @@ const REPAIRED_FORMATS: FormatDefinition[] = [
   [YEAR_LAST, START + [PAIR, PAIR, "(2[08][0-2]\\d)"].join("[./-]")],
   [YEAR_LAST, START + [PAIR, PAIR, SHORT_YEAR].join("/")],
   [YEAR_FIRST, START + [FULL_YEAR, PAIR, PAIR].join("[/-]") + END],
-  // 16-RUG-2026
-  [DAY_FIRST, START + [PAIR, "([a-z]{3})", FULL_YEAR].join("[ ./-]?")],
+  // 16-RUG-2026 and Narch 14, 2026
+  [DAY_FIRST, START + [FIELD, "([a-z]{3,9})", FULL_YEAR].join("[ ./-]?")],
+  [MONTH_FIRST, `\\b([a-z]{3,9}) ?${FIELD}, ?${FULL_YEAR}`],
 ];
 
 function compileFormats(definitions: FormatDefinition[], quality: DateQuality) {

@@ -15,7 +15,7 @@ export interface PrintedNumber extends Span {
 const NUMBER_PATTERN = joinPatterns("g", [
   // 1,234.56 and 1,23,456.00
   /[1-9]\d{0,2}(?:,\d\d)*(?:,\d{3})+(?:\.\d{1,3}|,\d\d)?(?!\d)/,
-  // 1.234,56 and 60.900
+  // 1.234,56 and 47.300
   /[1-9]\d{0,2}(?:\.\d{3})+(?:,\d{1,3}|\.\d\d)?(?!\d)/,
   // 1'234.56
   /[1-9]\d{0,2}(?:'\d{3})+(?:[.,]\d\d)?(?!\d)/,
@@ -24,8 +24,8 @@ const NUMBER_PATTERN = joinPatterns("g", [
   // 1 234.56 and 1 234 €, but not a quantity before a price: "Lamp 1 234.56"
   /(?<=^|\t|[:$€£] ?)[1-9]\d{0,2}(?: \d{3})+(?:\.\d\d(?!\d)|(?= ?€))/,
   /[1-9]\d{0,2}(?: \d{3})+\.\d\d(?= ?€)/,
-  // 8€00, and 80 .91 with a space that OCR inserted
-  /\d+(?:€| [.,] ?|[.,]\s[.,]?|[.,]{2})\d\d(?![.,]?\d)/,
+  // 6€00, 7'50, 8·20, and 53 .27 with a space that OCR inserted
+  /\d+(?:[€'·]| [.,] ?|[.,]\s[.,]?|[.,]{2})\d\d(?![.,]?\d)/,
   // ,12
   /(?<![a-z\d.,])[.,]\d\d(?![.,]?\d)/,
   /\d+(?:[.,]\d+)?/,
@@ -57,7 +57,7 @@ export function findNumbers(text: string, format: PriceFormat): PrintedNumber[] 
 /** Three digits after the last separator are a fraction only if that is the decimal separator. */
 function countFractionDigits(numberText: string, format: PriceFormat): number {
   const [, integerPart = "", separator, lastDigits = ""] =
-    /^(.*)([.,€])\s?(\d+)$/.exec(numberText) ?? [];
+    /^(.*)([.,€'·])\s?(\d+)$/.exec(numberText) ?? [];
   if (lastDigits.length !== 3 || !/^[1-9]\d{0,2}(\D|$)/.test(integerPart)) return lastDigits.length;
   const earlierSeparator = /\D/.exec(integerPart)?.[0];
   const isDecimal = earlierSeparator

@@ -39,7 +39,8 @@ export function findRegionClues(allRows: Tokens[]): RegionClues {
     (_, index) => Math.min(index, allRows.length - index) < EDGE_ROW_COUNT,
   );
   const text = rows.map(({ foldedText }) => foldedText).join("\n");
-  const capture = (pattern: RegExp) => findMatches(text, pattern).map((match) => match[1] ?? "");
+  const listCaptures = (pattern: RegExp) =>
+    findMatches(text, pattern).map((match) => match[1] ?? "");
   const words = rows
     .flatMap(({ foldedText }) => matchRegionWords(foldedText))
     .filter(({ isWholeWord, start, end }) => isWholeWord || end - start >= MIN_EMBEDDED_NAME_LENGTH)
@@ -47,8 +48,8 @@ export function findRegionClues(allRows: Tokens[]): RegionClues {
   return {
     text,
     words: [...new Set(words)],
-    phonePrefixes: capture(PHONE_PREFIX_PATTERN),
-    domains: capture(DOMAIN_PATTERN),
+    phonePrefixes: listCaptures(PHONE_PREFIX_PATTERN),
+    domains: listCaptures(DOMAIN_PATTERN),
     percents: rows.flatMap(({ rates }) => rates.map(({ percent }) => percent)),
     signs: rows.flatMap(({ currencySigns }) => currencySigns),
     dateOrder: findProvenDateOrder(rows),

@@ -12,7 +12,7 @@ const TWO_DECIMALS_PATTERN = /(?<![\d.,])\d+(?:[.,]\d{3})*([.,]) ?\d\d(?![.,]?\d
 const THREE_DIGIT_GROUP_PATTERN = /(?<![\d.,])[1-9]\d{0,2}(?:[.,]\d{3}){1,2}(?![.,/-]?\d)/g;
 const MIN_GROUPS_PER_DECIMAL = 1.5;
 
-/** Votes on the format, which decides whether `60.900` has a fraction. */
+/** Votes on the format, which decides whether `47.300` has a fraction. */
 export function detectPriceFormat(rows: Tokens[]): PriceFormat {
   const text = rows.map(({ maskedText }) => maskedText).join("\n");
   const separators = findMatches(text, TWO_DECIMALS_PATTERN).map((match) => match[1]);

@@ -30,6 +30,8 @@ const CURRENCY_BY_COUNTRY = new Map<string, string>(Object.entries(currencyByCou
 const MAX_WORD_COUNT = 3;
 /** Limits the penalty for a foreign language, as hotels and online services write English. */
 const MIN_LANGUAGE_SHARE = 0.4;
+/** Either of two addresses may be the seller's, however many clues the customer's gives. */
+const MAX_MARGIN_OVER_ADDRESS = 1;
 const UNLISTED_REGION: Omit<Region, "code"> = { prior: 2, languages: ["en"] };
 
 /** Returns every region with the probability that the document is from it, highest first. */
@@ -40,18 +42,27 @@ export function rankRegions(
   hints: CountryHints,
 ): RankedRegion[] {
   const clues = findRegionClues(rows);
+  const candidates = listRegions(hints).map((region) => {
+    const currency = CURRENCY_BY_COUNTRY.get(region.code) ?? null;
+    const features = {
+      prior: region.prior,
+      isDeclared: region.code === hints.declaredCountry,
+      isDeviceRegion: region.code === hints.region,
+      ...compareConventions(region, languageShares, priceFormat),
+      ...matchClues(region, currency, clues),
+    };
+    const hasAddress = Boolean(features.uniquePatternCount && features.placeCount);
+    return { region, currency, hasAddress, score: scoreFeatures(features, COUNTRY_WEIGHTS) };
+  });
+  const minAddressScore = hints.declaredCountry
+    ? -Infinity
+    : Math.max(...candidates.map(({ score }) => score)) - MAX_MARGIN_OVER_ADDRESS;
   return addProbabilities(
-    listRegions(hints).map((region) => {
-      const currency = CURRENCY_BY_COUNTRY.get(region.code) ?? null;
-      const features = {
-        prior: region.prior,
-        isDeclared: region.code === hints.declaredCountry,
-        isDeviceRegion: region.code === hints.region,
-        ...compareConventions(region, languageShares, priceFormat),
-        ...matchClues(region, currency, clues),
-      };
-      return { region, currency, score: scoreFeatures(features, COUNTRY_WEIGHTS) };
-    }),
+    candidates.map(({ region, currency, hasAddress, score }) => ({
+      region,
+      currency,
+      score: hasAddress ? Math.max(score, minAddressScore) : score,
+    })),
   );
 }
 

@@ -33,6 +33,8 @@ function isMonetary(number: PrintedNumber, tokens: Tokens, format: PriceFormat):
   if (/\d[.,/-]$/.test(textBefore) || /^[.,/-]\d/.test(textAfter)) return false;
   if (fractionDigitCount >= 2) return fractionDigitCount <= Math.max(2, format.fractionDigitCount);
   if (CODE_PATTERN.test(tokens.maskedText.slice(start, end))) return false;
+  // A dash replaces a zero fraction: "24,-".
+  if (/^[.,]-/.test(textAfter)) return true;
   const touchesLetter = /[a-z]$/.test(textBefore) || /^[a-z]/.test(textAfter);
   return (
     (format.fractionDigitCount === 0 && !touchesLetter) ||

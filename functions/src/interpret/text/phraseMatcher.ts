@@ -63,7 +63,7 @@ function isKeyAt(
   const startsWord = followsMatch || isBoundary(start);
   if (startsWord && isBoundary(end)) return true;
   if (key.length < MIN_EMBEDDED_LENGTH) return false;
-  // A phrase must not borrow just two letters of a word: "s total" is not in "sales total".
+  // A phrase must not match just two letters of a word: "s total" is not in "sales total".
   if (startsWord) return ![end - 1, end - 2].some(isBoundary);
   return isBoundary(end) && ![start + 1, start + 2].some(isBoundary);
 }

@@ -50,8 +50,9 @@ export function getBrand(key: string, country: string | null): Brand | null {
 export function findBrand(name: string, country: string | null): BrandMatch | null {
   const wordKeys = name.split(" ").map(createNameKey);
   const wholeBrand = getBrand(wordKeys.join(""), country);
-  if (wholeBrand)
+  if (wholeBrand) {
     return { ...wholeBrand, startIndex: 0, endIndex: wordKeys.length, isWholeName: true };
+  }
 
   for (const startIndex of wordKeys.keys()) {
     const minKeyLength = startIndex === 0 ? MIN_PREFIX_KEY_LENGTH : MIN_INNER_KEY_LENGTH;

@@ -36,6 +36,7 @@ export function getIdentityFeatures(
       legalForm === null && repetitions.some((other) => hasFullerName(other, key, country)),
     hasLegalForm: legalForm !== null,
     hasBusinessTerm: hasTerm(terms, "business", "descriptor"),
+    isVenue: hasTerm(terms, "venue") && !brand && !legalForm && !hasTerm(terms, "business"),
   };
 }
 

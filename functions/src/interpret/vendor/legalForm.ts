@@ -30,7 +30,8 @@ export function findLegalForm(text: string): (Span & { spelling: string }) | nul
 }
 
 function isLegalForm({ isWholeWord, start, end }: PhraseMatch<string>, text: string): boolean {
-  const followsWord = !/[\d'/(] ?$/.test(text.slice(0, start));
+  // In spaced letters, as in "B E L E G", any last two look like a word.
+  const followsWord = !/[\d'/(] ?$|(?:\b\w[ -]){3}$/.test(text.slice(0, start));
   const endsName = !/^(?: ?\p{L}|\d)/u.test(text.slice(end));
   return isWholeWord && ((followsWord && endsName) || end - start >= MIN_UNAMBIGUOUS_LENGTH);
 }

@@ -1,4 +1,4 @@
-import { RETURN_ADDRESS_PATTERN } from "../../data/vendors/headerPatterns";
+import { RECIPIENT_PATTERN, RETURN_ADDRESS_PATTERN } from "../../data/vendors/headerPatterns";
 import { REGISTRATION_NUMBER_PATTERN } from "../../data/vendors/legalForms";
 import type { VendorFeature } from "../../data/vendors/weights";
 import type { Features } from "../scoring";
@@ -49,7 +49,12 @@ export function isInCustomerBlock(segment: Segment): boolean {
     segment.label,
     ...listNeighbors(segment, "above", BLOCK_LINE_COUNT),
   ];
-  return labelSegments.some(
-    (other) => other && filterTerms(other.terms, "customerLabel").some(({ start }) => start === 0),
+  return labelSegments.some((other) => other && startsWithCustomerLabel(other));
+}
+
+function startsWithCustomerLabel({ text, terms }: Segment): boolean {
+  return (
+    RECIPIENT_PATTERN.test(text) ||
+    filterTerms(terms, "customerLabel").some(({ start }) => start === 0)
   );
 }

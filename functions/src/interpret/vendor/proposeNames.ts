@@ -5,6 +5,8 @@ import { filterTerms, hasTerm, matchTerms, type TermMatch } from "./matchTerms";
 import { createNameKey } from "./nameKey";
 import type { Segment } from "./segments";
 import { type TrimmedName, trimName } from "./trimName";
+import { findDates } from "../tag/findDates";
+import { foldText } from "../text/foldText";
 import { countLetters } from "../text/letterCoverage";
 import { maskSpans } from "../text/spans";
 
@@ -52,8 +54,9 @@ export function isGeneric({ text, terms }: NameCandidate): boolean {
 
 /** True where one of two consecutive lines is incomplete, or their concatenation is known. */
 function isWrappedName(upper: NameCandidate, lower: NameCandidate, segments: Segment[]): boolean {
-  if (upper.key === "" || upper.legalForm || upper.remainder || lower.segment.isAddress)
-    return false;
+  const isDetailLine =
+    lower.segment.isAddress || findDates(foldText(lower.segment.text)).length > 0;
+  if (upper.key === "" || upper.legalForm || upper.remainder || isDetailLine) return false;
   if (lower.key === "") return lower.legalForm !== null;
   const lastWord = upper.text.split(" ").at(-1) ?? "";
   const joinedKey = upper.key + lower.key;

@@ -20,7 +20,10 @@ const MIN_NAME_LENGTH = 6;
 
 /** Separates the name at the start of `line` from decoration and from the details after it. */
 export function trimName(line: string): TrimmedName {
-  const text = line.replace(NAME_PREFIX_PATTERN, "").replace(LEADING_DECORATION_PATTERN, "");
+  const text = line
+    .replace(/["“”«»]/g, "")
+    .replace(NAME_PREFIX_PATTERN, "")
+    .replace(LEADING_DECORATION_PATTERN, "");
   const [, leadingForm] = LEADING_LEGAL_FORM_PATTERN.exec(text) ?? [];
   if (leadingForm) {
     return {
@@ -30,7 +33,7 @@ export function trimName(line: string): TrimmedName {
   }
 
   const detailsStart = findDetailsStart(text);
-  const legalForm = findLegalForm(text);
+  const legalForm = findLegalForm(text) ?? findLegalForm(text.slice(0, detailsStart));
   const endsInLegalForm = legalForm && !/\w/.test(text.slice(detailsStart, legalForm.start));
   const nameEnd = endsInLegalForm ? legalForm.start : detailsStart;
   return {
@@ -50,6 +53,7 @@ function findDetailsStart(text: string): number {
   const [contact] = filterTerms(terms, "contact").filter(({ end }) =>
     /[\d:]/.test(text.slice(end)),
   );
+  const [imprint] = filterTerms(terms, "imprint");
   const [street] = filterTerms(terms, "street");
   const numberStart = text.search(/ \d/);
   const hasHouseNumber =
@@ -57,6 +61,7 @@ function findDetailsStart(text: string): number {
   return Math.min(
     separatorStart,
     contact?.start ?? Infinity,
+    imprint?.start ?? Infinity,
     hasHouseNumber ? numberStart : Infinity,
   );
 }

@@ -11,6 +11,9 @@ describe("on a receipt", () => {
       "Juniper Deli",
     ],
     ["a card acquirer", "Worldline\nKundenbeleg\nRadhaus Lindner\nAmselweg 4", "Radhaus Lindner"],
+    ["an acquiring bank", "CREDIT MUTUEL\nChez Odile\n75011 Paris", "Chez Odile"],
+    ["a title in spaced letters", "K-U-N-D-E-N-B-E-L-E-G\nRadhaus Ott\nAmselweg 4", "Radhaus Ott"],
+    ["an airport", "Denver International Airport\nMarlow's\nConcourse B", "Marlow's"],
     ["the document's title", "FACTURA SIMPLIFICADA\nCasa Brígida\nCalle Olmo 4", "Casa Brígida"],
     [
       "a survey",
@@ -36,6 +39,11 @@ describe("on a receipt", () => {
   test.each([
     ["a greeting", "Welcome to Pinecone Market", "Pinecone Market"],
     ["a greeting on its own line", "Herzlich willkommen bei\nOptik Sauerland", "Optik Sauerland"],
+    ["a greeting after it", "BRICO SUD vous remercie", "Brico Sud"],
+    ["the date below it", "LE FOURNIL\nSam. 1er août 2026", "Le Fournil"],
+    ["quotation marks", 'Gasthof "Drei Tannen"', "Gasthof Drei Tannen"],
+    ["a copyright notice", "© 2026 Wavelet Inc. All rights reserved", "Wavelet Inc."],
+    ["a legal notice", "Encre Vive SAS au capital de 5 000 €", "Encre Vive SAS"],
     ["a store number", "PINECONE MARKET #0412", "Pinecone Market"],
     ["decoration", "*** Chez Odile ***", "Chez Odile"],
     ["a phone number", "Taxi Brandt Tel. 030 555 0142", "Taxi Brandt"],
@@ -96,6 +104,11 @@ describe("on an invoice", () => {
     [
       "under a label",
       "Bill to\nOkafor Design Ltd\n4 King Street\n\n\nLumen Hosting\n9 Dock Road",
+      "Lumen Hosting",
+    ],
+    [
+      "under a preposition",
+      "To:\nOkafor Design Ltd\n4 King Street\n\n\nLumen Hosting\n9 Dock Road",
       "Lumen Hosting",
     ],
     [

@@ -14,7 +14,7 @@ const CONFIRMING_FEATURES = [
   "matchesRegionalRate",
 ] as const;
 
-/** Takes the confidence from the lead over other taxes, and from the OCR where no sum confirms. */
+/** Takes the confidence from the score margin, and from the OCR where no sum confirms. */
 export function assessTax(
   best: Combination,
   combinations: Combination[],

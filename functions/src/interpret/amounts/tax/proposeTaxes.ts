@@ -73,8 +73,12 @@ export function deriveTaxes(
   return index.listValues(NET_ROLES).flatMap((net) => {
     const value = sumAmounts([total, -net]);
     const occurrences = index.getOccurrences(value);
-    if (value <= 0 || occurrences.some(({ role, isLabelInline }) => role !== null && isLabelInline))
+    if (
+      value <= 0 ||
+      occurrences.some(({ role, isLabelInline }) => role !== null && isLabelInline)
+    ) {
       return [];
+    }
     const isPrinted = occurrences.length > 0;
     const features = {
       isDifference: true,

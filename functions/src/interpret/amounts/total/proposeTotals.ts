@@ -4,7 +4,7 @@ import type { AmountContext } from "../amountContext";
 import { listMagnitudes } from "../amountIndex";
 import { describeMisreading } from "./describeMisreading";
 import { collectStatistics, describeOccurrences } from "./describeOccurrences";
-import { describeRelations, relateTotals } from "./relateTotals";
+import { describeRelations, isFullyDiscounted, relateTotals } from "./relateTotals";
 
 export type TotalFeatures = Features<keyof typeof TOTAL_WEIGHTS>;
 
@@ -43,7 +43,13 @@ export function proposeTotals(context: AmountContext, taxes: number[]): TotalCan
       const isPrinted = index.isPrinted(value);
       const isStructured = statedTotals.includes(value);
       const describe = isPrinted ? describePrinted : describeUnprinted;
-      const features = { isStructured, isZero: value === 0, ...describe(value) };
+      const isZero = value === 0;
+      const features = {
+        isStructured,
+        isZero,
+        isFullyDiscounted: isZero && isFullyDiscounted(index),
+        ...describe(value),
+      };
       const score = scoreFeatures(features, TOTAL_WEIGHTS);
       return { value, isDerived: !isPrinted && !isStructured, features, score };
     }),

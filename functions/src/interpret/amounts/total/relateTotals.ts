@@ -1,6 +1,6 @@
 import { NET_ROLES, PAYMENT_ROLES, type RoleList, TOTAL_ROLES } from "../../../data/amountRoles";
 import { sumAmounts } from "../../arithmetic";
-import type { AmountIndex } from "../amountIndex";
+import { type AmountIndex, filterByRole } from "../amountIndex";
 import type { TotalFeatures } from "./proposeTotals";
 
 /** The totals that arithmetic over other labeled amounts arrives at. */
@@ -34,7 +34,7 @@ export function relateTotals(index: AmountIndex, taxes: number[]): TotalRelation
   const terms = [
     ...index.listValues(["tip", "fee"]),
     ...roundings,
-    ...negate([...roundings, ...index.listValues(["discount"])]),
+    ...negateValues([...roundings, ...index.listValues(["discount"])]),
   ];
 
   return {
@@ -43,12 +43,12 @@ export function relateTotals(index: AmountIndex, taxes: number[]): TotalRelation
     amountPlusTip: addPairs(totals, index.listValues(["tip"])),
     amountPlusSuggestedTip: addPairs(totals, index.listValues(["suggestion"])),
     totalMinusPayment: [
-      ...addPairs(labeledTotals, negate(payments)),
-      ...addPairs(payments, negate(index.listValues(["total", "grandTotal"]))),
+      ...addPairs(labeledTotals, negateValues(payments)),
+      ...addPairs(payments, negateValues(index.listValues(["total", "grandTotal"]))),
     ],
     totalPlusChange: addPairs(labeledTotals, index.listValues(["change"])),
     totalMinusPart: labeledTotals.flatMap((total) =>
-      addPairs([total], negate(labeledTotals)).filter((part) => part !== total / 2),
+      addPairs([total], negateValues(labeledTotals)).filter((part) => part !== total / 2),
     ),
     adjustments: totals.flatMap((before) =>
       addPairs([before], terms)
@@ -77,6 +77,15 @@ export function describeRelations(
   };
 }
 
+/** True where a discount or a credit, and not a payment, brings the last total to zero. */
+export function isFullyDiscounted({ amounts, listValues }: AmountIndex): boolean {
+  return (
+    filterByRole(amounts, ["total", "grandTotal", "gross"]).at(-1)?.value === 0 &&
+    listValues(["discount"]).some((value) => value > 0) &&
+    listValues(PAYMENT_ROLES).every((value) => value === 0)
+  );
+}
+
 /** True where `before` is printed as a sum and `after` first appears as a sum below it. */
 function isPrintedAfter(index: AmountIndex, after: number, before: number): boolean {
   const findSum = (value: number) =>
@@ -91,7 +100,7 @@ function isPrintedAfter(index: AmountIndex, after: number, before: number): bool
   return earlier !== undefined && later !== undefined && later.row.index > earlier.row.index;
 }
 
-function negate(values: number[]): number[] {
+function negateValues(values: number[]): number[] {
   return values.map((value) => -value);
 }
 
@@ -119,5 +128,5 @@ function listNetPayments(index: AmountIndex): number[] {
   const changes = index.listValues(["change"]);
   const payments = index.listValues(PAYMENT_ROLES).filter((value) => value > 0);
   if (changes.includes(0)) return payments.length === 1 ? payments : [];
-  return addPairs([...payments, ...index.listValues(["total"])], negate(changes));
+  return addPairs([...payments, ...index.listValues(["total"])], negateValues(changes));
 }

@@ -1,3 +1,4 @@
+import { groupBy } from "@/contract/groupBy";
 import { type Category, getCategory } from "@/src/domain/category";
 import { getMonthKey } from "@/src/domain/dates";
 import type { SavedExpense } from "@/src/domain/expenses/expense";
@@ -11,7 +12,6 @@ import {
   defineMoneyColumn,
   type Sheet,
 } from "@/src/domain/exporting/sheet";
-import { groupBy } from "@/src/domain/groupBy";
 import { type MonthSpending, summarizeSpending } from "@/src/domain/spending/spending";
 import type { Localizer } from "@/src/i18n/localizer";
 

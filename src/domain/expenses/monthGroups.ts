@@ -1,5 +1,5 @@
+import { groupBy } from "@/contract/groupBy";
 import { getMonthKey } from "@/src/domain/dates";
-import { groupBy } from "@/src/domain/groupBy";
 import { compareText } from "@/src/domain/text";
 
 import type { ExpensesById } from "./drafts";

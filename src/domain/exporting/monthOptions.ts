@@ -1,5 +1,5 @@
+import { groupBy } from "@/contract/groupBy";
 import { getYear, listMonthKeys } from "@/src/domain/dates";
-import { groupBy } from "@/src/domain/groupBy";
 import type { Invoice } from "@/src/domain/invoices/invoice";
 import type { MonthSpending } from "@/src/domain/spending/spending";
 

@@ -1,6 +1,6 @@
+import { groupBy } from "@/contract/groupBy";
 import { getMonthKey } from "@/src/domain/dates";
 import type { SavedExpense } from "@/src/domain/expenses/expense";
-import { groupBy } from "@/src/domain/groupBy";
 import { compareCurrencies } from "@/src/domain/money";
 import { compareText } from "@/src/domain/text";
 

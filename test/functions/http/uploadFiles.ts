@@ -10,8 +10,9 @@ export function uploadFiles(url, files, { fields = {}, headers = {} } = {}) {
   const body = new FormData();
   for (const file of files) body.append(PART_NAMES.file, new Blob([file]), "receipt");
   const defaultFields = { [PART_NAMES.installId]: "test-install", [PART_NAMES.priority]: "false" };
-  for (const [name, value] of Object.entries({ ...defaultFields, ...fields }))
+  for (const [name, value] of Object.entries({ ...defaultFields, ...fields })) {
     body.set(name, value);
+  }
   return sendRequest(url, { method: "POST", headers, body });
 }
 

@@ -1,6 +1,6 @@
-import type { RoleList } from "../../data/amountRoles";
-import { groupBy } from "../groupBy";
 import type { LabeledAmount } from "./labelAmounts";
+import { groupBy } from "../../../../contract/groupBy";
+import type { RoleList } from "../../data/amountRoles";
 
 /** Bounds the combinations that arithmetic checks try on a long document. */
 const MAX_VALUE_COUNT = 12;

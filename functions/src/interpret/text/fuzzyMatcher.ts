@@ -1,6 +1,5 @@
 import { distance } from "fastest-levenshtein";
 
-import { groupBy } from "../groupBy";
 import {
   extractLetters,
   getTextSpan,
@@ -9,6 +8,7 @@ import {
   type PhraseEntries,
 } from "./letterSequence";
 import type { PhraseMatcher } from "./phraseMatcher";
+import { groupBy } from "../../../../contract/groupBy";
 
 const AFFIX_LENGTH = 2;
 

@@ -1,4 +1,3 @@
-import { groupBy } from "../groupBy";
 import {
   extractLetters,
   getTextSpan,
@@ -7,6 +6,7 @@ import {
   type LetterSequence,
   type PhraseEntries,
 } from "./letterSequence";
+import { groupBy } from "../../../../contract/groupBy";
 import type { Span } from "../layout/row";
 
 export interface PhraseMatch<Value> extends Span {

@@ -1,9 +1,9 @@
 import { distance } from "fastest-levenshtein";
 
-import brandRecords from "../../data/vendors/generated/brands.json";
-import { groupBy } from "../groupBy";
 import { GENERIC_KEYS } from "./genericWords";
 import { createNameKey } from "./nameKey";
+import { groupBy } from "../../../../contract/groupBy";
+import brandRecords from "../../data/vendors/generated/brands.json";
 
 export interface Brand {
   name: string;

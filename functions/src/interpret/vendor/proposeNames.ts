@@ -1,10 +1,10 @@
-import { groupBy } from "../groupBy";
 import { findBrand, getBrand } from "./brandIndex";
 import { isParticle } from "./formatName";
 import { filterTerms, hasTerm, matchTerms, type TermMatch } from "./matchTerms";
 import { createNameKey } from "./nameKey";
 import type { Segment } from "./segments";
 import { type TrimmedName, trimName } from "./trimName";
+import { groupBy } from "../../../../contract/groupBy";
 import { findDates } from "../tag/findDates";
 import { foldText } from "../text/foldText";
 import { countLetters } from "../text/letterCoverage";

@@ -62,8 +62,9 @@ function decodePage(page: PdfPage): DecodedPage {
     );
   }
   const glyphs = readGlyphs(page);
-  if (!hasReliableTextLayer(page, objects, glyphs))
+  if (!hasReliableTextLayer(page, objects, glyphs)) {
     return { textLayer: null, image: renderPage(page) };
+  }
   const { width, height } = page;
   return {
     textLayer: { width, height, source: "textLayer", lines: joinGlyphs(glyphs) },

@@ -1,4 +1,4 @@
-/** `Map.groupBy`, which Node.js 20 lacks. */
+/** `Map.groupBy`, which Node.js 20 lacks. Keys and groups keep the order of `items`. */
 export function groupBy<Item, Key>(
   items: Iterable<Item>,
   getKey: (item: Item) => Key,

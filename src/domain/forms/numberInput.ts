@@ -6,6 +6,8 @@ const CURRENCY_SYMBOL = /[a-z]{0,2}\$|[€£¥₹₩₺₽₪₫฿₱₴₦]|z�
 const MINUS_SIGN = /^[-−–]\s*|\s*[-−–]$/;
 // "12,-" is how German and Swiss prices say that there are no cents.
 const DASH_FOR_ZERO_CENTS = /[.,][-–]{1,2}$/;
+/** Accounting formats put a negative number in parentheses. */
+const PARENTHESIZED = /^\( ?(.*?) ?\)$/;
 const NUMBER_PARTS = /^(.*?)(?:([.,])(\d*))?$/;
 // Groups of three digits, or of two as in India, with one kind of separator.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., '])(?:\d{2,3}\1)*\d{3}$/;
@@ -22,6 +24,7 @@ export function parseNumberInput(text: string, options: NumberInputOptions): Dec
     .replace(/\s+/g, " ")
     .replace(/’/g, "'")
     .trim()
+    .replace(PARENTHESIZED, "-$1")
     .replace(DASH_FOR_ZERO_CENTS, "");
   const sign = MINUS_SIGN.test(signed) ? "-" : "";
   const unsigned = signed.replace(MINUS_SIGN, "");

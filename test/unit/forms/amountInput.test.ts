@@ -32,6 +32,7 @@ describe.each([".", ","])('in a region whose decimal separator is "%s"', (decima
     ["−35,70", -3570],
     ["-$35.70", -3570],
     ["35,70-", -3570],
+    ["($35.70)", -3570],
     ["12,-", 1200],
     ["Fr. 12.–", 1200],
   ])("the pasted text %s parses as %s", (text, expected) => {

@@ -1,3 +1,6 @@
+// The OCR tests draw their inputs, whose pixels must not depend on the machine's font settings.
+process.env.FONTCONFIG_FILE = require.resolve("./test/setup/fonts.conf");
+
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 
 /** Packages that ship untranspiled code. */

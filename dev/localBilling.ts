@@ -1,5 +1,5 @@
 import axios from "axios";
-import { addMonths } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
 import { toast } from "sonner-native";
 
 import { type Plan, purchaseProofSchema } from "@/contract/subscription";

@@ -1,6 +1,12 @@
 import which from "which";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell is preferred, because it opens a page in a third of the time.
+const EXECUTABLE_NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 const OFFLINE_ARGUMENTS = [
   "--disable-background-networking",

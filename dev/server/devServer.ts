@@ -4,12 +4,12 @@ import { json } from "node:stream/consumers";
 import { z } from "zod";
 
 import { PLANS } from "@/contract/subscription";
-import { APP_URL, LOOPBACK_HOST, METRO_PORT } from "@/dev/addresses";
+import { APP_URL, LOOPBACK_HOST, APP_PORT } from "@/dev/addresses";
 
 import { printPdf } from "./printPdf";
 import type { PurchaseSigner } from "./purchaseSigner";
 
-const ALLOWED_ORIGINS = [APP_URL, `http://${LOOPBACK_HOST}:${METRO_PORT}`];
+const ALLOWED_ORIGINS = [APP_URL, `http://${LOOPBACK_HOST}:${APP_PORT}`];
 
 const printRequestSchema = z.object({
   html: z.string(),

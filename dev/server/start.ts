@@ -9,7 +9,7 @@ import {
   FIREBASE_PROJECT_ID,
   FUNCTIONS_PORT,
   LOOPBACK_HOST,
-  METRO_PORT,
+  APP_PORT,
 } from "@/dev/addresses";
 import firebaseConfig from "@/firebase.json";
 
@@ -21,7 +21,7 @@ const { values: options } = parseArgs({
   options: {
     /** The computer's address on the local network, for a phone to connect to. */
     lan: { type: "string" },
-    /** Serves the optimised bundle, as the browser tests and benchmarks need. */
+    /** Serves a static, optimized build, as the browser tests and benchmarks need. */
     production: { type: "boolean" },
   },
 });
@@ -40,24 +40,27 @@ const host = options.lan ?? LOOPBACK_HOST;
 const signer = createPurchaseSigner();
 createDevServer(signer).listen(DEV_SERVER_PORT, host);
 
-const metroCommand = [
-  `expo start dev --port ${METRO_PORT}`,
-  options.lan ? "--lan" : "--localhost",
-  options.production ? "--no-dev --minify" : "",
-].join(" ");
+const env = {
+  ...createOfflineEnvironment(),
+  PLAY_LICENSE_KEY: signer.licenseKey,
+  EXPO_PUBLIC_DEV_HOST: host,
+};
+if (options.production) {
+  execSync("expo export --platform web", { cwd: "dev", stdio: "inherit", env });
+}
+
+const appCommand = options.production
+  ? `sirv dev/dist --single --no-ignores --etag --quiet --host ${host} --port ${APP_PORT}`
+  : `expo start dev --port ${APP_PORT} ${options.lan ? "--lan" : "--localhost"}`;
 const configPath = options.lan ? writeLanConfig(host) : "firebase.json";
 
 console.log(`Plumslip will be at ${APP_URL}`);
 spawn(
-  `firebase emulators:exec --only functions --project ${FIREBASE_PROJECT_ID} --config ${configPath} "${metroCommand}"`,
+  `firebase emulators:exec --only functions --project ${FIREBASE_PROJECT_ID} --config ${configPath} "${appCommand}"`,
   {
     shell: true,
     stdio: "inherit",
-    env: {
-      ...createOfflineEnvironment(),
-      PLAY_LICENSE_KEY: signer.licenseKey,
-      EXPO_PUBLIC_DEV_HOST: host,
-    },
+    env,
   },
 ).on("exit", (exitCode) => process.exit(exitCode ?? 0));
 

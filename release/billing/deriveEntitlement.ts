@@ -1,4 +1,4 @@
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 import type { Purchase, PurchaseAndroid, PurchaseIOS } from "expo-iap";
 
 import { PLANS, PRODUCT_ID_BY_PLAN } from "@/contract/subscription";

@@ -1,11 +1,9 @@
-import {
-  addDays,
-  addMonths,
-  differenceInCalendarDays,
-  endOfMonth,
-  format,
-  parseISO,
-} from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { endOfMonth } from "date-fns/endOfMonth";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 
 // A day is "YYYY-MM-DD" and a month key is "YYYY-MM". Neither shifts with the time zone, and both
 // sort as text.

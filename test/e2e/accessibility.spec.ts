@@ -7,11 +7,11 @@ import { openLocked, openWithNewerStore, openWithScreenState } from "./support/s
 
 const CONTROL_SELECTOR = ':is(input, textarea, [tabindex="0"]):visible';
 
-async function listSeriousViolations(page) {
+async function listSeriousViolations(page, axeOptions = {}) {
   // Legacy mode needs no second page. The only frames are PDF images.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .options({ iframes: false })
+    .options({ iframes: false, resultTypes: ["violations"], ...axeOptions })
     .analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
@@ -41,7 +41,10 @@ async function auditBothThemes(page) {
     ...(await listSeriousViolations(page)),
   ];
   await page.emulateMedia({ colorScheme: "dark" });
-  return [...lightViolations, ...(await listSeriousViolations(page))];
+  return [
+    ...lightViolations,
+    ...(await listSeriousViolations(page, { runOnly: ["color-contrast"] })),
+  ];
 }
 
 for (const { name, path, text } of listScreens()) {

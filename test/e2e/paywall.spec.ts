@@ -1,4 +1,4 @@
-import { addMonths } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
 
 import { EXTRACTION_URL } from "@/dev/addresses";
 import { buildExpense, buildUsage } from "@/test/fixtures/records";

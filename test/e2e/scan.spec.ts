@@ -194,3 +194,11 @@ test("discarding a scan removes the draft and its files", async ({ app }) => {
   expect((await app.readState()).expenses.size).toBe(0);
   expect(await app.readFiles()).toEqual({});
 });
+
+test("a denied camera permission offers Settings and Photos", async ({ app }) => {
+  await app.open("/camera");
+
+  await expect(app.getHeading("Camera access is off")).toBeVisible();
+  await expect(app.getButton("Open Settings")).toBeVisible();
+  await expect(app.getButton("Choose from Photos")).toBeVisible();
+});

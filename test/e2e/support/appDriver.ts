@@ -25,8 +25,7 @@ export function createAppDriver(page) {
 
   /** Opens `path` on a store that holds `state` (see `mergeState`) and `files` (bytes by fileUri). */
   async function openApp(path = "/", { state, files = {}, devOptions = {} } = {}) {
-    // Metro's status page gives access to the origin's storage without starting the app.
-    await page.goto("/status");
+    await page.goto("/blank.html");
     await setDevOptions(devOptions);
     await writeFiles(page, files);
     if (state) {

@@ -18,7 +18,7 @@ export function openLocked(app, language = "en") {
 }
 
 export async function openWithNewerStore({ app, page }) {
-  await app.open("/status");
+  await app.open("/blank.html");
   await writeRecords(page, [[MANIFEST_KEY, '{"version":2}']]);
   await page.goto("/");
 }

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { de, enUS, es, fr, pt } from "date-fns/locale";
 import fc from "fast-check";
 

@@ -1,0 +1,3 @@
+<!doctype html>
+<!-- Browser tests seed storage from this page, which does not start the app. -->
+<title>Plumslip</title>

@@ -1,6 +1,7 @@
 import { createRefusal, type Refusal } from "@/src/domain/outcome";
 import type { AppPath } from "@/src/services/interfaces/fileSystem";
 import type { Services } from "@/src/services/interfaces/services";
+import { STORE_VERSION } from "@/src/store/keys";
 import { writeGeneration } from "@/src/store/serialization";
 import { NewerStoreError, readSnapshot } from "@/src/store/snapshot";
 import { createInitialState } from "@/src/store/state";
@@ -38,5 +39,11 @@ export async function createEmptyStore(services: Services): Promise<Store> {
   });
   await writeGeneration(storage, generation, state);
   await fileSystem.writeBase64(MARKER_PATH, "");
-  return createStore(storage, { generation, state, dirtyPartitions: new Set() }, createId);
+  const snapshot = {
+    version: STORE_VERSION,
+    generation,
+    state,
+    dirtyPartitions: new Set<string>(),
+  };
+  return createStore(storage, snapshot, createId);
 }

@@ -10,4 +10,5 @@ export async function runLaunchTasks(context: ScanContext): Promise<void> {
   await recoverPickedPhotos(context);
   await runPendingCleanup(context);
   await removeSharedFiles(context);
+  await context.store.flush();
 }

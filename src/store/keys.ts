@@ -5,7 +5,7 @@ import { COLLECTION_NAMES, type CollectionName, SINGLETON_NAMES, type StoreState
 // such as "expenses/3f", or the journal. The manifest names the current generation, so one write
 // can replace all records.
 
-export const STORE_VERSION = 1;
+export const STORE_VERSION = 2;
 export const KEY_PREFIX = "plumslip/";
 export const MANIFEST_KEY = `${KEY_PREFIX}manifest`;
 export const JOURNAL_PARTITION = "journal";
@@ -19,6 +19,10 @@ export function getStorageKey(generation: string, partition: string): string {
 
 export function getBucket(collection: CollectionName, id: string): string {
   return `${collection}/${id.slice(0, BUCKET_DIGITS[collection])}`;
+}
+
+export function isBucketOf(collection: CollectionName, partition: string): boolean {
+  return partition.startsWith(`${collection}/`);
 }
 
 export function listChangedPartitions(changes: readonly Change[]): Set<string> {

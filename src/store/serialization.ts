@@ -1,7 +1,15 @@
 import type { KeyValueStorage } from "@/src/domain/keyValueStorage";
 
-import { getBucket, getStorageKey, listAllPartitions, MANIFEST_KEY, STORE_VERSION } from "./keys";
-import { COLLECTION_NAMES, SINGLETON_NAMES, type StoreState } from "./state";
+import { encodeExpense } from "./expenseRow";
+import {
+  getBucket,
+  getStorageKey,
+  isBucketOf,
+  listAllPartitions,
+  MANIFEST_KEY,
+  STORE_VERSION,
+} from "./keys";
+import { type CollectionName, SINGLETON_NAMES, type StoreState } from "./state";
 
 // Android accepts a value over about 2 MB but can never read it back.
 const MAX_VALUE_BYTES = 1_000_000;
@@ -27,14 +35,34 @@ export function serializePartitions(
   state: StoreState,
   partitions: ReadonlySet<string>,
 ): StorageEntry[] {
-  const buckets = new Map<string, unknown[]>([...partitions].map((partition) => [partition, []]));
-  for (const collection of COLLECTION_NAMES) {
-    state[collection].forEach((record, id) => buckets.get(getBucket(collection, id))?.push(record));
+  const values = [
+    ...SINGLETON_NAMES.filter((name) => partitions.has(name)).map(
+      (name) => [name, state[name]] as const,
+    ),
+    ...encodeBuckets("expenses", state.expenses, partitions, encodeExpense),
+    ...encodeBuckets("invoices", state.invoices, partitions),
+    ...encodeBuckets("clients", state.clients, partitions),
+  ];
+  return values.map(([partition, data]) => serializeEntry(generation, partition, data));
+}
+
+/** Returns the stored records of each bucket of `collection` that is in `partitions`. */
+function encodeBuckets<Item>(
+  collection: CollectionName,
+  records: ReadonlyMap<string, Item>,
+  partitions: ReadonlySet<string>,
+  encodeRecord: (record: Item) => unknown = (record) => record,
+): Map<string, unknown[]> {
+  const buckets = new Map<string, unknown[]>();
+  for (const partition of partitions) {
+    if (isBucketOf(collection, partition)) buckets.set(partition, []);
   }
-  return [...buckets].map(([partition, records]) => {
-    const singletonName = SINGLETON_NAMES.find((name) => name === partition);
-    return serializeEntry(generation, partition, singletonName ? state[singletonName] : records);
-  });
+  if (buckets.size === 0) return buckets;
+
+  records.forEach((record, id) =>
+    buckets.get(getBucket(collection, id))?.push(encodeRecord(record)),
+  );
+  return buckets;
 }
 
 export async function writeEntries(

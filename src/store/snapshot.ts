@@ -4,8 +4,10 @@ import { splitIntoBatches } from "@/src/domain/batches";
 import type { KeyValueStorage } from "@/src/domain/keyValueStorage";
 
 import { applyChanges, type Change } from "./changes";
+import { decodeExpense, type StoredExpense } from "./expenseRow";
 import {
   getStorageKey,
+  isBucketOf,
   JOURNAL_PARTITION,
   listChangedPartitions,
   MANIFEST_KEY,
@@ -23,9 +25,11 @@ import {
 const READ_BATCH_SIZE = 32;
 
 export interface Snapshot {
+  /** The manifest's version. The store rewrites an older manifest before any other value. */
+  version: number;
   generation: string;
   state: StoreState;
-  /** Partitions whose stored value may differ from `state`. */
+  /** Partitions whose stored value may differ from `state`, or has an older format. */
   dirtyPartitions: ReadonlySet<string>;
 }
 
@@ -41,16 +45,8 @@ export async function readSnapshot(storage: KeyValueStorage): Promise<Snapshot |
   const keys = await storage.getAllKeys();
   if (!keys.includes(MANIFEST_KEY) && !keys.some(isBucketKey)) return null;
 
-  const generation = await readGeneration(storage);
-  const prefix = getStorageKey(generation, "");
-  const values = await readJsonValues(
-    storage,
-    keys.filter((key) => key.startsWith(prefix)),
-  );
-  const partitions = Object.fromEntries(
-    [...values].map(([key, value]) => [key.slice(prefix.length), value]),
-  );
-
+  const { version, generation } = await readManifest(storage);
+  const partitions = await readPartitions(storage, keys, generation);
   const storedState: StoreState = {
     ...singletonsSchema.parse(partitions),
     expenses: collectRecords(partitions, "expenses"),
@@ -59,33 +55,62 @@ export async function readSnapshot(storage: KeyValueStorage): Promise<Snapshot |
   };
   const journal = (partitions[JOURNAL_PARTITION] ?? []) as Change[];
   return {
+    version,
     generation,
     state: applyChanges(storedState, journal),
-    dirtyPartitions: listChangedPartitions(journal),
+    dirtyPartitions: new Set([
+      ...listChangedPartitions(journal),
+      ...listOutdatedPartitions(Object.keys(partitions), version),
+    ]),
   };
+}
+
+/** Version 1 differs only in its expense buckets, which hold objects instead of rows. */
+function listOutdatedPartitions(partitions: readonly string[], version: number): string[] {
+  return version === 1 ? partitions.filter((partition) => isBucketOf("expenses", partition)) : [];
 }
 
 function isBucketKey(key: string): boolean {
   return COLLECTION_NAMES.some((collection) => key.includes(`/${collection}/`));
 }
 
-async function readGeneration(storage: KeyValueStorage): Promise<string> {
-  const manifest = (await readJsonValues(storage, [MANIFEST_KEY])).get(MANIFEST_KEY);
+async function readManifest(storage: KeyValueStorage) {
+  const [manifest] = (await storage.multiGet([MANIFEST_KEY])).map(([key, value]) =>
+    parseValue(key, value),
+  );
   const { version } = z.object({ version: z.int().positive() }).parse(manifest);
   if (version > STORE_VERSION) throw new NewerStoreError(version);
-  return z.object({ generation: z.string() }).parse(manifest).generation;
+  const { generation } = z.object({ generation: z.string() }).parse(manifest);
+  return { version, generation };
 }
 
-async function readJsonValues(storage: KeyValueStorage, keys: readonly string[]) {
-  const values = new Map<string, unknown>();
-  for (const batch of splitIntoBatches(keys, READ_BATCH_SIZE)) {
+/** Returns the decoded value of each partition of `generation` that has a key in `keys`. */
+async function readPartitions(
+  storage: KeyValueStorage,
+  keys: readonly string[],
+  generation: string,
+) {
+  const prefix = getStorageKey(generation, "");
+  const generationKeys = keys.filter((key) => key.startsWith(prefix));
+  const partitions: Record<string, unknown> = {};
+
+  for (const batch of splitIntoBatches(generationKeys, READ_BATCH_SIZE)) {
     for (const [key, value] of await storage.multiGet(batch)) {
-      // iOS reports a failed file read as a null value.
-      if (value === null) throw new Error(`storage key "${key}" has no value`);
-      values.set(key, JSON.parse(value));
+      const partition = key.slice(prefix.length);
+      partitions[partition] = decodePartition(partition, parseValue(key, value));
     }
   }
-  return values;
+  return partitions;
+}
+
+function parseValue(key: string, value: string | null): unknown {
+  // iOS reports a failed file read as a null value.
+  if (value === null) throw new Error(`storage key "${key}" has no value`);
+  return JSON.parse(value);
+}
+
+function decodePartition(partition: string, data: unknown): unknown {
+  return isBucketOf("expenses", partition) ? (data as StoredExpense[]).map(decodeExpense) : data;
 }
 
 // Records are validated on their way into the store. Validating every field again would dominate
@@ -96,7 +121,7 @@ function collectRecords<Name extends CollectionName>(
 ) {
   const records = new Map<string, RecordTypes[Name]>();
   for (const [partition, bucket] of Object.entries(partitions)) {
-    if (!partition.startsWith(`${collection}/`)) continue;
+    if (!isBucketOf(collection, partition)) continue;
     if (!Array.isArray(bucket) || !bucket.every(hasId)) {
       throw new TypeError(`partition "${partition}" is not an array of records`);
     }

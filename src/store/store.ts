@@ -10,6 +10,7 @@ import {
   KEY_PREFIX,
   listChangedPartitions,
   MANIFEST_KEY,
+  STORE_VERSION,
 } from "./keys";
 import {
   serializeEntry,
@@ -36,6 +37,8 @@ export interface Store extends Omit<StoreApi<StoreState>, "setState"> {
   /** Replaces the whole state atomically. The old keys remain until `removeOldGenerations`. */
   replaceState(buildState: (state: StoreState) => StoreState): Promise<void>;
   removeOldGenerations(keptKeys?: readonly string[]): Promise<void>;
+  /** Writes the dirty partitions now. Otherwise the next commit has to write them first. */
+  flush(): Promise<void>;
 }
 
 export function createStore(
@@ -46,7 +49,7 @@ export function createStore(
   const { setState, ...readApi } = createZustandStore<StoreState>(() => snapshot.state);
   const { getState } = readApi;
   let { generation, dirtyPartitions } = snapshot;
-  let isManifestDirty = false;
+  let isManifestDirty = snapshot.version < STORE_VERSION;
   let lastTask: Promise<unknown> = Promise.resolve();
 
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -55,8 +58,8 @@ export function createStore(
     return result;
   }
 
-  // Makes storage match the state again: after a journal that was not fully applied, and after a
-  // failed write, which iOS may still persist later.
+  // Makes storage match the state again: after an upgrade, after a journal that was not fully
+  // applied, and after a failed write, which iOS may still persist later.
   async function repairStorage() {
     if (isManifestDirty) await writeManifest(storage, generation);
     isManifestDirty = false;
@@ -120,5 +123,7 @@ export function createStore(
         );
         if (oldKeys.length > 0) await storage.multiRemove(oldKeys);
       }),
+
+    flush: () => enqueueTask(repairStorage),
   };
 }

@@ -1,4 +1,4 @@
-import { MANIFEST_KEY } from "@/src/store/keys";
+import { MANIFEST_KEY, STORE_VERSION } from "@/src/store/keys";
 import { TEST_NOW } from "@/test/fixtures/records";
 import { RECEIPT_FILE_URI, SCREEN_STATE } from "@/test/fixtures/screens";
 
@@ -19,6 +19,6 @@ export function openLocked(app, language = "en") {
 
 export async function openWithNewerStore({ app, page }) {
   await app.open("/blank.html");
-  await writeRecords(page, [[MANIFEST_KEY, '{"version":2}']]);
+  await writeRecords(page, [[MANIFEST_KEY, JSON.stringify({ version: STORE_VERSION + 1 })]]);
   await page.goto("/");
 }

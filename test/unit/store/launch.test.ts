@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { createEmptyStore, openStore } from "@/src/actions/launch";
-import { MANIFEST_KEY } from "@/src/store/keys";
+import { MANIFEST_KEY, STORE_VERSION } from "@/src/store/keys";
 import { createTestContext, createTestServices, launchApp } from "@/test/doubles/testContext";
 import { buildExpense } from "@/test/fixtures/records";
 
@@ -69,6 +69,11 @@ describe.each([
     (storage) => storage.values.set(findKey(storage, "/expenses/"), "{}"),
   ],
   [
+    "an expense row with missing columns",
+    "unreadable",
+    (storage) => storage.values.set(findKey(storage, "/expenses/"), '[["id","Café Lumière"]]'),
+  ],
+  [
     "lost settings",
     "unreadable",
     (storage) => storage.values.delete(findKey(storage, "/settings")),
@@ -78,7 +83,7 @@ describe.each([
   [
     "a newer format",
     "newerVersion",
-    (storage) => storage.values.set(MANIFEST_KEY, '{"version":2}'),
+    (storage) => storage.values.set(MANIFEST_KEY, JSON.stringify({ version: STORE_VERSION + 1 })),
   ],
 ])("%s", (_name, reason, damageStorage) => {
   test(`is reported as ${reason} and not overwritten`, async () => {

@@ -3,26 +3,30 @@ import { readFileSync } from "node:fs";
 import { createMemoryStorage } from "@/test/doubles/memoryStorage";
 import { createTestServices, launchApp } from "@/test/doubles/testContext";
 import fileHashes from "@/test/fixtures/version1/fileHashes.json";
-import storedValues from "@/test/fixtures/version1/store.json";
+import version1Values from "@/test/fixtures/version1/store.json";
+import version2Values from "@/test/fixtures/version2/store.json";
 
 import { createInstall, readUserData, restoreArchive } from "./backupContext";
 
 // These fixtures stand for data on users' phones. If a test fails, add a migration; never rewrite
-// them. The store's last commit, which added INV-0002, is still in its journal.
+// them. Each store holds the same records, and its last commit is still in its journal.
 
 const ARCHIVE = readFileSync("test/fixtures/version1/backup.zip");
 
-function launchVersion1Store() {
+function launchStore(storedValues) {
   return launchApp(
     createTestServices({ storage: createMemoryStorage(Object.entries(storedValues)) }),
   );
 }
 
-describe("a store written by version 1", () => {
+describe.each([
+  [1, version1Values],
+  [2, version2Values],
+])("a store of version %i", (_version, storedValues) => {
   let state;
 
   beforeAll(async () => {
-    state = (await launchVersion1Store()).store.getState();
+    state = (await launchStore(storedValues)).store.getState();
   });
 
   const listExpenses = (status) =>
@@ -83,14 +87,14 @@ describe("a store written by version 1", () => {
       entitlement: { tier: "pro", plan: "yearly" },
     });
   });
-});
 
-test("a backup written by version 1 restores every field and file of that store", async () => {
-  const install = await createInstall();
-  await restoreArchive(install, ARCHIVE);
+  test("has every field and file that a backup of version 1 restores", async () => {
+    const install = await createInstall();
+    await restoreArchive(install, ARCHIVE);
 
-  expect(readUserData(install)).toEqual({
-    ...readUserData(await launchVersion1Store()),
-    fileHashes,
+    expect(readUserData(install)).toEqual({
+      ...readUserData(await launchStore(storedValues)),
+      fileHashes,
+    });
   });
 });

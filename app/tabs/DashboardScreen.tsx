@@ -10,13 +10,13 @@ import { MonthTotals } from "@/components/dashboard/MonthTotals";
 import { OtherMonthNotice } from "@/components/dashboard/OtherMonthNotice";
 import { QuickActions } from "@/components/dashboard/QuickActions";
 import { SpendingCharts } from "@/components/dashboard/SpendingCharts";
+import { DeferredContent } from "@/components/layout/DeferredContent";
 import { ScrollScreen } from "@/components/layout/ScrollScreen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { RemainingScansNotice } from "@/components/scan/RemainingScansNotice";
 import { ScanPrompt } from "@/components/scan/ScanPrompt";
 import { AdBanner } from "@/components/subscription/AdBanner";
 import { getMonthKey } from "@/src/domain/dates";
-import { useLatestExpenses } from "@/src/hooks/expenses/useLatestExpenses";
 import { useSpending } from "@/src/hooks/expenses/useSpending";
 import { useToday } from "@/src/hooks/useClock";
 import { useText } from "@/src/hooks/useText";
@@ -28,7 +28,6 @@ export function DashboardScreen() {
   // Null follows the current month, also when that changes while the app is open.
   const [selectedMonthKey, setSelectedMonthKey] = useState<string | null>(null);
   const months = useSpending();
-  const latestExpenses = useLatestExpenses(selectedMonthKey);
 
   const monthKey = selectedMonthKey ?? currentMonthKey;
   const month = months.find((candidate) => candidate.monthKey === monthKey);
@@ -68,9 +67,11 @@ export function DashboardScreen() {
       <DraftsNotice />
       <RemainingScansNotice />
       {month && <SpendingCharts month={month} months={months} />}
-      <LatestExpenses expenses={latestExpenses} monthKey={selectedMonthKey} />
-      <BackupReminder />
-      <AdBanner />
+      <DeferredContent>
+        <LatestExpenses monthKey={selectedMonthKey} />
+        <BackupReminder />
+        <AdBanner />
+      </DeferredContent>
     </ScrollScreen>
   );
 }

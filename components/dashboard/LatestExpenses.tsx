@@ -3,21 +3,21 @@ import { useNavigation } from "@react-navigation/native";
 import { SectionHeader } from "@/components/content/SectionHeader";
 import { ExpenseRow } from "@/components/expenseList/ExpenseRow";
 import { ListCard } from "@/components/list/ListCard";
-import type { SavedExpense } from "@/src/domain/expenses/expense";
+import { useLatestExpenses } from "@/src/hooks/expenses/useLatestExpenses";
 import { useText } from "@/src/hooks/useText";
 
 import { useOpenExpenses } from "./useOpenExpenses";
 
 interface LatestExpensesProps {
-  expenses: readonly SavedExpense[];
-  /** Null when `expenses` are the ones saved last, from any month. */
+  /** Null lists the expenses that were saved last, from any month. */
   monthKey: string | null;
 }
 
-export function LatestExpenses({ expenses, monthKey }: LatestExpensesProps) {
+export function LatestExpenses({ monthKey }: LatestExpensesProps) {
   const { t, formatMonth } = useText();
   const navigation = useNavigation();
   const openExpenses = useOpenExpenses();
+  const expenses = useLatestExpenses(monthKey);
   if (expenses.length === 0) return null;
 
   const title = monthKey

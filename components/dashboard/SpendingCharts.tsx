@@ -1,8 +1,9 @@
-import { Fragment, useDeferredValue, useState } from "react";
+import { useDeferredValue, useState } from "react";
 
 import { Chip } from "@/components/base/Chip";
 import { ChipGroup } from "@/components/base/ChipGroup";
 import { SectionHeader } from "@/components/content/SectionHeader";
+import { DeferredContent } from "@/components/layout/DeferredContent";
 import type { MonthSpending } from "@/src/domain/spending/spending";
 import { useText } from "@/src/hooks/useText";
 
@@ -28,6 +29,8 @@ export function SpendingCharts({ month, months }: SpendingChartsProps) {
 
   const hasMultipleCurrencies = currencies.length > 1;
   const currencyParams = hasMultipleCurrencies ? { currency: spending.currency } : {};
+  // A new key restarts the charts' animation.
+  const animationKey = monthKey + spending.currency;
 
   return (
     <>
@@ -44,17 +47,22 @@ export function SpendingCharts({ month, months }: SpendingChartsProps) {
           ))}
         </ChipGroup>
       )}
-      {/* The key restarts the charts' animation. */}
-      <Fragment key={monthKey + spending.currency}>
-        <CategoryBreakdown
-          spending={spending}
-          onOpenCategory={(categoryId) =>
-            openExpenses({ categoryId, month: monthKey, ...currencyParams })
-          }
-        />
+      <CategoryBreakdown
+        key={animationKey}
+        spending={spending}
+        onOpenCategory={(categoryId) =>
+          openExpenses({ categoryId, month: monthKey, ...currencyParams })
+        }
+      />
+      <DeferredContent>
         <SectionHeader title={t("dashboard.trend")} />
-        <TrendCard months={months} monthKey={monthKey} currency={spending.currency} />
-      </Fragment>
+        <TrendCard
+          key={animationKey}
+          months={months}
+          monthKey={monthKey}
+          currency={spending.currency}
+        />
+      </DeferredContent>
     </>
   );
 }

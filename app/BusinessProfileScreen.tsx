@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useFormState } from "react-hook-form";
 
 import { Button } from "@/components/base/Button";
 import { Text } from "@/components/base/Text";
@@ -23,9 +22,9 @@ export function BusinessProfileScreen() {
   const { t, regionalFormat } = useText();
   const navigation = useNavigation();
   const { updateProfile } = useProfileActions();
-  const { control, handleSubmit } = useProfileForm();
-  const { isDirty } = useFormState({ control });
-  const guard = useLeaveGuard(isDirty);
+  const { form, hasUnsavedChanges } = useProfileForm();
+  const { control, handleSubmit } = form;
+  const guard = useLeaveGuard(hasUnsavedChanges);
 
   async function saveFields(fields: ProfileFields) {
     await updateProfile(fields);

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useFormState } from "react-hook-form";
 
 import { Button } from "@/components/base/Button";
 import { TextField } from "@/components/form/TextField";
@@ -33,10 +32,9 @@ export function InvoiceEditor({ original, template }: InvoiceFormSource) {
   const { saveInvoice } = useInvoiceActions();
   // The id is generated once, so a second tap on Save writes the same record.
   const [invoiceId] = useState(() => original?.id ?? createId());
-  const form = useInvoiceForm({ original, template });
+  const { form, hasUnsavedChanges } = useInvoiceForm({ original, template });
   const { control, handleSubmit, setError } = form;
-  const { isDirty } = useFormState({ control });
-  const guard = useLeaveGuard(isDirty);
+  const guard = useLeaveGuard(hasUnsavedChanges);
 
   function reportErrors() {
     showToast("error", t("common.fixErrors"));

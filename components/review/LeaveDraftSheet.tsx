@@ -20,7 +20,7 @@ export function LeaveDraftSheet({ guard, draft, form }: LeaveDraftSheetProps) {
   const { deleteExpenses, saveDraft } = useExpenseActions();
   const discardTask = useAsyncTask(() => deleteExpenses([draft.id]).then(guard.confirmLeave));
   const keepTask = useAsyncTask(async () => {
-    if (form.wasEdited) await saveDraft(draft, form.fields);
+    if (form.hasUnsavedChanges) await saveDraft(draft, form.fields);
     guard.confirmLeave();
   });
   if (!guard.isConfirming) return null;

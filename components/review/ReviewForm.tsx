@@ -17,7 +17,6 @@ import { useExpenseForm } from "@/src/hooks/expenses/useExpenseForm";
 import { showToast } from "@/src/hooks/showToast";
 import { useAsyncTask } from "@/src/hooks/useAsyncTask";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { useOnAppState } from "@/src/hooks/useOnAppState";
 import { useText } from "@/src/hooks/useText";
 import type { MessageKey } from "@/src/i18n/messageKey";
 
@@ -42,17 +41,11 @@ interface ReviewFormProps {
 /** The one form for reviewing a scan, entering an expense by hand and editing a saved one. */
 export function ReviewForm({ initialExpense, isNew, batch, onSaved, onNext }: ReviewFormProps) {
   const { t } = useText();
-  const { saveDraft, saveExpense } = useExpenseActions();
+  const { saveExpense } = useExpenseActions();
   const [original] = useState(initialExpense);
   const form = useExpenseForm(original);
   const isStoredDraft = original.status === "draft" && !isNew;
-  const guard = useLeaveGuard(isStoredDraft || form.isDirty);
-
-  // The system can end an app in the background without notice.
-  const saveDraftTask = useAsyncTask(saveDraft);
-  useOnAppState("background", () => {
-    if (isStoredDraft && form.wasEdited) void saveDraftTask.run(original, form.fields);
-  });
+  const guard = useLeaveGuard(isStoredDraft || form.hasUnsavedChanges);
 
   const saveTask = useAsyncTask((onSuccess: () => void) => {
     async function saveFields(fields: ExpenseFields) {

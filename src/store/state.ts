@@ -3,6 +3,7 @@ import { z } from "zod";
 import { categorySchema, createBuiltInCategories } from "@/src/domain/category";
 import { createFreeEntitlement, entitlementSchema } from "@/src/domain/entitlement";
 import type { Expense } from "@/src/domain/expenses/expense";
+import { unsavedFormSchema } from "@/src/domain/forms/unsavedForm";
 import { businessProfileSchema, createEmptyProfile } from "@/src/domain/invoices/businessProfile";
 import type { Client } from "@/src/domain/invoices/client";
 import type { Invoice } from "@/src/domain/invoices/invoice";
@@ -26,6 +27,8 @@ export const singletonsSchema = z.object({
   settings: settingsSchema,
   usage: z.array(usageCounterSchema),
   entitlement: entitlementSchema,
+  /** Store version 1 has no such key. */
+  unsavedForms: z.array(unsavedFormSchema).default([]),
 });
 export type Singletons = z.infer<typeof singletonsSchema>;
 export type SingletonName = keyof Singletons;
@@ -54,6 +57,7 @@ export function createInitialState({ installId, language, region, now }: Install
     settings: createDefaultSettings(installId, language),
     usage: [],
     entitlement: createFreeEntitlement(now),
+    unsavedForms: [],
   };
 }
 

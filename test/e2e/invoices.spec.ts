@@ -39,6 +39,23 @@ test("acceptance 6: the editor and the PDF show the same totals", async ({ app }
   expect(pdf.text).toContain("Subtotal USD 125.00 Tax (10%) USD 12.50 Total USD 137.50");
 });
 
+test("an unsaved invoice of two lines can be saved after a reload", async ({ app, page }) => {
+  await app.open("/invoice-editor");
+  await app.getField("Client name").fill("Northwind Studio");
+  await app.getField("Unit price").fill("100");
+  await app.getButton("Add item").click();
+  await app.getField("Unit price").nth(1).fill("25");
+  await expect.poll(app.readState).toMatchObject({
+    unsavedForms: [{ values: { lineItems: [{}, { unitPrice: "25" }] } }],
+  });
+
+  await page.reload();
+  await app.getButton("Save").click();
+
+  await expect(app.getButton("Share PDF")).toBeVisible();
+  await expect(app.getText("$125.00")).toBeVisible();
+});
+
 test("the second tap of a double tap on Save does not mark the invoice paid", async ({
   app,
   page,

@@ -14,6 +14,7 @@ export function replaceUserRecords(
     clients: indexById(records.clients),
     expenses: indexById(records.expenses),
     invoices: indexById(records.invoices),
+    unsavedForms: [],
     entitlement,
     usage,
     settings: { ...settings, lastBackupAt, isCleanupPending: true },

@@ -1,18 +1,17 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useForm, useFormState, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 
 import type { UncertainField } from "@/contract/extraction";
 import type { Expense } from "@/src/domain/expenses/expense";
 import {
   createExpenseSchema,
-  type ExpenseFields,
   type ExpenseValues,
   formatExpense,
   parseExpense,
 } from "@/src/domain/expenses/expenseForm";
 import { findDuplicate, findLastCategoryId } from "@/src/domain/expenses/history";
 import { findReviewFlags } from "@/src/domain/expenses/reviewFlags";
+import { useRestorableForm } from "@/src/hooks/forms/useRestorableForm";
 import { useToday } from "@/src/hooks/useClock";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
@@ -25,15 +24,14 @@ export function useExpenseForm(original: Expense) {
   const today = useToday();
   const expenses = useStore((state) => state.expenses);
   const [checkedFields, setCheckedFields] = useState<ReadonlySet<UncertainField>>(new Set());
-  const [isCategorySelected, setIsCategorySelected] = useState(original.status === "saved");
 
-  const { control, handleSubmit, setValue } = useForm<ExpenseValues, unknown, ExpenseFields>({
-    defaultValues: formatExpense(original, decimalSeparator),
-    resolver: zodResolver(createExpenseSchema(decimalSeparator)),
-  });
-  const { isDirty } = useFormState({ control });
-  const [wasEdited, setWasEdited] = useState(false);
-  if (isDirty && !wasEdited) setWasEdited(true);
+  const { form, hasUnsavedChanges } = useRestorableForm(createExpenseSchema(decimalSeparator), () =>
+    formatExpense(original, decimalSeparator),
+  );
+  const { control, handleSubmit, setValue } = form;
+  const [isCategorySelected, setIsCategorySelected] = useState(
+    original.status === "saved" || hasUnsavedChanges,
+  );
   const values = useWatch({ control, compute: (allValues: ExpenseValues) => allValues });
   const { fields, errors } = parseExpense(values, decimalSeparator);
 
@@ -56,9 +54,7 @@ export function useExpenseForm(original: Expense) {
   return {
     control,
     handleSubmit,
-    isDirty,
-    /** Stays true after an edit is undone, as the stored draft may already hold that edit. */
-    wasEdited,
+    hasUnsavedChanges,
     fields,
     /** Follows each keystroke, whereas the fields show their errors only after Save. */
     liveErrors: errors,

@@ -1,6 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
-import { type Control, useForm, type UseFormReturn } from "react-hook-form";
+import type { Control, UseFormReturn } from "react-hook-form";
 
 import type { Invoice } from "@/src/domain/invoices/invoice";
 import {
@@ -13,6 +11,7 @@ import {
   type InvoiceFields,
   type InvoiceValues,
 } from "@/src/domain/invoices/invoiceForm";
+import { useRestorableForm } from "@/src/hooks/forms/useRestorableForm";
 import { useToday } from "@/src/hooks/useClock";
 import { useSession } from "@/src/hooks/useSession";
 import { useText } from "@/src/hooks/useText";
@@ -29,13 +28,13 @@ export interface InvoiceFormSource {
 }
 
 /** Subscribes to no value, so that a keystroke renders only the fields and totals that it changes. */
-export function useInvoiceForm({ original, template }: InvoiceFormSource): InvoiceForm {
+export function useInvoiceForm({ original, template }: InvoiceFormSource) {
   const { store, services } = useSession();
   const { language, regionalFormat } = useText();
   const { decimalSeparator } = regionalFormat;
   const today = useToday();
 
-  const [defaultValues] = useState(() => {
+  return useRestorableForm(createInvoiceFormSchema(decimalSeparator), () => {
     if (original) return formatInvoice(original, decimalSeparator);
     const context = {
       ...store.getState(),
@@ -45,10 +44,5 @@ export function useInvoiceForm({ original, template }: InvoiceFormSource): Invoi
       createId: services.createId,
     };
     return template ? createDuplicateValues(template, context) : createNewInvoiceValues(context);
-  });
-
-  return useForm<InvoiceValues, unknown, InvoiceFields>({
-    defaultValues,
-    resolver: zodResolver(createInvoiceFormSchema(decimalSeparator)),
   });
 }

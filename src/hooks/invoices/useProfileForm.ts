@@ -1,5 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { type Control, useForm } from "react-hook-form";
+import type { Control } from "react-hook-form";
 
 import {
   createProfileFormSchema,
@@ -7,6 +6,7 @@ import {
   type ProfileFields,
   type ProfileValues,
 } from "@/src/domain/invoices/profileForm";
+import { useRestorableForm } from "@/src/hooks/forms/useRestorableForm";
 import { useStore } from "@/src/hooks/useStore";
 import { useText } from "@/src/hooks/useText";
 
@@ -15,8 +15,5 @@ export type ProfileControl = Control<ProfileValues, unknown, ProfileFields>;
 export function useProfileForm() {
   const { decimalSeparator } = useText().regionalFormat;
   const profile = useStore((state) => state.profile);
-  return useForm<ProfileValues, unknown, ProfileFields>({
-    defaultValues: formatProfile(profile),
-    resolver: zodResolver(createProfileFormSchema(decimalSeparator)),
-  });
+  return useRestorableForm(createProfileFormSchema(decimalSeparator), () => formatProfile(profile));
 }

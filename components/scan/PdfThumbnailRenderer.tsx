@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PdfView } from "@/components/documents/PdfView";
-import type { PdfViewerMessage } from "@/src/domain/pdfViewerProtocol";
+import type { PdfViewerResult } from "@/src/domain/pdfViewerProtocol";
 import { useScanActions } from "@/src/hooks/scan/useScanActions";
 import { useStore } from "@/src/hooks/useStore";
 
@@ -18,10 +18,10 @@ export function PdfThumbnailRenderer() {
   );
   if (!expense?.fileUri) return null;
 
-  function handleFinish(expenseId: string, message: PdfViewerMessage) {
+  function handleFinish(expenseId: string, result: PdfViewerResult) {
     setAttemptedIds([...attemptedIds, expenseId]);
-    if (message.type === "thumbnail") {
-      attachThumbnail(expenseId, message.jpegBase64).catch(console.error);
+    if (result.type === "thumbnail") {
+      attachThumbnail(expenseId, result.jpegBase64).catch(console.error);
     }
   }
 
@@ -35,7 +35,7 @@ export function PdfThumbnailRenderer() {
         key={expense.id}
         fileUri={expense.fileUri}
         mode="thumbnail"
-        onFinish={(message) => handleFinish(expense.id, message)}
+        onFinish={(result) => handleFinish(expense.id, result)}
       />
     </View>
   );

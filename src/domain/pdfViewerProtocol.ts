@@ -1,14 +1,16 @@
+// The app and the viewer page exchange these messages as JSON. The page posts "ready", the app sends
+// the PDF in chunks and then "render", and the page posts one result.
+
 /** "document" scrolls and zooms; "firstPage" fits the view; "thumbnail" posts a JPEG of page 1. */
 export type PdfViewerMode = "document" | "firstPage" | "thumbnail";
 
-/** The id of the element whose text is the PDF in base64, and whose `data-mode` is the mode. */
-export const PDF_ELEMENT_ID = "pdf";
+export type PdfViewerCommand =
+  | { type: "appendChunk"; base64: string }
+  | { type: "render"; mode: PdfViewerMode }
+  /** At a `scale` of 1 the pages fit the view's width. */
+  | { type: "zoom"; scale: number };
 
-/** The viewer page posts exactly one of these, as JSON. */
-export type PdfViewerMessage =
+export type PdfViewerResult =
   { type: "rendered" } | { type: "thumbnail"; jpegBase64: string } | { type: "failed" };
 
-/** What the app posts to the viewer page, as JSON. At a `scale` of 1 the pages fit its width. */
-export interface PdfZoomCommand {
-  scale: number;
-}
+export type PdfViewerEvent = { type: "ready" } | PdfViewerResult;

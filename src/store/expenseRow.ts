@@ -1,7 +1,7 @@
 // Launch reads every expense, and as an object more than half of one's JSON is field names and
 // parent ids. A saved expense is therefore stored as a row of its values. The column order is part
 // of the storage format.
-import type { Expense, SavedExpense, SourceType } from "@/src/domain/expenses/expense";
+import type { Expense, SourceType } from "@/src/domain/expenses/expense";
 import type { LineItem } from "@/src/domain/lineItem";
 
 type LineItemRow = [

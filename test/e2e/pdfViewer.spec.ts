@@ -22,9 +22,20 @@ const RECENT_BUILT_INS = [
 async function renderThumbnail(context, pdfBytes, removedBuiltIns) {
   const page = await context.newPage();
   for (const name of removedBuiltIns) await page.evaluate(`delete ${name}`);
-  await page.evaluate("window.ReactNativeWebView = { postMessage(json) { window.json = json } }");
-  await page.setContent(createPdfViewerHtml(pdfBytes.toString("base64"), "thumbnail"));
-  return JSON.parse(await (await page.waitForFunction(() => window.json)).jsonValue());
+  await page.evaluate(() => {
+    window.events = [];
+    window.ReactNativeWebView = { postMessage: (json) => window.events.push(JSON.parse(json)) };
+  });
+  const waitForEvent = async (index) =>
+    (await page.waitForFunction((eventIndex) => window.events[eventIndex], index)).jsonValue();
+  const postCommand = (command) =>
+    page.evaluate((json) => window.postMessage(json, "*"), JSON.stringify(command));
+
+  await page.setContent(createPdfViewerHtml("thumbnail"));
+  await waitForEvent(0);
+  await postCommand({ type: "appendChunk", base64: pdfBytes.toString("base64") });
+  await postCommand({ type: "render", mode: "thumbnail" });
+  return waitForEvent(1);
 }
 
 test("an older web view draws a PDF's text as a current one does", async ({ context, page }) => {
@@ -32,7 +43,7 @@ test("an older web view draws a PDF's text as a current one does", async ({ cont
   const pdfBytes = await page.pdf();
   const { jpegBase64 } = await renderThumbnail(context, pdfBytes, []);
 
-  const message = await renderThumbnail(context, pdfBytes, RECENT_BUILT_INS);
+  const result = await renderThumbnail(context, pdfBytes, RECENT_BUILT_INS);
 
-  expect(message).toEqual({ type: "thumbnail", jpegBase64 });
+  expect(result).toEqual({ type: "thumbnail", jpegBase64 });
 });

@@ -2,13 +2,15 @@
 // The polyfills are for the oldest supported web view, that of iOS 16.4.
 import "core-js/actual/array-buffer/transfer-to-fixed-length";
 import "core-js/actual/iterator";
+import { decode } from "base64-arraybuffer";
 import { getDocumentProxy, registerImageDecoders } from "unpdf";
 
 import { planThumbnail } from "@/src/domain/imageGeometry";
-import {
-  PDF_ELEMENT_ID,
-  type PdfViewerMessage,
-  type PdfZoomCommand,
+import type {
+  PdfViewerCommand,
+  PdfViewerEvent,
+  PdfViewerMode,
+  PdfViewerResult,
 } from "@/src/domain/pdfViewerProtocol";
 
 declare const ReactNativeWebView: { postMessage(message: string): void };
@@ -23,6 +25,8 @@ const PAGE_JPEG_QUALITY = 0.92;
 const THUMBNAIL_JPEG_QUALITY = 0.8;
 /** At its default level, pdf.js logs a warning for each font that it substitutes. */
 const VERBOSITY_ERRORS_ONLY = 0;
+
+const receivedChunks: ArrayBuffer[] = [];
 
 async function renderPage(pdf: PdfDocument, pageNumber: number, pixelCount: number) {
   const page = await pdf.getPage(pageNumber);
@@ -54,12 +58,8 @@ function appendPageImage(canvas: HTMLCanvasElement): void {
   canvas.width = 0;
 }
 
-async function renderDocument(): Promise<PdfViewerMessage> {
-  const element = document.getElementById(PDF_ELEMENT_ID);
-  const mode = element?.dataset.mode;
-  const bytes = Uint8Array.from(atob(element?.textContent ?? ""), (character) =>
-    character.charCodeAt(0),
-  );
+async function renderDocument(mode: PdfViewerMode): Promise<PdfViewerResult> {
+  const bytes = new Uint8Array(await new Blob(receivedChunks.splice(0)).arrayBuffer());
   registerImageDecoders();
   const pdf = await getDocumentProxy(bytes, { verbosity: VERBOSITY_ERRORS_ONLY });
 
@@ -78,7 +78,7 @@ async function renderDocument(): Promise<PdfViewerMessage> {
 }
 
 /** Keeps the top left corner of the visible area in view. */
-function zoomPages({ scale }: PdfZoomCommand): void {
+function zoomPages(scale: number): void {
   const root = document.documentElement;
   const { offsetWidth: previousWidth, scrollLeft, scrollTop } = root;
   root.style.width = `${100 * scale}%`;
@@ -86,13 +86,28 @@ function zoomPages({ scale }: PdfZoomCommand): void {
   scrollTo(scrollLeft * ratio, scrollTop * ratio);
 }
 
+function postEvent(event: PdfViewerEvent): void {
+  ReactNativeWebView.postMessage(JSON.stringify(event));
+}
+
+function runCommand(command: PdfViewerCommand): void {
+  switch (command.type) {
+    case "appendChunk":
+      receivedChunks.push(decode(command.base64));
+      break;
+    case "render":
+      renderDocument(command.mode).then(postEvent, () => postEvent({ type: "failed" }));
+      break;
+    case "zoom":
+      zoomPages(command.scale);
+      break;
+  }
+}
+
 // Android dispatches the event on `document` and iOS on `window`. The capture phase receives both.
 window.addEventListener(
   "message",
-  ({ data }: MessageEvent<string>) => zoomPages(JSON.parse(data) as PdfZoomCommand),
+  ({ data }: MessageEvent<string>) => runCommand(JSON.parse(data) as PdfViewerCommand),
   { capture: true },
 );
-
-void renderDocument()
-  .catch((): PdfViewerMessage => ({ type: "failed" }))
-  .then((message) => ReactNativeWebView.postMessage(JSON.stringify(message)));
+postEvent({ type: "ready" });

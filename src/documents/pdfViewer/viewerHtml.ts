@@ -1,5 +1,5 @@
 import viewerScript from "@/assets/generated/pdfViewerScript.json";
-import { PDF_ELEMENT_ID, type PdfViewerMode } from "@/src/domain/pdfViewerProtocol";
+import type { PdfViewerMode } from "@/src/domain/pdfViewerProtocol";
 
 // A PDF is untrusted input, so its page can load nothing from the network.
 const CONTENT_SECURITY_POLICY =
@@ -10,14 +10,13 @@ const SCROLLING_CSS =
 const FITTED_CSS =
   "body { margin: 0; overflow: hidden } img { display: block; width: 100vw; height: 100vh; object-fit: contain }";
 
-export function createPdfViewerHtml(pdfBase64: string, mode: PdfViewerMode): string {
+export function createPdfViewerHtml(mode: PdfViewerMode): string {
   return `<!doctype html>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 <meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=6">
 <style>${mode === "document" ? SCROLLING_CSS : FITTED_CSS}</style>
 <body>
-<script id="${PDF_ELEMENT_ID}" type="text/plain" data-mode="${mode}">${pdfBase64}</script>
 <script type="module">${viewerScript}</script>
 </body>`;
 }

@@ -1,6 +1,6 @@
 import type { FunctionComponent, Ref } from "react";
 
-interface HtmlViewHandle {
+export interface HtmlViewHandle {
   /** Dispatches a "message" event with `message` as its data in the page. */
   postMessage: (message: string) => void;
 }

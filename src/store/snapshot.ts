@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-import { splitIntoBatches } from "@/src/domain/batches";
 import type { KeyValueStorage } from "@/src/domain/keyValueStorage";
 
 import { applyChanges, type Change } from "./changes";
@@ -13,6 +12,7 @@ import {
   MANIFEST_KEY,
   STORE_VERSION,
 } from "./keys";
+import { readValues } from "./readValues";
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -20,9 +20,6 @@ import {
   singletonsSchema,
   type StoreState,
 } from "./state";
-
-// AsyncStorage removes duplicate keys of one `multiGet` in quadratic time.
-const READ_BATCH_SIZE = 32;
 
 export interface Snapshot {
   /** The manifest's version. The store rewrites an older manifest before any other value. */
@@ -75,9 +72,7 @@ function isBucketKey(key: string): boolean {
 }
 
 async function readManifest(storage: KeyValueStorage) {
-  const [manifest] = (await storage.multiGet([MANIFEST_KEY])).map(([key, value]) =>
-    parseValue(key, value),
-  );
+  const manifest = (await readValues(storage, [MANIFEST_KEY])).get(MANIFEST_KEY);
   const { version } = z.object({ version: z.int().positive() }).parse(manifest);
   if (version > STORE_VERSION) throw new NewerStoreError(version);
   const { generation } = z.object({ generation: z.string() }).parse(manifest);
@@ -91,22 +86,13 @@ async function readPartitions(
   generation: string,
 ) {
   const prefix = getStorageKey(generation, "");
-  const generationKeys = keys.filter((key) => key.startsWith(prefix));
-  const partitions: Record<string, unknown> = {};
-
-  for (const batch of splitIntoBatches(generationKeys, READ_BATCH_SIZE)) {
-    for (const [key, value] of await storage.multiGet(batch)) {
-      const partition = key.slice(prefix.length);
-      partitions[partition] = decodePartition(partition, parseValue(key, value));
-    }
-  }
-  return partitions;
-}
-
-function parseValue(key: string, value: string | null): unknown {
-  // iOS reports a failed file read as a null value.
-  if (value === null) throw new Error(`storage key "${key}" has no value`);
-  return JSON.parse(value);
+  const getPartition = (key: string) => key.slice(prefix.length);
+  const values = await readValues(
+    storage,
+    keys.filter((key) => key.startsWith(prefix)),
+    (data, key) => decodePartition(getPartition(key), data),
+  );
+  return Object.fromEntries([...values].map(([key, value]) => [getPartition(key), value]));
 }
 
 function decodePartition(partition: string, data: unknown): unknown {

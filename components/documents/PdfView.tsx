@@ -19,7 +19,7 @@ interface PdfViewProps {
 export function PdfView({ fileUri, mode, onFinish }: PdfViewProps) {
   const { t } = useText();
   const { HtmlView } = useServices();
-  const { viewKey, viewProps, result, scale, zoomPages } = usePdfViewer(fileUri, mode);
+  const { isViewable, viewKey, viewProps, result, scale, zoomPages } = usePdfViewer(fileUri, mode);
 
   const notifyFinish = useEffectEvent((finalResult: PdfViewerResult) => onFinish?.(finalResult));
   useEffect(() => {
@@ -29,7 +29,7 @@ export function PdfView({ fileUri, mode, onFinish }: PdfViewProps) {
   if (result?.type === "failed") return <DocumentPlaceholder />;
   return (
     <>
-      <HtmlView key={viewKey} label={t("common.document.title")} {...viewProps} />
+      {isViewable && <HtmlView key={viewKey} label={t("common.document.title")} {...viewProps} />}
       {!result && <Spinner isOverlay />}
       {result && mode === "document" && (
         <ZoomButtons scale={scale} maxScale={MAX_ZOOM} onChange={zoomPages} />

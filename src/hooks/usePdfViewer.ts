@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-import { sendPdfToViewer } from "@/src/actions/sendPdfToViewer";
+import { resolveViewablePdf, sendPdfToViewer } from "@/src/actions/sendPdfToViewer";
 import { createPdfViewerHtml } from "@/src/documents/pdfViewer/viewerHtml";
 import type {
   PdfViewerCommand,
@@ -10,11 +10,15 @@ import type {
 } from "@/src/domain/pdfViewerProtocol";
 import type { HtmlViewHandle } from "@/src/services/interfaces/htmlView";
 
+import { useAsyncValue } from "./useAsyncValue";
 import { useSession } from "./useSession";
+
+const FAILED_RESULT: PdfViewerResult = { type: "failed" };
 
 /** Drives the viewer page in the `HtmlView` that gets `viewKey` and `viewProps`. */
 export function usePdfViewer(fileUri: string, mode: PdfViewerMode) {
   const session = useSession();
+  const uri = useAsyncValue(fileUri, () => resolveViewablePdf(session, fileUri));
   const viewRef = useRef<HtmlViewHandle>(null);
   const [result, setResult] = useState<PdfViewerResult>();
   const [restartCount, setRestartCount] = useState(0);
@@ -24,10 +28,10 @@ export function usePdfViewer(fileUri: string, mode: PdfViewerMode) {
     viewRef.current?.postMessage(JSON.stringify(command));
   }
 
-  function renderDocument() {
-    sendPdfToViewer(session, fileUri, postCommand).then(
+  function renderDocument(pdfUri: string) {
+    sendPdfToViewer(session, pdfUri, postCommand).then(
       () => postCommand({ type: "render", mode }),
-      () => setResult({ type: "failed" }),
+      () => setResult(FAILED_RESULT),
     );
   }
 
@@ -38,19 +42,21 @@ export function usePdfViewer(fileUri: string, mode: PdfViewerMode) {
 
   function handleMessage(json: string) {
     const event = JSON.parse(json) as PdfViewerEvent;
-    if (event.type === "ready") renderDocument();
-    else setResult(event);
+    if (event.type !== "ready") setResult(event);
+    else if (uri) renderDocument(uri);
   }
 
   function handleTermination() {
     // A PDF that exhausts the memory while it renders would do so again.
-    if (!result) return setResult({ type: "failed" });
+    if (!result) return setResult(FAILED_RESULT);
     setResult(undefined);
     setRestartCount(restartCount + 1);
     setScale(1);
   }
 
   return {
+    /** A web view is slow to start, so none is mounted until the file is known to be viewable. */
+    isViewable: Boolean(uri),
     viewKey: restartCount,
     viewProps: {
       ref: viewRef,
@@ -59,7 +65,7 @@ export function usePdfViewer(fileUri: string, mode: PdfViewerMode) {
       onTerminate: handleTermination,
     },
     /** Undefined while the PDF loads. */
-    result,
+    result: uri === null ? FAILED_RESULT : result,
     scale,
     zoomPages,
   };

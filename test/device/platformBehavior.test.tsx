@@ -92,6 +92,15 @@ describe("screen readers", () => {
   });
 });
 
+test("a missing PDF mounts no HTML view", async () => {
+  const { services } = await createTestContext({}, { HtmlView: jest.fn(() => null) });
+
+  mountApp(services, `/document/${encodeURIComponent(PDF_FILE_URI)}`);
+  await findTexts(en.common.document.unavailable);
+
+  expect(services.HtmlView).not.toHaveBeenCalled();
+});
+
 describe("a PDF viewer whose process is terminated", () => {
   async function openViewer() {
     const services = await createServices();

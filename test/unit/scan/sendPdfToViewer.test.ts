@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 
 import { MAX_UPLOAD_BYTES } from "@/contract/extraction";
-import { sendPdfToViewer } from "@/src/actions/sendPdfToViewer";
+import { resolveViewablePdf, sendPdfToViewer } from "@/src/actions/sendPdfToViewer";
 import { createTestContext } from "@/test/doubles/testContext";
 
 const FILE_URI = "media/receipt.pdf";
@@ -14,9 +14,10 @@ async function createContextWithPdf(bytes) {
 
 test("a PDF of the maximum upload size is sent whole", async () => {
   const bytes = randomBytes(MAX_UPLOAD_BYTES);
+  const context = await createContextWithPdf(bytes);
   const chunks = [];
 
-  await sendPdfToViewer(await createContextWithPdf(bytes), FILE_URI, ({ base64 }) =>
+  await sendPdfToViewer(context, await resolveViewablePdf(context, FILE_URI), ({ base64 }) =>
     chunks.push(Buffer.from(base64, "base64")),
   );
 
@@ -26,11 +27,13 @@ test("a PDF of the maximum upload size is sent whole", async () => {
 test("a larger PDF is rejected", async () => {
   const context = await createContextWithPdf(Buffer.alloc(MAX_UPLOAD_BYTES + 1));
 
-  await expect(sendPdfToViewer(context, FILE_URI, jest.fn())).rejects.toThrow(RangeError);
+  await expect(resolveViewablePdf(context, FILE_URI)).rejects.toThrow(RangeError);
 });
 
 test("a missing file is rejected", async () => {
   const context = await createTestContext();
 
-  await expect(sendPdfToViewer(context, FILE_URI, jest.fn())).rejects.toThrow("has no file");
+  await expect(resolveViewablePdf(context, FILE_URI)).rejects.toThrow(
+    `fileUri "${FILE_URI}" does not exist`,
+  );
 });

@@ -15,6 +15,10 @@ function listTimestampedRecords({ expenses, invoices }: UserRecords) {
   return [...expenses, ...invoices];
 }
 
+export function getLastBackupDay(lastBackupAt: string | null): string | null {
+  return lastBackupAt && getLocalDay(new Date(lastBackupAt));
+}
+
 export function getBackupStatus(
   records: UserRecords,
   lastBackupAt: string | null,
@@ -26,7 +30,7 @@ export function getBackupStatus(
     .map(({ createdAt, updatedAt }) => (isAfterBackup(createdAt) ? createdAt : updatedAt));
 
   return {
-    lastBackupDay: lastBackupAt && getLocalDay(new Date(lastBackupAt)),
+    lastBackupDay: getLastBackupDay(lastBackupAt),
     changedCount: changeTimes.length,
     isReminderDue: countDaysSinceEarliest(changeTimes, today) >= REMINDER_DELAY_DAYS,
   };

@@ -5,6 +5,7 @@ import type { UncertainField } from "@/contract/extraction";
 import type { Expense } from "@/src/domain/expenses/expense";
 import {
   createExpenseSchema,
+  type DraftFields,
   type ExpenseValues,
   formatExpense,
   parseExpense,
@@ -34,6 +35,7 @@ export function useExpenseForm(original: Expense) {
   );
   const values = useWatch({ control, compute: (allValues: ExpenseValues) => allValues });
   const { fields, errors } = parseExpense(values, decimalSeparator);
+  const duplicate = useDuplicate(original.id, fields);
 
   function markFieldChecked(field: UncertainField) {
     if (!checkedFields.has(field)) setCheckedFields(new Set([...checkedFields, field]));
@@ -59,9 +61,15 @@ export function useExpenseForm(original: Expense) {
     /** Follows each keystroke, whereas the fields show their errors only after Save. */
     liveErrors: errors,
     flags: findReviewFlags(original, { date: fields.date, checkedFields, today }),
-    duplicate: findDuplicate(expenses, { ...fields, id: original.id }),
+    duplicate,
     markFieldChecked,
     handleVendorChange,
     selectCategory,
   };
+}
+
+// A hook of its own, so that the compiler repeats the search only when one of these fields changes.
+function useDuplicate(id: string, { date, total, currency }: DraftFields) {
+  const expenses = useStore((state) => state.expenses);
+  return findDuplicate(expenses, { id, date, total, currency });
 }

@@ -7,7 +7,7 @@ import type { Expense } from "@/src/domain/expenses/expense";
 import { useExpenseSelection, useSelectedExpenses } from "@/src/hooks/expenses/useExpenseSelection";
 import { useHardwareBack } from "@/src/hooks/useHardwareBack";
 import { useText } from "@/src/hooks/useText";
-import { PAGE_GUTTER, spacing } from "@/src/theme/metrics";
+import { PAGE_GUTTER, spacing, TAB_HEADER_HEIGHT } from "@/src/theme/metrics";
 
 /** "Select all" applies to `matches`, and keeps what was selected under another filter. */
 export function SelectionHeader({ matches }: { matches: readonly Expense[] }) {
@@ -44,7 +44,7 @@ export function SelectionHeader({ matches }: { matches: readonly Expense[] }) {
 const styles = StyleSheet.create({
   header: {
     // The height of `TabHeader`, so the rows do not move under the finger.
-    minHeight: 68,
+    minHeight: TAB_HEADER_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

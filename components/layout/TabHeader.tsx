@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/base/Text";
-import { PAGE_GUTTER, spacing } from "@/src/theme/metrics";
+import { PAGE_GUTTER, spacing, TAB_HEADER_HEIGHT } from "@/src/theme/metrics";
 
 /** `children` are up to three `IconButton`s. */
 export function TabHeader({ title, children }: { title: string; children?: ReactNode }) {
@@ -24,7 +24,7 @@ export function TabHeader({ title, children }: { title: string; children?: React
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 68,
+    minHeight: TAB_HEADER_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,

@@ -15,7 +15,7 @@ import {
 } from "../scripts/models/frozenRecognizer";
 import { encodeImageModel } from "../scripts/models/grayInput";
 import { createNode } from "../scripts/models/onnxGraph";
-import { clampValue } from "../src/read/numbers";
+import { clampValue } from "../src/numbers";
 import { ALPHABET } from "../src/read/ocr/alphabet";
 import { type ImageModel, loadImageModel } from "../src/read/ocr/imageModel";
 import { PACKAGE_DIRECTORY } from "../src/read/ocr/modelFiles";

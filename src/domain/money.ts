@@ -3,6 +3,8 @@ import countryToCurrency from "country-to-currency";
 import { getCurrencyExponent, isCurrencyCode } from "@/contract/currency";
 import { createDecimal, type Decimal, roundDecimal } from "@/contract/decimal";
 
+import { compareText } from "./text";
+
 export interface Money {
   /** In minor units of `currency`. */
   amount: number;
@@ -30,7 +32,7 @@ export function compareCurrencies(left: string, right: string, defaultCurrency: 
   if (left === right) return 0;
   if (left === defaultCurrency) return -1;
   if (right === defaultCurrency) return 1;
-  return left < right ? -1 : 1;
+  return compareText(left, right);
 }
 
 /** Returns one sum per currency, as amounts in different currencies are never added. */

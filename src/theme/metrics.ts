@@ -10,6 +10,7 @@ export const PAGE_GUTTER = spacing.lg;
 export const MAX_CONTENT_WIDTH = 560;
 export const MIN_TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 52;
+export const TAB_HEADER_HEIGHT = 68;
 export const TILE_SIZE = 40;
 
 export const pressedStyle = { transform: [{ scale: 0.97 }] };

@@ -2,6 +2,7 @@ import { getCurrencyExponent } from "@/contract/currency";
 import { convertNumberToDecimal, formatDecimal } from "@/contract/decimal";
 import type { ExtractionResult } from "@/contract/extraction";
 import { MAX_DESCRIPTION_LENGTH, MAX_LINE_ITEMS, MAX_NAME_LENGTH } from "@/src/domain/fieldSchemas";
+import { createLineItemRecords } from "@/src/domain/forms/lineItemForm";
 import { encodeUnitPrice } from "@/src/domain/lineItem";
 import { convertToMinorUnits } from "@/src/domain/money";
 
@@ -25,6 +26,14 @@ export function applyExtraction(
     (field) => convertNumberToDecimal(result[field] ?? 0).scale > getCurrencyExponent(currency),
   );
 
+  const lineItems = result.lineItems.slice(0, MAX_LINE_ITEMS).map((item) => ({
+    id: createId(),
+    description: item.description.slice(0, MAX_DESCRIPTION_LENGTH),
+    quantity: formatDecimal(convertNumberToDecimal(item.quantity)),
+    ...encodeUnitPrice(convertNumberToDecimal(item.unitPrice), currency),
+    amount: convertAmount(item.amount),
+  }));
+
   return {
     ...draft,
     scan: { state: "extracted" },
@@ -40,15 +49,6 @@ export function applyExtraction(
     categoryId: result.suggestedCategory,
     uncertainFields: [...new Set([...result.uncertain, ...roundedFields])],
     extractionModel: result.model.slice(0, MAX_NAME_LENGTH),
-    lineItems: result.lineItems.slice(0, MAX_LINE_ITEMS).map((item, index) => ({
-      id: createId(),
-      parentId: draft.id,
-      parentType: "expense",
-      description: item.description.slice(0, MAX_DESCRIPTION_LENGTH),
-      quantity: formatDecimal(convertNumberToDecimal(item.quantity)),
-      ...encodeUnitPrice(convertNumberToDecimal(item.unitPrice), currency),
-      amount: convertAmount(item.amount),
-      sort: index,
-    })),
+    lineItems: createLineItemRecords(lineItems, "expense", draft.id),
   };
 }

@@ -1,4 +1,5 @@
 import { groupBy } from "@/contract/groupBy";
+import { countBy } from "@/src/domain/countBy";
 import { getYear, listMonthKeys } from "@/src/domain/dates";
 import type { Invoice } from "@/src/domain/invoices/invoice";
 import type { MonthSpending } from "@/src/domain/spending/spending";
@@ -32,13 +33,13 @@ export function listMonthOptions(
   invoices: readonly Invoice[],
 ): YearOptions[] {
   const spendingByMonth = new Map(spending.map((month) => [month.monthKey, month]));
-  const invoiceMonths = groupBy(invoices.flatMap(listInvoiceMonths), (monthKey) => monthKey);
-  const months = [...new Set([...spendingByMonth.keys(), ...invoiceMonths.keys()])]
+  const invoiceCounts = countBy(invoices.flatMap(listInvoiceMonths), (monthKey) => monthKey);
+  const months = [...new Set([...spendingByMonth.keys(), ...invoiceCounts.keys()])]
     .sort()
     .reverse()
     .map((monthKey) => ({
       ...(spendingByMonth.get(monthKey) ?? { monthKey, expenseCount: 0, currencies: [] }),
-      invoiceCount: invoiceMonths.get(monthKey)?.length ?? 0,
+      invoiceCount: invoiceCounts.get(monthKey) ?? 0,
     }));
   return [...groupBy(months, ({ monthKey }) => getYear(monthKey))].map(([year, yearMonths]) => ({
     year,

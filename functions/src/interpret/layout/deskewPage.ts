@@ -2,6 +2,7 @@ import { findResidualSlope } from "./findResidualSlope";
 import { normalizeLines } from "./normalizeLines";
 import type { PositionedLine } from "./row";
 import type { Box, Page } from "../../evidence";
+import { computeMedian } from "../../numbers";
 
 /** Lines on each side, in vertical order, that vote on the local slope. */
 const SLOPE_NEIGHBOR_COUNT = 12;
@@ -15,13 +16,13 @@ const SLOPE_RANGE = { horizontal: 8, vertical: 3 };
 export function deskewPage(page: Page, pageIndex: number): PositionedLine[] {
   const lines = normalizeLines(page.lines);
   const boxes = lines.map(({ box }) => box);
-  const textHeight = getMedian(boxes.map(({ height }) => height)) || 1;
+  const textHeight = computeMedian(boxes.map(({ height }) => height)) || 1;
   const pageAngle = getMeanAngle(boxes, () => 1);
   const rotatedLines = lines
     .map((line) => ({ ...line, box: transformBox(line.box, pageAngle, textHeight) }))
     .sort((first, second) => first.box.centerY - second.box.centerY);
   const rotatedBoxes = rotatedLines.map(({ box }) => box);
-  const pivotX = getMedian(rotatedBoxes.map(({ centerX }) => centerX));
+  const pivotX = computeMedian(rotatedBoxes.map(({ centerX }) => centerX));
 
   const shearedLines = rotatedLines.map((line, index) => ({
     ...line,
@@ -88,8 +89,4 @@ function getMeanAngle(boxes: Box[], getWeight: (box: Box) => number): number {
     weightSum += weight;
   }
   return weightSum > 0 ? angleSum / weightSum : 0;
-}
-
-function getMedian(values: number[]): number {
-  return values.toSorted((first, second) => first - second)[values.length >> 1] ?? 0;
 }

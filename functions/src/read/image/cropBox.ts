@@ -1,6 +1,6 @@
 import type { GrayImage } from "./grayImage";
 import type { Box } from "../../evidence";
-import { clampValue } from "../numbers";
+import { clampValue } from "../../numbers";
 
 /** Resamples the rotated `box` of `image` to an upright image of `width` by `height` pixels. */
 export function cropBox(image: GrayImage, box: Box, width: number, height: number): GrayImage {

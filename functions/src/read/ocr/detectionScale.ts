@@ -1,6 +1,6 @@
 import type { Box } from "../../evidence";
+import { computeMedian } from "../../numbers";
 import type { GrayImage } from "../image/grayImage";
-import { computeMedian } from "../numbers";
 
 // Sizes in pixels of the detector's input.
 const LONG_EDGE = 960;

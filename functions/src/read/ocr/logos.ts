@@ -2,8 +2,8 @@ import { chooseDetectionScale } from "./detectionScale";
 import { detectText } from "./detectText";
 import type { ImageModel } from "./imageModel";
 import type { Box, TextLine } from "../../evidence";
+import { computeMedian } from "../../numbers";
 import type { GrayImage } from "../image/grayImage";
-import { computeMedian } from "../numbers";
 
 /** At its usual scale the detector misses very large letters, or breaks them into fragments. */
 const RELATIVE_SCALES = [0.27, 0.4];

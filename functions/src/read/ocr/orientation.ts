@@ -1,8 +1,8 @@
 import type { OcrModels } from "./imageModel";
 import { type SampledImage, sampleImage } from "./sampleImage";
 import type { TextLine } from "../../evidence";
+import { computeMean } from "../../numbers";
 import { type GrayImage, rotateImage } from "../image/grayImage";
-import { computeMean } from "../numbers";
 
 /** Below 10 degrees, rotated boxes follow the text well enough without a second detection. */
 const MAX_SKEW = Math.PI / 18;

@@ -1,6 +1,6 @@
 import { countFrames } from "./recognizeText";
 import type { Box, TextLine } from "../../evidence";
-import { clampValue, computeMedian } from "../numbers";
+import { clampValue, computeMedian } from "../../numbers";
 
 const SAMPLE_LINE_COUNT = 7;
 /** A line of this many frames holds a few words, whereas digits can also be read upside down. */

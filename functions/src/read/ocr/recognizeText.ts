@@ -1,9 +1,9 @@
 import { decodeFrames } from "./ctcDecoder";
 import type { ImageModel } from "./imageModel";
 import type { Box, TextLine } from "../../evidence";
+import { clampValue } from "../../numbers";
 import { cropBox } from "../image/cropBox";
 import type { GrayImage } from "../image/grayImage";
-import { clampValue } from "../numbers";
 
 export const LINE_HEIGHT = 48;
 /** The recognizer emits one frame per this many pixel columns. Its cost is linear in frames. */

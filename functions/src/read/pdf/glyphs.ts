@@ -1,6 +1,6 @@
 import { MATRIX_BYTES, readOutputBuffer, RECTANGLE_BYTES } from "./pdfium";
 import type { PdfPage } from "./pdfPage";
-import { clampValue } from "../numbers";
+import { clampValue } from "../../numbers";
 
 /** A character and its bounds in points, with the origin at the top left of the displayed page. */
 export interface Glyph {
